@@ -1,0 +1,35 @@
+import type { FilePickerService } from './filePicker';
+import type { FileSystemService, OutgoingFile, TransferStatus } from './fileSystem';
+import type { StorageService } from './storage';
+
+export type ShareService = {
+  shareFile(file: OutgoingFile): Promise<TransferStatus>;
+};
+
+export type ClipboardService = {
+  getText(): Promise<string>;
+  setText(text: string): void;
+};
+
+/** Neither platform has an unlock event: returning and unlocking both report `active`. */
+export type AppStatus = 'active' | 'inactive' | 'background';
+
+export type AppStateService = {
+  /** Returns a function that removes `listener`. */
+  addListener(listener: (status: AppStatus) => void): () => void;
+};
+
+export type LaunchScreenService = {
+  hide(): Promise<void>;
+};
+
+/** Everything that the app needs from the device. The entry point constructs it. */
+export type Services = {
+  storage: StorageService;
+  fileSystem: FileSystemService;
+  filePicker: FilePickerService;
+  share: ShareService;
+  clipboard: ClipboardService;
+  appState: AppStateService;
+  launchScreen: LaunchScreenService;
+};

@@ -1,0 +1,67 @@
+import { defineRecipe, enumerateChoices, reserveBits } from './defineRecipe';
+
+export const GPIO_RECIPE = defineRecipe({
+  id: 'recipe-gpio',
+  name: 'GPIO',
+  description: 'Configuration of one general-purpose pin: direction, pad, alternate function and lock.',
+  width: 16,
+  fields: [
+    {
+      name: 'LOCK',
+      msb: 15,
+      lsb: 15,
+      access: 'W1S',
+      resetValue: '0x0',
+      description: 'Freezes this register until the next system reset.',
+    },
+    reserveBits(14, 13),
+    {
+      name: 'LEVEL',
+      msb: 12,
+      lsb: 12,
+      access: 'RO',
+      description: 'Synchronized level at the pad. Undefined in analog mode.',
+      choices: enumerateChoices('LOW', 'HIGH'),
+    },
+    {
+      name: 'ALT_FUNC',
+      msb: 11,
+      lsb: 8,
+      resetValue: '0x0',
+      description: 'Peripheral signal routed to the pin when MODE is ALTERNATE.',
+    },
+    {
+      name: 'SPEED',
+      msb: 7,
+      lsb: 6,
+      resetValue: '0x0',
+      description: 'Output slew rate. Faster edges increase EMI.',
+      choices: enumerateChoices('LOW', 'MEDIUM', 'HIGH', 'VERY_HIGH'),
+    },
+    {
+      name: 'PULL',
+      msb: 5,
+      lsb: 4,
+      resetValue: '0x0',
+      description: 'Internal resistor. KEEPER holds the last driven level.',
+      choices: enumerateChoices('NONE', 'UP', 'DOWN', 'KEEPER'),
+    },
+    reserveBits(3, 3),
+    {
+      name: 'DRIVE',
+      msb: 2,
+      lsb: 2,
+      resetValue: '0x0',
+      description: 'Output stage. Open drain needs a pull-up.',
+      choices: enumerateChoices('PUSH_PULL', 'OPEN_DRAIN'),
+    },
+    {
+      name: 'MODE',
+      msb: 1,
+      lsb: 0,
+      resetValue: '0x3',
+      description: 'Pin function. ANALOG disables the input buffer and draws the least current.',
+      choices: enumerateChoices('INPUT', 'OUTPUT', 'ALTERNATE', 'ANALOG'),
+    },
+  ],
+});
