@@ -1,0 +1,33 @@
+import type { BitRange } from '../../utils/bits/bitRange';
+import { createReservedField } from '../../utils/layout/createField';
+import type { Field } from '../../utils/model/field';
+import type { AppThunk } from '../types';
+import { editLayout } from './editLayout';
+import { selectFields } from './layoutSelectors';
+
+/** Replaces the field with the same id, or appends `savedField` if there is none. */
+export function saveField(ownerId: string, savedField: Field): AppThunk {
+  return (dispatch, getState) => {
+    const currentFields = selectFields(getState(), ownerId);
+    const fields = currentFields.some((field) => field.id === savedField.id)
+      ? currentFields.map((field) => (field.id === savedField.id ? { ...field, ...savedField } : field))
+      : [...currentFields, savedField];
+    dispatch(editLayout(ownerId, { fields }));
+  };
+}
+
+export function deleteField(ownerId: string, fieldId: string): AppThunk {
+  return (dispatch, getState) => {
+    const fields = selectFields(getState(), ownerId).filter((field) => field.id !== fieldId);
+    dispatch(editLayout(ownerId, { fields }));
+  };
+}
+
+export function reserveBitRanges(ownerId: string, bitRanges: readonly BitRange[]): AppThunk {
+  return (dispatch, getState) => {
+    const currentFields = selectFields(getState(), ownerId);
+    const usedNames = new Set(currentFields.map((field) => field.name));
+    const reservedFields = bitRanges.map((bitRange) => createReservedField(bitRange, usedNames));
+    dispatch(editLayout(ownerId, { fields: [...currentFields, ...reservedFields] }));
+  };
+}

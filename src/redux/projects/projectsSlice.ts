@@ -1,0 +1,32 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import omit from 'lodash/omit';
+
+import { EMPTY_WORKSPACE } from '../../utils/model/workspace';
+import { isLayoutEditAction, projectAdded, projectsDeleted } from '../workspaceActions';
+
+const projectsSlice = createSlice({
+  name: 'projects',
+  initialState: EMPTY_WORKSPACE.projects,
+  reducers: {
+    projectFavoriteToggled(projects, { payload }: PayloadAction<{ projectId: string }>) {
+      const project = projects[payload.projectId];
+      if (project) project.favorite = !project.favorite;
+    },
+  },
+  extraReducers: (builder) => {
+    builder
+      .addCase(projectAdded, (projects, { payload: { bundle } }) => {
+        projects[bundle.project.id] = bundle.project;
+      })
+      .addCase(projectsDeleted, (projects, { payload }) => {
+        for (const projectId of payload.projectIds) delete projects[projectId];
+      })
+      .addMatcher(isLayoutEditAction, (projects, { payload }) => {
+        const project = projects[payload.ownerId];
+        if (project) Object.assign(project, omit(payload.changes, 'fields'), { updatedAt: payload.editedAt });
+      });
+  },
+});
+
+export const { projectFavoriteToggled } = projectsSlice.actions;
+export const projectsReducer = projectsSlice.reducer;
