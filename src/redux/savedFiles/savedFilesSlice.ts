@@ -12,6 +12,10 @@ const savedFilesSlice = createSlice({
     savedFileAdded(savedFiles, { payload }: PayloadAction<{ savedFile: SavedFile }>) {
       addRecords(savedFiles, [payload.savedFile]);
     },
+    savedFileRenamed(savedFiles, { payload }: PayloadAction<{ savedFileId: string; name: string }>) {
+      const savedFile = savedFiles[payload.savedFileId];
+      if (savedFile) savedFile.name = payload.name;
+    },
     savedFileDeleted(savedFiles, { payload }: PayloadAction<{ savedFileId: string }>) {
       delete savedFiles[payload.savedFileId];
     },
@@ -26,5 +30,5 @@ const savedFilesSlice = createSlice({
   },
 });
 
-export const { savedFileAdded, savedFileDeleted } = savedFilesSlice.actions;
+export const { savedFileAdded, savedFileRenamed, savedFileDeleted } = savedFilesSlice.actions;
 export const savedFilesReducer = savedFilesSlice.reducer;
