@@ -34,3 +34,12 @@ export const ReferenceInputSchema = v.object({
 });
 export type ReferenceInput = v.InferOutput<typeof ReferenceInputSchema>;
 export type ReferenceStatus = ReferenceInput['lastStatus'];
+/** Hex values by field name. A field without an entry is not checked. */
+export type ExpectedValues = ReferenceInput['expected'];
+
+export const REFERENCE_STATUS_LABELS: Record<ReferenceStatus, string> = {
+  unchecked: 'Unchecked',
+  pass: 'Pass',
+  fail: 'Fail',
+  stale: 'Stale',
+};

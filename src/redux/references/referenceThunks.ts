@@ -1,0 +1,45 @@
+import isEqual from 'lodash/isEqual';
+
+import { createTimestamp } from '../../utils/model/primitives';
+import { createReference, type ReferenceValues } from '../../utils/references/createReference';
+import { decodeCheckedFields } from '../../utils/references/expectedValues';
+import { recheckReference } from '../../utils/references/recheckReference';
+import { selectLayout } from '../layout/layoutSelectors';
+import type { AppThunk } from '../types';
+import { selectProjectReferences, selectReference } from './referenceSelectors';
+import { referencesSaved } from './referencesSlice';
+
+/** Adds a reference, or replaces `referenceId`. A change of name alone keeps the status and the baseline. */
+export function saveReference(projectId: string, values: ReferenceValues, referenceId?: string): AppThunk {
+  return (dispatch, getState) => {
+    const saved = referenceId === undefined ? undefined : selectReference(getState(), referenceId);
+    const reference =
+      saved?.rawValue === values.rawValue && isEqual(saved.expected, values.expected)
+        ? { ...saved, name: values.name }
+        : createReference(projectId, values, selectLayout(getState(), projectId), referenceId);
+    dispatch(referencesSaved({ references: [reference] }));
+  };
+}
+
+export function recheckReferences(projectId: string): AppThunk {
+  return (dispatch, getState) => {
+    const layout = selectLayout(getState(), projectId);
+    const checkedAt = createTimestamp();
+    const references = selectProjectReferences(getState(), projectId).map((reference) =>
+      recheckReference(reference, layout, checkedAt),
+    );
+    dispatch(referencesSaved({ references }));
+  };
+}
+
+/** Accepts the current decode as the expected values, and the current fields as the baseline. */
+export function updateExpectedValues(referenceId: string): AppThunk {
+  return (dispatch, getState) => {
+    const saved = selectReference(getState(), referenceId);
+    if (!saved) return;
+    const layout = selectLayout(getState(), saved.projectId);
+    const values = { ...saved, expected: decodeCheckedFields(saved, layout) };
+    const reference = createReference(saved.projectId, values, layout, referenceId);
+    dispatch(referencesSaved({ references: [recheckReference(reference, layout, createTimestamp())] }));
+  };
+}

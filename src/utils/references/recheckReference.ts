@@ -1,0 +1,19 @@
+import { formatHex } from '../bits/formatValue';
+import type { Mismatch, ReferenceInput } from '../model/reference';
+import type { Layout } from '../model/register';
+import { compareReference, type ReferenceRow } from './compareReference';
+
+function createMismatch({ fieldName, expected, actual }: ReferenceRow): Mismatch {
+  return { fieldName, expected: formatHex(expected), actual: actual === null ? null : formatHex(actual) };
+}
+
+/** Returns `reference` with the status and mismatches that decoding it with `layout` gives. */
+export function recheckReference(
+  reference: ReferenceInput,
+  layout: Layout,
+  checkedAt: string,
+): ReferenceInput {
+  const { status, rows } = compareReference(reference, layout);
+  const mismatches = rows.filter((row) => row.outcome !== 'match').map(createMismatch);
+  return { ...reference, lastStatus: status, lastCheckedAt: checkedAt, mismatches };
+}
