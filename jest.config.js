@@ -2,7 +2,6 @@ const UNTRANSPILED_PACKAGES = [
   '@?react-native[^/]*',
   '@react-navigation',
   '@dr.pogodin',
-  '@noble',
   '@shopify/flash-list',
   'expo-checkbox',
   'immer',
