@@ -1,0 +1,40 @@
+import { isValidRange } from '../../bits/bitRange';
+import { getFieldMask } from '../../bits/fieldMath';
+import { formatHex } from '../../bits/formatValue';
+import { diagnoseLayout } from '../../layout/diagnostics/diagnoseLayout';
+import type { Diagnostic } from '../../layout/diagnostics/diagnostic';
+import { sortFields } from '../../layout/sortFields';
+import type { Field } from '../../model/field';
+import type { Register } from '../../model/register';
+import { addByteOrderMark, formatCsvRows } from './csvText';
+import { FIELD_CSV_COLUMN_TITLES, formatChoicesCell, type FieldCsvColumn } from './fieldCsvFormat';
+
+type FieldCsvRecord = Record<FieldCsvColumn, string>;
+
+const COLUMNS = Object.keys(FIELD_CSV_COLUMN_TITLES) as FieldCsvColumn[];
+
+function createRecord(field: Field, width: number, diagnostics: Diagnostic[]): FieldCsvRecord {
+  const titles = diagnostics.filter(({ fieldIds }) => fieldIds.includes(field.id)).map(({ title }) => title);
+  return {
+    name: field.name,
+    msb: String(field.msb),
+    lsb: String(field.lsb),
+    mask: isValidRange(field, width) ? formatHex(getFieldMask(field), width) : '',
+    access: field.access,
+    resetValue: field.resetValue ?? '',
+    description: field.description,
+    choices: formatChoicesCell(field.choices),
+    ...(field.numberFormat ?? { encoding: '', scale: '', valueOffset: '', unit: '' }),
+    color: field.color,
+    diagnostics: [...new Set(titles)].join('; '),
+  };
+}
+
+export function generateFieldCsv(register: Register): string {
+  const diagnostics = diagnoseLayout(register);
+  const records = sortFields(register.fields).map((field) =>
+    createRecord(field, register.width, diagnostics),
+  );
+  const rows = [FIELD_CSV_COLUMN_TITLES, ...records].map((record) => COLUMNS.map((column) => record[column]));
+  return addByteOrderMark(formatCsvRows(rows));
+}
