@@ -1,7 +1,10 @@
-import { isValidRange } from '../bits/bitRange';
+import { getFieldWidth, isValidRange, type BitRange } from '../bits/bitRange';
 import { extractFieldValue } from '../bits/fieldMath';
 import { formatHex } from '../bits/formatValue';
 import type { Choice, Field } from '../model/field';
+import { formatScaledValue } from '../numberFormat/scaledValue';
+
+const MAX_DECIMAL_FIELD_WIDTH = 20;
 
 /** Returns `null` when the field's range is invalid for `width`. */
 export function decodeFieldValue(registerValue: bigint, field: Field, width: number): bigint | null {
@@ -11,4 +14,14 @@ export function decodeFieldValue(registerValue: bigint, field: Field, width: num
 export function findChoice(field: Pick<Field, 'choices'>, fieldValue: bigint): Choice | undefined {
   const hexValue = formatHex(fieldValue);
   return field.choices.find((choice) => choice.value === hexValue);
+}
+
+/** Returns what a raw value means: its choice label, otherwise its scaled value, otherwise `null`. */
+export function getValueLabel(field: Field, fieldValue: bigint): string | null {
+  return findChoice(field, fieldValue)?.label ?? formatScaledValue(field, fieldValue);
+}
+
+/** Formats a raw value for display: decimal, or hex for a field wide enough to be an address or a bitmap. */
+export function formatFieldValue(bitRange: BitRange, fieldValue: bigint): string {
+  return getFieldWidth(bitRange) > MAX_DECIMAL_FIELD_WIDTH ? formatHex(fieldValue) : fieldValue.toString();
 }
