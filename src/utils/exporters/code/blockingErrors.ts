@@ -1,0 +1,20 @@
+import { diagnoseLayout } from '../../layout/diagnostics/diagnoseLayout';
+import type { Diagnostic } from '../../layout/diagnostics/diagnostic';
+import type { Layout } from '../../model/register';
+
+/** Whether `diagnostic` would make generated code wrong. Overlapping fields are valid aliases of their bits. */
+export function isBlockingError({ severity, kind }: Diagnostic): boolean {
+  return severity === 'error' && kind !== 'overlap';
+}
+
+/** Throws if `layout` has a blocking error. Otherwise returns one sentence per overlap, for a comment. */
+export function validateCodeLayout(layout: Layout): string[] {
+  const diagnostics = diagnoseLayout(layout);
+  const blockingError = diagnostics.find(isBlockingError);
+  if (blockingError) {
+    throw new Error(`layout must have no ${blockingError.kind} error, received: ${blockingError.message}`);
+  }
+  return diagnostics
+    .filter(({ kind }) => kind === 'overlap')
+    .map(({ title, message }) => `${title.replace('–', '-')}: ${message}`);
+}
