@@ -12,7 +12,7 @@ import { formatByteSize } from '../text/byteSize';
 import { formatCount } from '../text/formatCount';
 import { isWithinRecordLimit } from '../workspace/recordSize';
 import { normalizeFields } from './normalizeFields';
-import type { RawAdjustment, RawField, RawRegister, ReportAdjustment } from './rawRegister';
+import type { RawAdjustment, RawField, RawLayout, ReportAdjustment } from './rawRegister';
 
 /** A layout with no more choices than this fits in one record even if all of its text is at the limit. */
 const MAX_UNMEASURED_CHOICE_COUNT = 512;
@@ -83,11 +83,11 @@ function enforceRecordLimit(fields: Field[], adjustments: RawAdjustment[]): void
   }
 }
 
-/** Converts the width and fields of `rawRegister`, and appends each change to `adjustments`. */
-export function normalizeLayout(rawRegister: RawRegister, adjustments: RawAdjustment[]): Layout {
-  const { reset = null } = rawRegister;
-  const sourceFields = selectImportableFields(rawRegister.fields, adjustments);
-  const width = normalizeWidth(rawRegister.width, sourceFields, (message) =>
+/** Converts the width and fields of `rawLayout`, and appends each change to `adjustments`. */
+export function normalizeLayout(rawLayout: RawLayout, adjustments: RawAdjustment[]): Layout {
+  const { reset = null } = rawLayout;
+  const sourceFields = selectImportableFields(rawLayout.fields, adjustments);
+  const width = normalizeWidth(rawLayout.width, sourceFields, (message) =>
     adjustments.push({ fieldName: null, message }),
   );
   const resetFields = createResetFields(sourceFields, width, reset);

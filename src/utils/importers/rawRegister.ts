@@ -23,20 +23,26 @@ export type RawField = {
 
 export type RawAdjustment = Omit<Adjustment, 'registerName'>;
 
-/** A register as its source states it: the output of every parser and the input of `normalizeRegister`. */
-export type RawRegister = {
-  name: string;
+export type RawLayout = {
   /** Any bit count. With `null`, the narrowest width that holds the fields is used. */
   width: number | null;
   fields: readonly RawField[];
+  reset?: RegisterReset | null;
+};
+
+export type RawMetadata = {
+  name: string;
   description?: string;
   groupName?: string | null;
   address?: bigint | null;
   /** Defaults to a prefix derived from `name`. */
   symbolPrefix?: string;
-  reset?: RegisterReset | null;
-  /** The parser's own adjustments to the register, and the fields that it skipped. */
-  adjustments?: readonly RawAdjustment[];
 };
+
+/**
+ * A register as its source states it: the input of `normalizeRegister`. `adjustments` holds the parser's own
+ * adjustments to the register, and the fields that it skipped.
+ */
+export type RawRegister = RawLayout & RawMetadata & { adjustments?: readonly RawAdjustment[] };
 
 export type ReportAdjustment = (message: string) => void;

@@ -1,0 +1,99 @@
+import { UserFacingError } from '../../errors/UserFacingError';
+import type { Task } from '../../tasks/runTask';
+import { quoteText } from '../shortenText';
+import {
+  convertNode,
+  copyNodeContent,
+  createElement,
+  isPropertyName,
+  parseNode,
+  type SvdElement,
+} from './svdElement';
+import { XmlCursor, type StartTag } from './XmlCursor';
+import { findMarkup, scanXmlDocument } from './xmlDocument';
+
+const ADDRESSABLE_TAG_NAMES = new Set(['peripheral', 'cluster', 'register']);
+const DEFERRED_TAG_NAMES = new Set(['registers', 'cluster', 'register', 'fields']);
+
+/** Parses the attributes of `tag`, and the child elements in `propertySource`, into `element`. */
+function parseProperties(element: SvdElement, tag: StartTag, propertySource: string): void {
+  const tagSource = element.document.text.slice(tag.start, tag.end);
+  const source = tag.isEmpty ? tagSource : `${tagSource}${propertySource}</${tag.name}>`;
+  copyNodeContent(parseNode(element.document, tag, source), element);
+}
+
+/** Reads the properties of a peripheral, cluster or register, and defers the rest of its content. */
+function readElement(cursor: XmlCursor, tag: StartTag, parent: SvdElement): SvdElement {
+  const element = createElement(cursor.document, tag.name, parent);
+  const deferredTags: StartTag[] = [];
+  let propertySource = '';
+  for (let child = cursor.readChildTag(tag); child; child = cursor.readChildTag(tag)) {
+    if (isPropertyName(child.name)) propertySource += cursor.readSource(child);
+    else cursor.skipElement(child);
+    if (DEFERRED_TAG_NAMES.has(child.name)) deferredTags.push(child);
+  }
+  parseProperties(element, tag, propertySource);
+  element.deferredTags = deferredTags;
+  return element;
+}
+
+/** Appends the members of `<peripherals>` or `<registers>` to `members`. */
+function* readMembers(
+  cursor: XmlCursor,
+  tag: StartTag,
+  parent: SvdElement,
+  members: SvdElement[],
+): Task<void> {
+  for (let child = cursor.readChildTag(tag); child; child = cursor.readChildTag(tag)) {
+    if (ADDRESSABLE_TAG_NAMES.has(child.name)) members.push(readElement(cursor, child, parent));
+    else cursor.skipElement(child);
+    yield cursor.offset / cursor.document.text.length;
+  }
+}
+
+function readFields(cursor: XmlCursor, tag: StartTag, register: SvdElement, fields: SvdElement[]): void {
+  parseNode(cursor.document, tag, cursor.readSource(tag)).children.forEach((node) => {
+    if (typeof node === 'object' && node.tagName === 'field') fields.push(convertNode(node, register));
+  });
+}
+
+/** Reads the device and the properties of its peripherals. */
+export function* loadDevice(text: string): Task<SvdElement> {
+  const document = yield* scanXmlDocument(text);
+  const cursor = new XmlCursor(document, 0);
+  const tag = findMarkup(document, '<', 0) === -1 ? null : cursor.readChildTag(null);
+  if (tag?.name !== 'device') {
+    const cause = tag
+      ? `its root element is ${quoteText(tag.name)}, not “device”`
+      : 'it has no “device” element';
+    throw new UserFacingError(
+      `root element must be device, received ${tag?.name ?? 'none'}`,
+      `This isn’t a CMSIS-SVD file: ${cause}.`,
+    );
+  }
+
+  const device = createElement(document, tag.name, null);
+  let propertySource = '';
+  for (let child = cursor.readChildTag(tag); child; child = cursor.readChildTag(tag)) {
+    if (child.name === 'peripherals') yield* readMembers(cursor, child, device, device.children);
+    else if (isPropertyName(child.name)) propertySource += cursor.readSource(child);
+    else cursor.skipElement(child);
+  }
+  parseProperties(device, tag, propertySource);
+  return device;
+}
+
+/** Parses the deferred content of `element`. It changes only at the end, so tasks can overlap or be cancelled. */
+export function* loadChildren(element: SvdElement): Task<void> {
+  const children: SvdElement[] = [];
+  for (const tag of element.deferredTags) {
+    const cursor = new XmlCursor(element.document, tag.end);
+    if (tag.name === 'registers') yield* readMembers(cursor, tag, element, children);
+    else if (tag.name === 'fields') readFields(cursor, tag, element, children);
+    else children.push(readElement(cursor, tag, element));
+    yield 0;
+  }
+  if (element.deferredTags.length === 0) return;
+  element.children = children;
+  element.deferredTags = [];
+}

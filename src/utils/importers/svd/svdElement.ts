@@ -1,0 +1,101 @@
+import { parse as parseXml, type TNode } from 'txml/txml';
+
+import type { StartTag } from './XmlCursor';
+import { createSyntaxError, type XmlDocument } from './xmlDocument';
+
+const PROPERTY_NAMES = [
+  ...['name', 'description', 'prependToName', 'appendToName', 'alternateGroup'],
+  ...['baseAddress', 'addressOffset', 'dim', 'dimIncrement', 'dimIndex'],
+  ...['width', 'size', 'resetValue', 'resetMask', 'access', 'modifiedWriteValues', 'readAction'],
+  ...['bitOffset', 'bitWidth', 'lsb', 'msb', 'bitRange', 'usage', 'value', 'isDefault'],
+] as const;
+
+export type SvdPropertyName = (typeof PROPERTY_NAMES)[number];
+
+/** The trimmed text of child elements. An empty child element counts as absent. */
+export type SvdProperties = Partial<Record<SvdPropertyName, string>>;
+
+/** A device, peripheral, cluster, register, field, enumeratedValues or enumeratedValue element. */
+export type SvdElement = {
+  document: XmlDocument;
+  tagName: string;
+  parent: SvdElement | null;
+  properties: SvdProperties;
+  /** Excludes the grouping elements: a register's children are its fields. */
+  children: SvdElement[];
+  /** Content that `loadChildren` has yet to parse into `children`. */
+  deferredTags: readonly StartTag[];
+  /** `resolveElement` sets it to `null` once the base is merged in. */
+  derivedFrom: string | null;
+  /** An adjustment that results from `derivedFrom`. */
+  derivationMessage: string | null;
+};
+
+const PROPERTY_NAME_SET: ReadonlySet<string> = new Set(PROPERTY_NAMES);
+const INSTRUCTION_PATTERN = /(<!\[CDATA\[[^]*?\]\]>|<!--[^]*?-->)|<\?[^]*?\?>/g;
+const NO_TAGS: readonly StartTag[] = [];
+
+export function isPropertyName(tagName: string): tagName is SvdPropertyName {
+  return PROPERTY_NAME_SET.has(tagName);
+}
+
+export function createElement(document: XmlDocument, tagName: string, parent: SvdElement | null): SvdElement {
+  return {
+    document,
+    tagName,
+    parent,
+    properties: {},
+    children: [],
+    deferredTags: NO_TAGS,
+    derivedFrom: null,
+    derivationMessage: null,
+  };
+}
+
+function getTextContent(node: TNode | string): string {
+  if (typeof node === 'string') return node;
+  const firstChild = node.children[0];
+  const isPlainText = node.children.length === 1 && typeof firstChild === 'string';
+  return isPlainText ? firstChild : node.children.map(getTextContent).join('');
+}
+
+export function copyNodeContent(node: TNode, element: SvdElement): void {
+  element.derivedFrom = node.attributes.derivedFrom?.trim() || null;
+  node.children.forEach((childNode) => {
+    if (typeof childNode === 'string') return;
+    const { tagName } = childNode;
+    if (isPropertyName(tagName)) {
+      const text = getTextContent(childNode).trim();
+      if (text !== '') element.properties[tagName] = text;
+    } else if (tagName === 'enumeratedValue' || tagName === 'field' || tagName === 'enumeratedValues') {
+      element.children.push(convertNode(childNode, element));
+    }
+  });
+}
+
+export function convertNode(node: TNode, parent: SvdElement): SvdElement {
+  const element = createElement(parent.document, node.tagName, parent);
+  copyNodeContent(node, element);
+  return element;
+}
+
+/** Parses `source`, the XML of the element that `tag` starts. */
+export function parseNode(document: XmlDocument, tag: StartTag, source: string): TNode {
+  // txml ends a processing instruction at its first ">", and by default reads HTML void tags as empty.
+  const xml = source.includes('<?') ? source.replace(INSTRUCTION_PATTERN, '$1') : source;
+  try {
+    return parseXml(xml, {
+      decodeEntities: xml.includes('&'),
+      keepWhitespace: true,
+      selfClosingTags: [],
+    })[0] as TNode;
+  } catch (error) {
+    throw createSyntaxError(document, tag.start, error);
+  }
+}
+
+/** Joins the lines of a description: generators wrap and indent it, or break it with a literal `\n`. */
+export function getDescription({ description = '' }: SvdProperties): string {
+  const isWrapped = description.includes('\n') || description.includes('  ') || description.includes('\\n');
+  return isWrapped ? description.replace(/(?:\s|\\n)+/g, ' ').trim() : description;
+}
