@@ -1,21 +1,22 @@
 import { subDays } from 'date-fns/subDays';
-import { subMinutes } from 'date-fns/subMinutes';
 
-import { extractFieldValue } from '../../src/utils/bits/fieldMath';
 import { formatHex } from '../../src/utils/bits/formatValue';
 import type { Field, ProjectField } from '../../src/utils/model/field';
 import type { ProjectBundle } from '../../src/utils/model/projectBundle';
-import type { Mismatch, ReferenceInput, ReferenceStatus } from '../../src/utils/model/reference';
+import type { ReferenceInput } from '../../src/utils/model/reference';
 import type { Register } from '../../src/utils/model/register';
 import type { ReviewRecord } from '../../src/utils/model/review';
+import { createReference } from '../../src/utils/references/createReference';
+import { decodeExpectedValues } from '../../src/utils/references/expectedValues';
+import { recheckReference } from '../../src/utils/references/recheckReference';
 
 type ReferenceDefinition = {
   name: string;
   value: bigint;
-  lastStatus: ReferenceStatus;
+  /** Omitted for a reference that was never checked. A `current` check gives pass or fail. */
+  check?: 'current' | 'stale';
   /** The layout from which the expected values were decoded. Defaults to the project's fields. */
   baselineFields?: Field[];
-  mismatches?: Mismatch[];
 };
 
 export type ProjectDefinition = Register & {
@@ -31,21 +32,16 @@ export type ProjectDefinition = Register & {
 };
 
 function createReferences(project: ProjectDefinition): ReferenceInput[] {
-  return (project.references ?? []).map(
-    ({ name, value, lastStatus, baselineFields = project.fields, mismatches = [] }, index) => ({
-      id: `${project.id}-reference-${index}`,
-      projectId: project.id,
-      name,
-      rawValue: formatHex(value),
-      expected: Object.fromEntries(
-        baselineFields.map((field) => [field.name, formatHex(extractFieldValue(value, field))]),
-      ),
-      baselineMappings: baselineFields.map(({ id, name, lsb, msb }) => ({ id, name, lsb, msb })),
-      lastStatus,
-      lastCheckedAt: lastStatus === 'unchecked' ? null : subMinutes(project.editedAt, index).toISOString(),
-      mismatches,
-    }),
-  );
+  return (project.references ?? []).map(({ name, value, check, baselineFields = project.fields }, index) => {
+    const baseline = { width: project.width, fields: baselineFields };
+    const values = { name, rawValue: formatHex(value), expected: decodeExpectedValues(baseline, value) };
+    const reference = createReference(project.id, values, baseline, `${project.id}-reference-${index}`);
+    if (!check) return reference;
+
+    const checkedAt = project.editedAt.toISOString();
+    if (check === 'stale') return { ...reference, lastStatus: 'stale', lastCheckedAt: checkedAt };
+    return recheckReference(reference, project, checkedAt);
+  });
 }
 
 /** Expands `definition` into stored records. Their ids and timestamps derive from `id` and `editedAt`. */

@@ -90,7 +90,6 @@ export function generateProjectBundle(shape: ProjectShape = {}, index = 0): Proj
     references: times(referenceCount, (referenceIndex) => ({
       name: `Capture ${referenceIndex + 1}`,
       value: generateValue(index + referenceIndex, register.width),
-      lastStatus: 'unchecked',
     })),
     reviews: times(reviewCount, (reviewIndex) => ({
       title: `Design review ${reviewIndex + 1}`,
