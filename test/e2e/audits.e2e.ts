@@ -1,0 +1,40 @@
+import { auditPage } from './support/auditPage';
+import { expect, test } from './support/fixtures';
+
+const CASES = [
+  ['low contrast', '<p style="color: #999">Mask</p>', ['Contrast 2.84:1, #999999 on #ffffff: "Mask"']],
+  ['low contrast of one digit', '<p style="color: #999">0</p>', ['Contrast 2.84:1, #999999 on #ffffff: "0"']],
+  [
+    'large text under 4.5:1',
+    '<h1 style="color: #888">Mask</h1>',
+    ['Contrast 3.54:1, #888888 on #ffffff: "Mask"'],
+  ],
+  [
+    'nothing for a disabled control',
+    '<div role="button" aria-disabled="true" style="color: #ccc">Save</div>',
+    [],
+  ],
+  ['a button named only by an icon', '<button>\u{F0156}</button>', ['No label: <button>\u{F0156}</button>']],
+  [
+    'an input named only by its placeholder',
+    '<input placeholder="Name">',
+    ['No label: <input placeholder="Name">'],
+  ],
+  ['a pressable without a role', '<div tabindex="0">Save</div>', ['No role: "Save"']],
+  ['text beyond the right edge', '<p style="width: 500px">Mask</p>', ['Horizontal overflow: "Mask"']],
+  [
+    'nothing inside a horizontal scroll view',
+    '<div style="overflow-x: auto"><p style="width: 500px">Mask</p></div>',
+    [],
+  ],
+];
+
+for (const [title, html, expectedViolations] of CASES) {
+  test(`auditPage reports ${title}`, async ({ page }) => {
+    await page.setContent(
+      `<meta name="viewport" content="width=device-width"><body style="overflow: hidden; background: #fff">${html}`,
+    );
+
+    expect(await auditPage(page)).toEqual(expectedViolations);
+  });
+}
