@@ -1,24 +1,25 @@
 import { createAction, isAnyOf } from '@reduxjs/toolkit';
 
 import type { Field } from '../utils/model/field';
+import type { ImportJob } from '../utils/model/importJob';
 import type { ProjectBundle } from '../utils/model/projectBundle';
 import type { Template } from '../utils/model/template';
 import type { Snapshot, Version } from '../utils/model/version';
 
 // Actions that several slices handle. One user operation is one action, so it is saved in one commit.
 
-/** Marks an item as imported in the same action that adds its records. */
-export type ImportReceipt = { jobId: string; itemKey: string };
-
-export const projectAdded = createAction<{ bundle: ProjectBundle; importReceipt?: ImportReceipt }>(
-  'workspace/projectAdded',
-);
+export const projectAdded = createAction<{ bundle: ProjectBundle }>('workspace/projectAdded');
 export const projectsDeleted = createAction<{ projectIds: string[] }>('workspace/projectsDeleted');
 
-export const templateAdded = createAction<{ template: Template; importReceipt?: ImportReceipt }>(
-  'workspace/templateAdded',
-);
+export const templateAdded = createAction<{ template: Template }>('workspace/templateAdded');
 export const templateDeleted = createAction<{ templateId: string }>('workspace/templateDeleted');
+
+/** Adds items together with the `importJob` that lists them, so that neither is stored without the other. */
+export const itemsImported = createAction<{
+  bundles: ProjectBundle[];
+  templates: Template[];
+  importJob: ImportJob;
+}>('workspace/itemsImported');
 
 export type LayoutChanges = Partial<Omit<Snapshot, 'fields'> & { name: string; fields: Field[] }>;
 

@@ -1,37 +1,29 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { ImportJob } from '../../utils/model/importJob';
-import { EMPTY_WORKSPACE, type Workspace } from '../../utils/model/workspace';
-import { projectAdded, templateAdded, type ImportReceipt } from '../workspaceActions';
-
-function recordImportedItem(
-  importJobs: Workspace['importJobs'],
-  receipt: ImportReceipt,
-  createdId: string,
-): void {
-  const importJob = importJobs[receipt.jobId];
-  importJob?.itemKeys.push(receipt.itemKey);
-  importJob?.createdIds.push(createdId);
-}
+import { EMPTY_WORKSPACE } from '../../utils/model/workspace';
+import { itemsImported } from '../workspaceActions';
 
 const importJobsSlice = createSlice({
   name: 'importJobs',
   initialState: EMPTY_WORKSPACE.importJobs,
   reducers: {
-    importJobStarted(importJobs, { payload: { importJob } }: PayloadAction<{ importJob: ImportJob }>) {
-      importJobs[importJob.id] = importJob;
+    /** `importJob` is the job as it was before the failed commit. With no item, there is nothing to resume. */
+    importJobFailed(importJobs, { payload: { importJob } }: PayloadAction<{ importJob: ImportJob }>) {
+      if (importJob.itemKeys.length === 0) delete importJobs[importJob.id];
+      else importJobs[importJob.id] = { ...importJob, state: 'failed' };
     },
   },
   extraReducers: (builder) => {
-    builder
-      .addCase(projectAdded, (importJobs, { payload: { bundle, importReceipt } }) => {
-        if (importReceipt) recordImportedItem(importJobs, importReceipt, bundle.project.id);
-      })
-      .addCase(templateAdded, (importJobs, { payload: { template, importReceipt } }) => {
-        if (importReceipt) recordImportedItem(importJobs, importReceipt, template.id);
-      });
+    builder.addCase(itemsImported, (importJobs, { payload: { importJob } }) => {
+      // Nothing reads a finished job again, so it is kept only until the next import.
+      for (const { id, state } of Object.values(importJobs)) {
+        if (state === 'saved') delete importJobs[id];
+      }
+      importJobs[importJob.id] = importJob;
+    });
   },
 });
 
-export const { importJobStarted } = importJobsSlice.actions;
+export const { importJobFailed } = importJobsSlice.actions;
 export const importJobsReducer = importJobsSlice.reducer;

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import omit from 'lodash/omit';
 
 import { EMPTY_WORKSPACE } from '../../utils/model/workspace';
-import { isLayoutEditAction, projectAdded, projectsDeleted } from '../workspaceActions';
+import { isLayoutEditAction, itemsImported, projectAdded, projectsDeleted } from '../workspaceActions';
 
 const projectsSlice = createSlice({
   name: 'projects',
@@ -17,6 +17,9 @@ const projectsSlice = createSlice({
     builder
       .addCase(projectAdded, (projects, { payload: { bundle } }) => {
         projects[bundle.project.id] = bundle.project;
+      })
+      .addCase(itemsImported, (projects, { payload }) => {
+        for (const { project } of payload.bundles) projects[project.id] = project;
       })
       .addCase(projectsDeleted, (projects, { payload }) => {
         for (const projectId of payload.projectIds) delete projects[projectId];

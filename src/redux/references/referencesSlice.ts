@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ReferenceInput } from '../../utils/model/reference';
 import { EMPTY_WORKSPACE } from '../../utils/model/workspace';
 import { addRecords, deleteProjectRecords, findProjectRecordIds } from '../projects/projectRecords';
-import { isLayoutEditAction, projectAdded, projectsDeleted } from '../workspaceActions';
+import { isLayoutEditAction, itemsImported, projectAdded, projectsDeleted } from '../workspaceActions';
 
 const referencesSlice = createSlice({
   name: 'references',
@@ -19,6 +19,9 @@ const referencesSlice = createSlice({
   extraReducers: (builder) => {
     builder
       .addCase(projectAdded, (references, { payload }) => addRecords(references, payload.bundle.references))
+      .addCase(itemsImported, (references, { payload }) => {
+        for (const bundle of payload.bundles) addRecords(references, bundle.references);
+      })
       .addCase(projectsDeleted, (references, { payload }) =>
         deleteProjectRecords(references, payload.projectIds),
       )

@@ -4,7 +4,7 @@ import type { ReviewRecord } from '../../utils/model/review';
 import { EMPTY_WORKSPACE } from '../../utils/model/workspace';
 import { addRecords, deleteProjectRecords, findProjectRecordIds } from '../projects/projectRecords';
 import { referenceDeleted } from '../references/referencesSlice';
-import { projectAdded, projectsDeleted } from '../workspaceActions';
+import { itemsImported, projectAdded, projectsDeleted } from '../workspaceActions';
 
 const reviewsSlice = createSlice({
   name: 'reviews',
@@ -20,6 +20,9 @@ const reviewsSlice = createSlice({
   extraReducers: (builder) => {
     builder
       .addCase(projectAdded, (reviews, { payload }) => addRecords(reviews, payload.bundle.reviews))
+      .addCase(itemsImported, (reviews, { payload }) => {
+        for (const bundle of payload.bundles) addRecords(reviews, bundle.reviews);
+      })
       .addCase(projectsDeleted, (reviews, { payload }) => deleteProjectRecords(reviews, payload.projectIds))
       .addCase(referenceDeleted, (reviews, { payload: { referenceId, projectId } }) => {
         for (const reviewId of findProjectRecordIds(reviews, [projectId])) {

@@ -16,7 +16,10 @@ export function discardEntry(fileSystem: FileSystemService, location: FileLocati
 }
 
 /** No error code identifies a full disk: iOS reports `ENOENT` for every failed write. */
-async function isDiskFull(fileSystem: FileSystemService, content: FileContent): Promise<boolean> {
+export async function isDiskFull(
+  fileSystem: FileSystemService,
+  content: FileContent = { text: '' },
+): Promise<boolean> {
   const sizeBytes = 'text' in content ? getUtf8SizeBytes(content.text) : content.sizeBytes;
   const freeSpaceBytes = await fileSystem.getFreeSpaceBytes().catch(() => Infinity);
   return freeSpaceBytes < sizeBytes + FREE_SPACE_MARGIN_BYTES;

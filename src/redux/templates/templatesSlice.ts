@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import pick from 'lodash/pick';
 
 import { EMPTY_WORKSPACE } from '../../utils/model/workspace';
-import { isLayoutEditAction, templateAdded, templateDeleted } from '../workspaceActions';
+import { isLayoutEditAction, itemsImported, templateAdded, templateDeleted } from '../workspaceActions';
 
 const EDITABLE_PROPERTIES = ['name', 'description', 'width', 'currentValue', 'fields'] as const;
 
@@ -19,6 +19,9 @@ const templatesSlice = createSlice({
     builder
       .addCase(templateAdded, (templates, { payload: { template } }) => {
         templates[template.id] = template;
+      })
+      .addCase(itemsImported, (templates, { payload }) => {
+        for (const template of payload.templates) templates[template.id] = template;
       })
       .addCase(templateDeleted, (templates, { payload }) => {
         delete templates[payload.templateId];

@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Version } from '../../utils/model/version';
 import { EMPTY_WORKSPACE } from '../../utils/model/workspace';
 import { addRecords, deleteProjectRecords } from '../projects/projectRecords';
-import { projectAdded, projectsDeleted, versionRestored } from '../workspaceActions';
+import { itemsImported, projectAdded, projectsDeleted, versionRestored } from '../workspaceActions';
 
 const versionsSlice = createSlice({
   name: 'versions',
@@ -19,6 +19,9 @@ const versionsSlice = createSlice({
   extraReducers: (builder) => {
     builder
       .addCase(projectAdded, (versions, { payload }) => addRecords(versions, payload.bundle.versions))
+      .addCase(itemsImported, (versions, { payload }) => {
+        for (const bundle of payload.bundles) addRecords(versions, bundle.versions);
+      })
       .addCase(projectsDeleted, (versions, { payload }) => deleteProjectRecords(versions, payload.projectIds))
       .addCase(versionRestored, (versions, { payload }) => addRecords(versions, [payload.automaticVersion]));
   },

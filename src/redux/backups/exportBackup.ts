@@ -1,0 +1,69 @@
+import type { TransferStatus } from '../../api/fileSystem';
+import { formatBackupFileName, serializeBackup, type SizedItem } from '../../utils/backup/serializeBackup';
+import { assertItemsFitBackup } from '../../utils/backup/splitBackup';
+import { UserFacingError } from '../../utils/errors/UserFacingError';
+import type { GeneratedFile } from '../../utils/files/generatedFile';
+import { createTimestamp } from '../../utils/model/primitives';
+import { runTask, type TaskOptions } from '../../utils/tasks/runTask';
+import { saveWorkspace } from '../persistence/saveThunks';
+import { backupCompleted } from '../preferences/preferencesSlice';
+import type { FileDestination } from '../savedFiles/outgoingFiles';
+import { deleteSavedFile, saveGeneratedFile, sendGeneratedFile } from '../savedFiles/savedFileThunks';
+import type { AppThunk } from '../types';
+
+export type BackupDestination = FileDestination | 'savedFiles';
+
+export type BackupRequest = {
+  files: SizedItem[][];
+  destination: BackupDestination;
+  exportedAt: string;
+  /** Greater than 0 to continue a split backup that stopped. */
+  exportedFileCount: number;
+};
+
+export type BackupOptions = TaskOptions & { onFileExported?: (exportedFileCount: number) => void };
+
+function deliverFile(file: GeneratedFile, destination: BackupDestination): AppThunk<Promise<TransferStatus>> {
+  return async (dispatch) => {
+    if (destination !== 'savedFiles') return dispatch(sendGeneratedFile(file, destination));
+
+    const savedFile = await dispatch(saveGeneratedFile(file, null));
+    try {
+      await dispatch(saveWorkspace());
+    } catch (cause) {
+      // Without a stored record, the file would be unreachable after a restart.
+      await dispatch(deleteSavedFile(savedFile));
+      throw new UserFacingError(
+        `Failed to store the record of ${savedFile.name}`,
+        'Saved Files can’t keep a backup while changes aren’t being saved. Save it to a folder or share it instead.',
+        { cause },
+      );
+    }
+    return 'completed';
+  };
+}
+
+/** Exports the files one after another. Only the `savedFiles` destination needs a working storage. */
+export function exportBackup(
+  { files, destination, exportedAt, exportedFileCount }: BackupRequest,
+  { onProgress, onFileExported, signal }: BackupOptions = {},
+): AppThunk<Promise<TransferStatus>> {
+  return async (dispatch) => {
+    assertItemsFitBackup(files.flat());
+    for (const [fileIndex, sizedItems] of [...files.entries()].slice(exportedFileCount)) {
+      const items = sizedItems.map(({ item }) => item);
+      const outcome = await runTask(serializeBackup(items, exportedAt), {
+        signal,
+        onProgress: (progress) => onProgress?.((fileIndex + progress) / files.length),
+      });
+      if (outcome.status === 'cancelled') return 'cancelled';
+
+      const name = formatBackupFileName(exportedAt, fileIndex, files.length);
+      const status = await dispatch(deliverFile({ name, kind: 'backup', text: outcome.result }, destination));
+      if (status === 'cancelled') return status;
+      onFileExported?.(fileIndex + 1);
+    }
+    dispatch(backupCompleted({ completedAt: createTimestamp() }));
+    return 'completed';
+  };
+}

@@ -1,0 +1,53 @@
+import groupBy from 'lodash/groupBy';
+
+import type { Project } from '../model/project';
+import type { ProjectBundle } from '../model/projectBundle';
+import type { Layout } from '../model/register';
+import type { Template } from '../model/template';
+import type { Workspace } from '../model/workspace';
+import { formatCount } from '../text/formatCount';
+
+export type BackupItem =
+  { kind: 'project'; bundle: ProjectBundle } | { kind: 'template'; template: Template };
+
+export type BackupCollections = Pick<
+  Workspace,
+  'projects' | 'fields' | 'references' | 'versions' | 'reviews' | 'templates'
+>;
+
+/** Returns the record that holds the id, name and width of `item`. */
+export function getItemRecord(item: BackupItem): Project | Template {
+  return item.kind === 'project' ? item.bundle.project : item.template;
+}
+
+/** Returns every project and user template, in one pass over each collection. */
+export function listBackupItems(collections: BackupCollections): BackupItem[] {
+  const referencesByProjectId = groupBy(Object.values(collections.references), 'projectId');
+  const versionsByProjectId = groupBy(Object.values(collections.versions), 'projectId');
+  const reviewsByProjectId = groupBy(Object.values(collections.reviews), 'projectId');
+  const bundles = Object.values(collections.projects).map((project) => ({
+    project,
+    fields: collections.fields[project.id] ?? [],
+    references: referencesByProjectId[project.id] ?? [],
+    versions: versionsByProjectId[project.id] ?? [],
+    reviews: reviewsByProjectId[project.id] ?? [],
+  }));
+  return [
+    ...bundles.map((bundle): BackupItem => ({ kind: 'project', bundle })),
+    ...Object.values(collections.templates).map((template): BackupItem => ({ kind: 'template', template })),
+  ];
+}
+
+export function formatLayoutSummary({ width, fields }: Layout): string {
+  return `${width}-bit · ${formatCount(fields.length, 'field')}`;
+}
+
+/** Formats "32-bit · 8 fields · 3 versions" or "Template · 16-bit · 6 fields". */
+export function formatItemSummary(item: BackupItem): string {
+  if (item.kind === 'template') return `Template · ${formatLayoutSummary(item.template)}`;
+  const { project, fields, versions, references, reviews } = item.bundle;
+  const childCounts = Object.entries({ version: versions, reference: references, review: reviews })
+    .filter(([, records]) => records.length > 0)
+    .map(([noun, records]) => formatCount(records.length, noun));
+  return [formatLayoutSummary({ width: project.width, fields }), ...childCounts].join(' · ');
+}
