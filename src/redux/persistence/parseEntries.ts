@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 
-import { IdSchema } from '../../utils/model/primitives';
 import { EMPTY_WORKSPACE, type Workspace } from '../../utils/model/workspace';
 import {
   COLLECTION_NAMES,
@@ -33,8 +32,7 @@ function addRecord(workspace: Workspace, key: string, rawValue: string): void {
 
   const { collectionName, recordId } = recordKey;
   const record = v.parse(COLLECTION_SCHEMAS[collectionName], input);
-  const isIdValid = 'id' in record ? record.id === recordId : v.is(IdSchema, recordId);
-  if (!isIdValid) throw new Error(`key ${key} does not match the id of its record`);
+  if ('id' in record && record.id !== recordId) throw new Error(`key ${key} holds the record ${record.id}`);
   const collection: Record<string, unknown> = workspace[collectionName];
   // Immer stops at a frozen object. Otherwise the first edit would deep-freeze the whole collection.
   collection[recordId] = Object.freeze(record);

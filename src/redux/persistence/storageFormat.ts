@@ -1,9 +1,10 @@
-import type * as v from 'valibot';
+import * as v from 'valibot';
 
 import { DraftSchema } from '../../utils/model/draft';
 import { ProjectFieldListSchema } from '../../utils/model/field';
 import { ImportJobSchema } from '../../utils/model/importJob';
 import { PreferencesSchema } from '../../utils/model/preferences';
+import { IdSchema } from '../../utils/model/primitives';
 import { ProjectSchema } from '../../utils/model/project';
 import { ReferenceInputSchema } from '../../utils/model/reference';
 import { ReviewRecordSchema } from '../../utils/model/review';
@@ -59,12 +60,11 @@ export function formatRecordKey(collectionName: CollectionName, recordId: string
   return `${collectionName}:${recordId}`;
 }
 
-/** Returns `null` if `key` belongs to no collection. */
+/** Returns `null` unless `key` is a collection name and a valid id. */
 export function parseRecordKey(key: string): { collectionName: CollectionName; recordId: string } | null {
-  const separatorIndex = key.indexOf(':');
-  const prefix = key.slice(0, separatorIndex);
-  if (separatorIndex === -1 || !Object.hasOwn(COLLECTION_SCHEMAS, prefix)) return null;
-  return { collectionName: prefix as CollectionName, recordId: key.slice(separatorIndex + 1) };
+  const collectionName = COLLECTION_NAMES.find((name) => key.startsWith(`${name}:`));
+  const recordId = key.slice(key.indexOf(':') + 1);
+  return collectionName && v.is(IdSchema, recordId) ? { collectionName, recordId } : null;
 }
 
 export function isQuarantineKey(key: string): boolean {

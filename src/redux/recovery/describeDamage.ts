@@ -1,0 +1,55 @@
+import { IdSchema, NameSchema } from '../../utils/model/primitives';
+import type { Workspace } from '../../utils/model/workspace';
+import type { WorkspaceDamage } from '../persistence/loadWorkspace';
+import type { DamagedRecord } from '../persistence/parseEntries';
+import { parseRecordKey, SINGLETON_NAMES } from '../persistence/storageFormat';
+import { repairWorkspace } from './repairWorkspace';
+import { salvageProperty } from './salvageProperty';
+
+/** `consequence` tells the user what continuing without the record means. */
+export type DamagedItem = { key: string; title: string; consequence: string };
+
+const DESCRIPTIONS: Record<keyof Workspace | 'unknown', { label: string; consequence: string }> = {
+  projects: {
+    label: 'Settings',
+    consequence: 'The project stays, with rebuilt settings. Check its width, address and symbol prefix.',
+  },
+  fields: {
+    label: 'Fields',
+    consequence: 'The project opens without fields. A version or a backup can bring them back.',
+  },
+  references: { label: 'Reference', consequence: 'It is removed from References.' },
+  versions: { label: 'Version', consequence: 'It is removed from Versions.' },
+  reviews: { label: 'Review', consequence: 'It is removed from Reviews.' },
+  templates: { label: 'Template', consequence: 'It is removed. Projects made from it stay.' },
+  savedFiles: { label: 'Saved file', consequence: 'It is removed from Saved Files.' },
+  importJobs: {
+    label: 'Import progress',
+    consequence: 'Imported items stay. An unfinished import starts over.',
+  },
+  preferences: { label: 'Preferences', consequence: 'Favorite recipes and the last backup date are reset.' },
+  draft: { label: 'Unsaved form', consequence: 'The text typed into it is not offered again.' },
+  unknown: { label: 'Unrecognized data', consequence: 'It is left out of the workspace.' },
+};
+
+function describeRecord({ key, rawValue }: DamagedRecord, projects: Workspace['projects']): DamagedItem {
+  const recordKey = parseRecordKey(key);
+  const recordType = recordKey?.collectionName ?? SINGLETON_NAMES.find((name) => name === key) ?? 'unknown';
+  const { label, consequence } = DESCRIPTIONS[recordType];
+
+  const isKeyedByProjectId = recordType === 'projects' || recordType === 'fields';
+  const projectId = isKeyedByProjectId
+    ? recordKey?.recordId
+    : salvageProperty(rawValue, 'projectId', IdSchema);
+  const project = projects[projectId ?? ''];
+  const nameProperty = recordType === 'reviews' ? 'title' : 'name';
+  const recordName = isKeyedByProjectId ? undefined : salvageProperty(rawValue, nameProperty, NameSchema);
+
+  const titleParts = [label, recordName && `“${recordName}”`, project && `of “${project.name}”`];
+  return { key, title: titleParts.filter(Boolean).join(' '), consequence };
+}
+
+export function describeDamage(damage: WorkspaceDamage): DamagedItem[] {
+  const { projects } = repairWorkspace(damage);
+  return damage.damagedRecords.map((damagedRecord) => describeRecord(damagedRecord, projects));
+}
