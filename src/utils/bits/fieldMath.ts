@@ -17,6 +17,10 @@ export function truncateValue(value: bigint, bitCount: number): bigint {
   return value & getMaxValue(bitCount);
 }
 
+export function isBitSet(value: bigint, bitIndex: number): boolean {
+  return ((value >> BigInt(bitIndex)) & 1n) === 1n;
+}
+
 export function extractFieldValue(registerValue: bigint, bitRange: BitRange): bigint {
   return truncateValue(registerValue >> BigInt(bitRange.lsb), getFieldWidth(bitRange));
 }

@@ -8,7 +8,7 @@ export type AmbiguousValue = { status: 'ambiguous'; message: string; hexValue: b
 
 export type ValueParseResult = ParseResult<bigint> | AmbiguousValue;
 
-const MAX_VALUE_TEXT_LENGTH = 200;
+export const MAX_VALUE_TEXT_LENGTH = 200;
 
 const LITERAL_PREFIXES: Record<Radix, string> = { 2: '0b', 10: '', 16: '0x' };
 const INVALID_DIGIT_PATTERNS: Record<Radix, RegExp> = { 2: /[^01]/u, 10: /[^0-9]/u, 16: /[^0-9a-fA-F]/u };

@@ -7,7 +7,11 @@ export const IdSchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9][\w-]{0,63}$/));
 /** `0x` and up to 16 upper-case digits, unpadded, so equal values have equal strings. */
 export const HexStringSchema = v.pipe(v.string(), v.regex(/^0x(?:0|[1-9A-F][0-9A-F]{0,15})$/));
 
-export const TimestampSchema = v.pipe(v.string(), v.isoTimestamp());
+export const TimestampSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.check((timestamp) => !Number.isNaN(Date.parse(timestamp))),
+);
 
 export const NameSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(MAX_NAME_LENGTH));
 

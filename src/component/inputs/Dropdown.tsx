@@ -1,0 +1,80 @@
+import noop from 'lodash/noop';
+import { useMemo, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import DropDownPicker from 'react-native-dropdown-picker';
+
+import { Icon } from '../Icon';
+import { Section } from '../layout/Section';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/tokens';
+import { TEXT_VARIANTS } from '../theme/typography';
+import { useInputStyles } from './useInputStyles';
+
+type DropdownProps<Value> = {
+  label: string;
+  /** A short constant list. Use `SelectField` for one that is long, grouped or changes. */
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+};
+
+const LABEL_PROPS = { maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE };
+
+const ExpandIcon = (): ReactNode => <Icon name="chevron-down" size={20} />;
+const CollapseIcon = (): ReactNode => <Icon name="chevron-up" size={20} />;
+const SelectedIcon = (): ReactNode => <Icon name="check" size={18} />;
+
+export function Dropdown<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: DropdownProps<Value>): ReactNode {
+  const styles = useStyles();
+  const inputStyles = useInputStyles();
+  const [isOpen, setIsOpen] = useState(false);
+  const items = useMemo(() => [...options], [options]);
+  const selectedLabel = options.find((option) => option.value === value)?.label ?? '';
+  return (
+    <Section title={label}>
+      <DropDownPicker<Value>
+        open={isOpen}
+        setOpen={setIsOpen}
+        onOpen={() => Keyboard.dismiss()}
+        items={items}
+        value={value}
+        setValue={noop}
+        onSelectItem={(item) => item.value && onChange(item.value)}
+        listMode="SCROLLVIEW"
+        dropDownDirection="BOTTOM"
+        disableBorderRadius={false}
+        maxHeight={options.length * MIN_TOUCH_SIZE + 2}
+        props={{ role: 'button', 'aria-label': `${label}, ${selectedLabel}`, 'aria-expanded': isOpen }}
+        itemProps={{ role: 'button' }}
+        labelProps={LABEL_PROPS}
+        ArrowDownIconComponent={ExpandIcon}
+        ArrowUpIconComponent={CollapseIcon}
+        TickIconComponent={SelectedIcon}
+        style={[inputStyles.box, styles.box, isOpen && inputStyles.focusedBox]}
+        textStyle={styles.text}
+        listItemContainerStyle={styles.option}
+        dropDownContainerStyle={[styles.list, { height: options.length * MIN_TOUCH_SIZE + 2 }]}
+      />
+    </Section>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  box: { gap: 0 },
+  text: { ...TEXT_VARIANTS.body, color: colors.text },
+  // In the layout flow, because Android cannot scroll a list that overflows its parent.
+  list: {
+    position: 'relative',
+    top: 0,
+    marginTop: SPACING.xs,
+    borderColor: colors.border,
+    borderRadius: RADIUS.input,
+    backgroundColor: colors.surface,
+  },
+  option: { height: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.md },
+}));

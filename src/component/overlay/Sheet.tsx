@@ -1,0 +1,88 @@
+import { useContext, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { CARD_PADDING } from '../layout/Card';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { RADIUS, SCREEN_MARGIN, SPACING } from '../theme/tokens';
+import { DismissOverlayContext } from './OverlayFrame';
+
+type SheetProps = {
+  title: string;
+  subtitle?: string;
+  /** The children are `ListRow`s, which bring their own padding. */
+  isList?: boolean;
+  /** Stays below the scrolling content. */
+  footer?: ReactNode;
+  children?: ReactNode;
+};
+
+/** The content of `overlay.showSheet`. */
+export function Sheet({ title, subtitle, isList = false, footer, children }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const dismissOverlay = useContext(DismissOverlayContext);
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}
+    >
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <AppText role="heading" variant="headline" numberOfLines={2}>
+            {title}
+          </AppText>
+          {Boolean(subtitle) && (
+            <AppText variant="caption" color="textMuted" numberOfLines={2}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        <IconButton
+          icon="close"
+          size={22}
+          color="textMuted"
+          accessibilityLabel="Close"
+          onPress={dismissOverlay}
+        />
+      </View>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+        contentContainerStyle={isList ? styles.listContent : styles.content}
+      >
+        {children}
+      </ScrollView>
+      {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 560,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SCREEN_MARGIN,
+    paddingRight: 6,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
+  },
+  titles: { flex: 1 },
+  scrollView: { flexGrow: 0 },
+  content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
+  listContent: { paddingHorizontal: SCREEN_MARGIN - CARD_PADDING },
+  footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md },
+}));
