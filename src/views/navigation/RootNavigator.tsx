@@ -1,0 +1,54 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { useMemo, type ReactNode } from 'react';
+
+import { useTheme } from '../../component/theme/ThemeProvider';
+import { useIsReduceMotionEnabled } from '../../component/theme/useIsReduceMotionEnabled';
+import { LibraryScreen } from '../Library/LibraryScreen';
+import type { RouteParams } from './routes';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+// From iOS 26, swipe-back starts anywhere on the screen and would compete with a sideways drag.
+const DRAG_SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  gestureEnabled: false,
+  fullScreenGestureEnabled: false,
+};
+
+export function RootNavigator({ initialState }: { initialState?: InitialState }): ReactNode {
+  const { isDark, colors } = useTheme();
+  const isReduceMotionEnabled = useIsReduceMotionEnabled();
+  const navigationTheme = useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [isDark, colors]);
+
+  // No screen uses `presentation: 'modal'`: iOS would draw it above the app's sheets, dialogs and toasts.
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      initialState={initialState}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: isReduceMotionEnabled ? 'none' : 'default' }}
+      >
+        <Stack.Screen name="Library" component={LibraryScreen} />
+
+        <Stack.Group screenOptions={DRAG_SCREEN_OPTIONS}>{null}</Stack.Group>
+
+        <Stack.Group
+          screenOptions={{
+            animation: isReduceMotionEnabled ? 'none' : 'fade_from_bottom',
+            animationDuration: 200,
+          }}
+        >
+          {null}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { PickedFile } from '../../api/filePicker';
+import type { BitRange } from '../../utils/bits/bitRange';
+
+/** Parameters must be JSON-serializable, so values travel as hex strings. */
+export type RouteParams = {
+  Library: undefined;
+  NewProject: { templateId?: string } | undefined;
+  TemplatePreview: { templateId: string };
+
+  Workbench: { ownerId: string };
+  FieldEditor: { ownerId: string; fieldId?: string; bitRange?: BitRange; isDraftResumed?: boolean };
+  Diagnostics: { ownerId: string };
+  Inspector: { ownerId: string };
+  Settings: { ownerId: string };
+
+  References: { projectId: string };
+  ReferenceEditor: { projectId: string; referenceId?: string; rawValue?: string; isDraftResumed?: boolean };
+  Versions: { projectId: string };
+  Merge: { projectId: string };
+  Reviews: { projectId: string };
+
+  Trace: { projectId: string };
+
+  Export: { projectId: string; versionId?: string };
+  SavedFiles: undefined;
+
+  Backups: undefined;
+  ImportBackup: { savedFileId: string } | { pickedFile: PickedFile };
+
+  ImportRegisters: undefined;
+};
+
+export type RouteProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;
+
+export function useAppNavigation(): NativeStackNavigationProp<RouteParams> {
+  return useNavigation();
+}

@@ -1,0 +1,40 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { createApp } from '../../src/App';
+import { createFakeServices } from './fakeServices';
+import { seedStorage } from './testStore';
+
+const ANIMATION_TIMEOUT_MS = 400;
+
+/** Runs pending promises, and the timers that are due within `durationMs`. */
+export async function advanceTime(durationMs = ANIMATION_TIMEOUT_MS) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/**
+ * Renders the whole app on fake services and fake timers.
+ * `routes` are the screens above the Library, such as `[{ name: 'Workbench', params: { ownerId } }]`.
+ */
+export async function renderApp({ workspace, services = createFakeServices(), routes = [] } = {}) {
+  jest.useFakeTimers();
+  if (workspace) seedStorage(services.storage, workspace);
+  const App = createApp(services);
+  render(<App initialNavigationState={{ routes: [{ name: 'Library' }, ...routes] }} />);
+  await advanceTime();
+  return { services };
+}
+
+export async function pressControl(role, name) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+/** Replaces the text of the input labelled `label`. */
+export async function enterText(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime(0);
+}
