@@ -14,8 +14,15 @@ export function diffMappings(
   baselines: readonly (readonly FieldMapping[])[],
   fields: readonly Field[],
 ): FieldChange[] {
-  const fieldChanges = uniqBy(baselines, (baseline) => JSON.stringify(baseline))
-    .flatMap((baseline) => diffFields(baseline.map(createField), fields, diffFieldMapping))
+  const fieldsById = new Map(fields.map((field) => [field.id, field]));
+  const isOutdated = ({ id, name, lsb, msb }: FieldMapping): boolean => {
+    const field = fieldsById.get(id);
+    return field?.name !== name || field.lsb !== lsb || field.msb !== msb;
+  };
+  // Many references share a baseline, so each distinct set of outdated mappings is diffed once.
+  const outdatedMappingSets = baselines.map((baseline) => baseline.filter(isOutdated));
+  const fieldChanges = uniqBy(outdatedMappingSets, (mappings) => JSON.stringify(mappings))
+    .flatMap((mappings) => diffFields(mappings.map(createField), fields, diffFieldMapping))
     .filter((fieldChange) => fieldChange.kind !== 'added');
   return sortFieldChanges(uniqBy(fieldChanges, ({ field, changes }) => field.id + JSON.stringify(changes)));
 }

@@ -1,11 +1,11 @@
-import uniqBy from 'lodash/uniqBy';
+import forOwn from 'lodash/forOwn';
 
-import { getFieldWidth, isValidRange } from '../bits/bitRange';
 import { getMaxValue } from '../bits/fieldMath';
-import { sortFields } from '../layout/sortFields';
+import { decodeFieldValue } from '../layout/decodeField';
 import type { Field } from '../model/field';
 import type { ReferenceInput } from '../model/reference';
 import type { Layout } from '../model/register';
+import { getMatchersByName } from './fieldMatchers';
 
 /** One expected value beside the value that the layout decodes. */
 export type ReferenceRow = { fieldName: string; expected: bigint } & (
@@ -23,29 +23,6 @@ export type ReferenceComparison = {
   overflowMessage: string | null;
 };
 
-/** `maxValue` is `null` when the field's range is invalid. */
-type FieldDecoder = { field: Field; shift: bigint; maxValue: bigint | null };
-
-/** Layouts are immutable, so a recheck of many references computes each shift and mask once. */
-const decoderCache = new WeakMap<Layout, Map<string, FieldDecoder>>();
-
-/** Expected values are keyed by name, so in a naming collision they refer to the most significant field. */
-export function getUniquelyNamedFields(layout: Layout): Field[] {
-  return uniqBy(sortFields(layout.fields), (field) => field.name);
-}
-
-function getDecodersByName(layout: Layout): Map<string, FieldDecoder> {
-  let decoders = decoderCache.get(layout);
-  if (decoders) return decoders;
-  decoders = new Map();
-  for (const field of getUniquelyNamedFields(layout)) {
-    const maxValue = isValidRange(field, layout.width) ? getMaxValue(getFieldWidth(field)) : null;
-    decoders.set(field.name, { field, shift: BigInt(field.lsb), maxValue });
-  }
-  decoderCache.set(layout, decoders);
-  return decoders;
-}
-
 /** Returns the field that was named `fieldName` when the reference's expected values were saved. */
 export function findBaselineField(
   reference: ReferenceInput,
@@ -56,30 +33,46 @@ export function findBaselineField(
   return layout.fields.find((field) => field.id === fieldId);
 }
 
-export function compareReference(reference: ReferenceInput, layout: Layout): ReferenceComparison {
+function createRow(
+  reference: ReferenceInput,
+  layout: Layout,
+  fieldName: string,
+  expected: bigint,
+): ReferenceRow {
+  const field = getMatchersByName(layout).get(fieldName)?.field;
+  if (!field) {
+    const renamedField = findBaselineField(reference, layout, fieldName);
+    return renamedField
+      ? { fieldName, expected, outcome: 'renamed', field: renamedField, actual: null }
+      : { fieldName, expected, outcome: 'removed', field: null, actual: null };
+  }
+  const actual = decodeFieldValue(BigInt(reference.rawValue), field, layout.width);
+  if (actual === null) return { fieldName, expected, outcome: 'invalid_range', field, actual };
+  return { fieldName, expected, outcome: actual === expected ? 'match' : 'mismatch', field, actual };
+}
+
+/** Decodes the reference with `layout`. With `rowFilter` "failing", matching rows are left out. */
+export function compareReference(
+  reference: ReferenceInput,
+  layout: Layout,
+  rowFilter: 'all' | 'failing' = 'all',
+): ReferenceComparison {
   const rawValue = BigInt(reference.rawValue);
   if (rawValue > getMaxValue(layout.width)) {
     const overflowMessage = `${reference.rawValue} no longer fits in ${layout.width} bits.`;
     return { status: 'fail', rows: [], overflowMessage };
   }
 
-  const decoders = getDecodersByName(layout);
-  const rows = Object.entries(reference.expected).map(([fieldName, expectedHex]): ReferenceRow => {
-    const expected = BigInt(expectedHex);
-    const decoder = decoders.get(fieldName);
-    if (!decoder) {
-      const field = findBaselineField(reference, layout, fieldName);
-      return field
-        ? { fieldName, expected, outcome: 'renamed', field, actual: null }
-        : { fieldName, expected, outcome: 'removed', field: null, actual: null };
+  const matchers = getMatchersByName(layout);
+  const comparison: ReferenceComparison = { status: 'pass', rows: [], overflowMessage: null };
+  forOwn(reference.expected, (expectedHex, fieldName) => {
+    const isMatch = matchers.get(fieldName)?.isMatch(rawValue, expectedHex) ?? false;
+    if (!isMatch) comparison.status = 'fail';
+    if (!isMatch || rowFilter === 'all') {
+      comparison.rows.push(createRow(reference, layout, fieldName, BigInt(expectedHex)));
     }
-    const { field, shift, maxValue } = decoder;
-    if (maxValue === null) return { fieldName, expected, outcome: 'invalid_range', field, actual: null };
-    const actual = (rawValue >> shift) & maxValue;
-    return { fieldName, expected, outcome: actual === expected ? 'match' : 'mismatch', field, actual };
   });
-  const status = rows.every((row) => row.outcome === 'match') ? 'pass' : 'fail';
-  return { status, rows, overflowMessage: null };
+  return comparison;
 }
 
 /** The text that replaces the actual value in a row whose `actual` is `null`. */

@@ -6,7 +6,8 @@ import { formatHex } from '../bits/formatValue';
 import { isReserved, type Field } from '../model/field';
 import type { ExpectedValues, ReferenceInput } from '../model/reference';
 import type { Layout } from '../model/register';
-import { findBaselineField, getUniquelyNamedFields } from './compareReference';
+import { findBaselineField } from './compareReference';
+import { getUniquelyNamedFields } from './fieldMatchers';
 
 /** Returns the fields that can have an expected value, most significant first. */
 export function getCheckableFields(layout: Layout): Field[] {

@@ -13,7 +13,7 @@ export function recheckReference(
   layout: Layout,
   checkedAt: string,
 ): ReferenceInput {
-  const { status, rows } = compareReference(reference, layout);
-  const mismatches = rows.filter((row) => row.outcome !== 'match').map(createMismatch);
+  const { status, rows } = compareReference(reference, layout, 'failing');
+  const mismatches = rows.map(createMismatch);
   return { ...reference, lastStatus: status, lastCheckedAt: checkedAt, mismatches };
 }

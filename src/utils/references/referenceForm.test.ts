@@ -1,0 +1,61 @@
+import { buildField, buildLayout } from '../../../test/support/layoutFactories';
+import { createReference } from './createReference';
+import {
+  convertReferenceToForm,
+  createReferenceForm,
+  parseReferenceForm,
+  setFormRawValue,
+} from './referenceForm';
+
+const LAYOUT = buildLayout(16, ['EN[0]', 'MODE[6:4]', buildField('RSVD[15:8]', { access: 'RSVD' })]);
+const FORM = { name: 'Capture', rawValue: '0x0031', expected: { MODE: '7', EN: '1' } };
+
+test('a new form is pre-filled from the decode, without reserved fields that are 0', () => {
+  expect(createReferenceForm(LAYOUT, 0x30n)).toEqual({
+    name: '',
+    rawValue: '0x0030',
+    expected: { MODE: '3', EN: '0' },
+  });
+});
+
+test('a reserved field is pre-filled when the raw value sets one of its bits', () => {
+  expect(createReferenceForm(LAYOUT, 0x8030n).expected).toEqual({ RSVD: '128', MODE: '3', EN: '0' });
+});
+
+test('a different raw value pre-fills the expected values again', () => {
+  expect(setFormRawValue(FORM, '50', LAYOUT).expected).toEqual({ MODE: '5', EN: '0' });
+});
+
+test.each(['0x31', '0xZZ', '0x10000', ''])('raw value text %j keeps the typed expected values', (text) => {
+  expect(setFormRawValue(FORM, text, LAYOUT)).toEqual({ ...FORM, rawValue: text });
+});
+
+test('the form of a saved reference keeps the expected value of a renamed field', () => {
+  const reference = createReference('project-1', parseReferenceForm(FORM, LAYOUT).values, LAYOUT);
+  const layout = buildLayout(16, [buildField('MODE[6:4]', { name: 'SPEED' })]);
+  expect(convertReferenceToForm(reference, layout).expected).toEqual({ SPEED: '7' });
+});
+
+test('parsing stores canonical hex and omits blank expected values', () => {
+  const form = { name: ' Capture ', rawValue: '00_31h', expected: { MODE: '0x3', EN: ' ' } };
+  expect(parseReferenceForm(form, LAYOUT).values).toEqual({
+    name: 'Capture',
+    rawValue: '0x31',
+    expected: { MODE: '0x3' },
+  });
+});
+
+test.each([
+  [{ name: '' }, { nameError: 'Enter a name.' }],
+  [
+    { rawValue: '0x10000' },
+    { rawValueError: '0x10000 doesn’t fit in 16 bits. The largest value is 0xFFFF.' },
+  ],
+  [{ expected: { MODE: '8' } }, { expectedError: 'Correct the expected value of MODE.' }],
+  [{ expected: {} }, { expectedError: 'Enter an expected value for at least one field.' }],
+])('parsing %j reports %j', (overrides, expectedErrors) => {
+  expect(parseReferenceForm({ ...FORM, ...overrides }, LAYOUT)).toMatchObject({
+    values: null,
+    ...expectedErrors,
+  });
+});

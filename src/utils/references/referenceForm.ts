@@ -1,0 +1,88 @@
+import mapValues from 'lodash/mapValues';
+
+import { getFieldWidth } from '../bits/bitRange';
+import { formatHex } from '../bits/formatValue';
+import { parseHexValue, parseValue, type ValueParseResult } from '../bits/parseValue';
+import type { ParseResult } from '../errors/parseResult';
+import type { Field } from '../model/field';
+import type { ExpectedValues, ReferenceInput } from '../model/reference';
+import type { ReferenceForm } from '../model/referenceForm';
+import type { Layout } from '../model/register';
+import { parseName } from '../text/names';
+import type { ReferenceValues } from './createReference';
+import { decodeExpectedValues, getCheckableFields, migrateExpectedValues } from './expectedValues';
+
+function formatExpectedValues(expected: ExpectedValues): ReferenceForm['expected'] {
+  return mapValues(expected, (expectedHex) => BigInt(expectedHex).toString());
+}
+
+export function createReferenceForm(layout: Layout, rawValue: bigint): ReferenceForm {
+  return {
+    name: '',
+    rawValue: formatHex(rawValue, layout.width),
+    expected: formatExpectedValues(decodeExpectedValues(layout, rawValue)),
+  };
+}
+
+export function convertReferenceToForm(reference: ReferenceInput, layout: Layout): ReferenceForm {
+  return {
+    name: reference.name,
+    rawValue: formatHex(BigInt(reference.rawValue), layout.width),
+    expected: formatExpectedValues(migrateExpectedValues(reference, layout).expected),
+  };
+}
+
+/** Sets the raw value's text, and pre-fills the expected values again if it is a different valid value. */
+export function setFormRawValue(form: ReferenceForm, rawValue: string, layout: Layout): ReferenceForm {
+  const previous = parseHexValue(form.rawValue, layout.width);
+  const next = parseHexValue(rawValue, layout.width);
+  if (next.status !== 'valid' || (previous.status === 'valid' && previous.value === next.value)) {
+    return { ...form, rawValue };
+  }
+  return { ...form, rawValue, expected: formatExpectedValues(decodeExpectedValues(layout, next.value)) };
+}
+
+/** Returns `null` for blank text, which leaves the field unchecked. */
+export function parseExpectedValue(text: string, field: Field): ValueParseResult | null {
+  return text.trim() === '' ? null : parseValue(text, 10, getFieldWidth(field));
+}
+
+export type ParsedReferenceForm = {
+  /** `null` while the form has any error. */
+  values: ReferenceValues | null;
+  nameError: string | null;
+  rawValueError: string | null;
+  /** Concerns the expected values as a whole. `parseExpectedValue` gives the error of one input. */
+  expectedError: string | null;
+};
+
+function parseExpectedValues(form: ReferenceForm, layout: Layout): ParseResult<ExpectedValues> {
+  const expected: ExpectedValues = {};
+  for (const field of getCheckableFields(layout)) {
+    const parsed = parseExpectedValue(form.expected[field.name] ?? '', field);
+    if (parsed === null) continue;
+    if (parsed.status !== 'valid') {
+      return { status: 'invalid', message: `Correct the expected value of ${field.name}.` };
+    }
+    expected[field.name] = formatHex(parsed.value);
+  }
+  if (Object.keys(expected).length === 0) {
+    return { status: 'invalid', message: 'Enter an expected value for at least one field.' };
+  }
+  return { status: 'valid', value: expected };
+}
+
+export function parseReferenceForm(form: ReferenceForm, layout: Layout): ParsedReferenceForm {
+  const name = parseName(form.name);
+  const rawValue = parseHexValue(form.rawValue, layout.width);
+  const expected = parseExpectedValues(form, layout);
+  const isValid = name.status === 'valid' && rawValue.status === 'valid' && expected.status === 'valid';
+  return {
+    values: isValid
+      ? { name: name.value, rawValue: formatHex(rawValue.value), expected: expected.value }
+      : null,
+    nameError: name.status === 'valid' ? null : name.message,
+    rawValueError: rawValue.status === 'valid' ? null : rawValue.message,
+    expectedError: expected.status === 'valid' ? null : expected.message,
+  };
+}
