@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy';
 
+import { describeLayout } from '../layout/describeLayout';
 import type { Project } from '../model/project';
 import type { ProjectBundle } from '../model/projectBundle';
 import type { Layout } from '../model/register';
@@ -20,6 +21,12 @@ export function getItemRecord(item: BackupItem): Project | Template {
   return item.kind === 'project' ? item.bundle.project : item.template;
 }
 
+export function getItemLayout(item: BackupItem): Layout {
+  return item.kind === 'project'
+    ? { width: item.bundle.project.width, fields: item.bundle.fields }
+    : item.template;
+}
+
 /** Returns every project and user template, in one pass over each collection. */
 export function listBackupItems(collections: BackupCollections): BackupItem[] {
   const referencesByProjectId = groupBy(Object.values(collections.references), 'projectId');
@@ -38,16 +45,13 @@ export function listBackupItems(collections: BackupCollections): BackupItem[] {
   ];
 }
 
-export function formatLayoutSummary({ width, fields }: Layout): string {
-  return `${width}-bit · ${formatCount(fields.length, 'field')}`;
-}
-
 /** Formats "32-bit · 8 fields · 3 versions" or "Template · 16-bit · 6 fields". */
 export function formatItemSummary(item: BackupItem): string {
-  if (item.kind === 'template') return `Template · ${formatLayoutSummary(item.template)}`;
-  const { project, fields, versions, references, reviews } = item.bundle;
+  const layoutSummary = describeLayout(getItemLayout(item));
+  if (item.kind === 'template') return `Template · ${layoutSummary}`;
+  const { versions, references, reviews } = item.bundle;
   const childCounts = Object.entries({ version: versions, reference: references, review: reviews })
     .filter(([, records]) => records.length > 0)
     .map(([noun, records]) => formatCount(records.length, noun));
-  return [formatLayoutSummary({ width: project.width, fields }), ...childCounts].join(' · ');
+  return [layoutSummary, ...childCounts].join(' · ');
 }

@@ -1,5 +1,5 @@
-import { formatLayoutSummary } from '../backup/backupItem';
 import { UserFacingError } from '../errors/UserFacingError';
+import { describeLayout } from '../layout/describeLayout';
 import type { Register } from '../model/register';
 import type { Task } from '../tasks/runTask';
 import { formatCount } from '../text/formatCount';
@@ -42,7 +42,7 @@ export function* createRegisterImportSource(
     items.push({
       key: formatItemKey(occurrenceIndex, contentHash),
       name: register.name,
-      summary: formatLayoutSummary(register),
+      summary: describeLayout(register),
       content: { kind: 'register', register },
     });
     yield items.length / registers.length;

@@ -7,6 +7,8 @@ import { useMemo, type ReactNode } from 'react';
 
 import { useTheme } from '../../component/theme/ThemeProvider';
 import { useIsReduceMotionEnabled } from '../../component/theme/useIsReduceMotionEnabled';
+import { BackupsScreen } from '../Backups/BackupsScreen';
+import { ImportBackupScreen } from '../ImportBackup/ImportBackupScreen';
 import { LibraryScreen } from '../Library/LibraryScreen';
 import type { RouteParams } from './routes';
 
@@ -37,6 +39,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         screenOptions={{ headerShown: false, animation: isReduceMotionEnabled ? 'none' : 'default' }}
       >
         <Stack.Screen name="Library" component={LibraryScreen} />
+        <Stack.Screen name="Backups" component={BackupsScreen} />
 
         <Stack.Group screenOptions={DRAG_SCREEN_OPTIONS}>{null}</Stack.Group>
 
@@ -46,7 +49,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
             animationDuration: 200,
           }}
         >
-          {null}
+          <Stack.Screen name="ImportBackup" component={ImportBackupScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

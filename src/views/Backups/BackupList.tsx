@@ -1,0 +1,112 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../component/AppText';
+import { EmptyState } from '../../component/EmptyState';
+import { LayoutStrip } from '../../component/fields/LayoutStrip';
+import { CheckboxRow } from '../../component/inputs/Checkbox';
+import { SearchField } from '../../component/inputs/SearchField';
+import { RowGroup } from '../../component/layout/Card';
+import { FixedContent } from '../../component/layout/FixedContent';
+import { List } from '../../component/layout/List';
+import { Notice } from '../../component/Notice';
+import { SPACING } from '../../component/theme/tokens';
+import {
+  formatItemSummary,
+  getItemLayout,
+  getItemRecord,
+  type BackupItem,
+} from '../../utils/backup/backupItem';
+import { getBackupSizeBytes } from '../../utils/backup/splitBackup';
+import { formatByteSize } from '../../utils/text/byteSize';
+import { formatInteger } from '../../utils/text/formatCount';
+import type { BackupSelection } from './useBackupSelection';
+
+function ItemRow({ item, selection }: { item: BackupItem; selection: BackupSelection }): ReactNode {
+  const { name } = getItemRecord(item);
+  const sizeBytes = selection.getSizeBytes(item);
+  return (
+    <CheckboxRow
+      title={name}
+      accessibilityLabel={item.kind === 'template' ? `${name}, template` : name}
+      isChecked={selection.isSelected(item)}
+      onChange={(isChecked) => selection.setSelected([item], isChecked)}
+    >
+      <View style={styles.strip}>
+        <LayoutStrip layout={getItemLayout(item)} />
+      </View>
+      <View style={styles.details}>
+        <AppText variant="small" color="textMuted" style={styles.summary}>
+          {formatItemSummary(item)}
+        </AppText>
+        <AppText variant="small" color="textMuted">
+          {sizeBytes !== undefined && formatByteSize(sizeBytes)}
+        </AppText>
+      </View>
+    </CheckboxRow>
+  );
+}
+
+function describeSelection({ items, selectedCount, selectedItems }: BackupSelection): string {
+  if (selectedCount === 0) return 'Nothing selected';
+  const size = selectedItems ? formatByteSize(getBackupSizeBytes(selectedItems)) : 'Measuring…';
+  return `${formatInteger(selectedCount)} of ${formatInteger(items.length)} selected · ${size}`;
+}
+
+type BackupListProps = { selection: BackupSelection; notices: ReactNode; ref: Ref<FlashListRef<BackupItem>> };
+
+export function BackupList({ selection, notices, ref }: BackupListProps): ReactNode {
+  const [searchText, setSearchText] = useState('');
+  const query = searchText.trim().toLowerCase();
+  const matches = selection.items.filter((item) => getItemRecord(item).name.toLowerCase().includes(query));
+
+  const header = (
+    <>
+      {notices}
+      {query === '' && (
+        <Notice
+          title="Your work is only on this phone"
+          message="The phone’s cloud backup doesn’t include it. Export a backup and keep it somewhere else."
+        />
+      )}
+      {matches.length > 0 ? (
+        <RowGroup>
+          <CheckboxRow
+            title={query === '' ? 'Select all' : 'Select all matches'}
+            subtitle={describeSelection(selection)}
+            isChecked={matches.every(selection.isSelected)}
+            onChange={(isChecked) => selection.setSelected(matches, isChecked)}
+          />
+        </RowGroup>
+      ) : (
+        <EmptyState
+          icon="magnify"
+          title="No matches"
+          message="No project or template has that name. Try a shorter search."
+        />
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <FixedContent>
+        <SearchField label="Search projects and templates" value={searchText} onChangeText={setSearchText} />
+      </FixedContent>
+      <List
+        ref={ref}
+        items={matches}
+        getKey={(item) => getItemRecord(item).id}
+        renderItem={(item) => <ItemRow item={item} selection={selection} />}
+        header={header}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { paddingVertical: SPACING.xs },
+  details: { flexDirection: 'row', gap: SPACING.sm },
+  summary: { flex: 1 },
+});

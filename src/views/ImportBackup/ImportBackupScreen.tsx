@@ -1,0 +1,72 @@
+import { useCallback, type ReactNode } from 'react';
+
+import { Button } from '../../component/Button';
+import { EmptyState } from '../../component/EmptyState';
+import { LabeledProgress } from '../../component/LabeledProgress';
+import { Card } from '../../component/layout/Card';
+import { FixedContent } from '../../component/layout/FixedContent';
+import { readBackup } from '../../redux/backups/readBackup';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectSavedFile } from '../../redux/savedFiles/savedFileSelectors';
+import { getUserMessage } from '../../utils/errors/UserFacingError';
+import type { TaskOptions } from '../../utils/tasks/runTask';
+import { ImportJobView } from '../ImportJob/ImportJobView';
+import type { RouteProps } from '../navigation/routes';
+import { AppScreen } from '../shared/AppScreen';
+import { useTaskState } from '../shared/useTaskState';
+import { BackupSummary } from './BackupSummary';
+import { usePickBackup } from './usePickBackup';
+
+const TITLE = 'Import backup';
+const READ_FAILURE_MESSAGE =
+  'The file couldn’t be read. If it’s on a cloud drive, download it to this phone first.';
+
+export function ImportBackupScreen({ navigation, route: { params } }: RouteProps<'ImportBackup'>): ReactNode {
+  const dispatch = useAppDispatch();
+  const pickBackup = usePickBackup();
+  const file = useAppSelector((state) =>
+    'pickedFile' in params ? params.pickedFile : selectSavedFile(state, params.savedFileId),
+  );
+  const reading = useTaskState(
+    useCallback(
+      async (options: TaskOptions) => {
+        if (!file) throw new Error('params.savedFileId must be the id of a saved file');
+        return dispatch(readBackup(file, options));
+      },
+      [dispatch, file],
+    ),
+  );
+
+  if (reading.status === 'completed') {
+    return (
+      <ImportJobView
+        title={TITLE}
+        source={reading.result.source}
+        itemNoun="item"
+        summary={<BackupSummary backup={reading.result} />}
+        onCancel={() => navigation.goBack()}
+        onDone={() => navigation.popToTop()}
+      />
+    );
+  }
+
+  return (
+    <AppScreen title={TITLE} subtitle={file?.name} backIcon="close">
+      {reading.status === 'running' ? (
+        <FixedContent>
+          <Card>
+            <LabeledProgress label="Checking the backup" progress={reading.progress} />
+          </Card>
+        </FixedContent>
+      ) : (
+        <EmptyState
+          icon="file-alert-outline"
+          title="Nothing was imported"
+          message={getUserMessage(reading.error, READ_FAILURE_MESSAGE)}
+        >
+          <Button label="Choose another file" onPress={pickBackup} />
+        </EmptyState>
+      )}
+    </AppScreen>
+  );
+}
