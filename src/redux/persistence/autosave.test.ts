@@ -1,3 +1,4 @@
+import { flushPromises } from '../../../test/support/flushPromises';
 import { buildProjectBundle, buildVersion, buildWorkspace } from '../../../test/support/recordFactories';
 import { openTestStore, restartTestStore } from '../../../test/support/testStore';
 import { editLayout } from '../layout/editLayout';
@@ -24,9 +25,6 @@ const getStoredValue = () => JSON.parse(services.storage.entries.get('projects:p
 const getWriteCount = () => services.storage.getWriteOperations().length;
 const getSaveStatus = () => selectSaveStatus(store.getState());
 const isBannerVisible = () => selectIsSaveBannerVisible(store.getState());
-
-/** Runs promise callbacks but no timer, as Android does in the background. */
-const flushPromises = () => new Promise(jest.requireActual('node:timers').setImmediate);
 
 async function emitAppStatus(status) {
   services.appState.emitStatus(status);

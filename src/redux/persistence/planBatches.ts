@@ -47,9 +47,10 @@ export function planBatches(
     .map(([key]): StorageEntry => [key, TOMBSTONE]);
   const orderedEntries = [SCHEMA_VERSION_ENTRY, ...newProjectTombstones, ...sortBy(entries, getWriteOrder)];
 
-  // The last batch is full, so that imported items and their import job share a transaction.
-  return [
-    ...chunk(orderedEntries.slice(0, -MAX_BATCH_KEY_COUNT), MAX_BATCH_KEY_COUNT),
-    orderedEntries.slice(-MAX_BATCH_KEY_COUNT),
-  ];
+  // A transaction of their own keeps imported items with their import job, and a project with its fields.
+  const finalEntryCount = entries.filter((entry) => getWriteOrder(entry) >= WRITE_ORDER.fields).length;
+  const finalEntries = orderedEntries.splice(
+    orderedEntries.length - Math.min(finalEntryCount, MAX_BATCH_KEY_COUNT),
+  );
+  return [orderedEntries, finalEntries].flatMap((part) => chunk(part, MAX_BATCH_KEY_COUNT));
 }
