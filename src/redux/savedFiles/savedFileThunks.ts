@@ -5,8 +5,9 @@ import { FILE_TYPES, type GeneratedFile } from '../../utils/files/generatedFile'
 import { createId } from '../../utils/model/createId';
 import { createTimestamp } from '../../utils/model/primitives';
 import type { SavedFile } from '../../utils/model/savedFile';
+import { retrySave } from '../persistence/saveThunks';
 import type { AppThunk } from '../types';
-import { createFile } from './createFile';
+import { createFile, discardEntry } from './createFile';
 import { sendFile, type FileDestination } from './outgoingFiles';
 import { savedFileAdded, savedFileDeleted } from './savedFilesSlice';
 
@@ -42,7 +43,15 @@ export function saveGeneratedFile(
     const name = sanitizeFileName(file.name);
     const savedFile = { id, name, kind: file.kind, projectId, path, sizeBytes, createdAt: createTimestamp() };
     dispatch(savedFileAdded({ savedFile }));
-    return savedFile;
+    if (await dispatch(retrySave())) return savedFile;
+
+    // Without a stored record, the next launch could neither list nor delete the file.
+    dispatch(savedFileDeleted({ savedFileId: id }));
+    await discardEntry(fileSystem, getLocation(path));
+    throw new UserFacingError(
+      `Failed to store the record of ${path}`,
+      'The file couldn’t be added to Saved Files. Free some space and try again, or share it instead.',
+    );
   };
 }
 

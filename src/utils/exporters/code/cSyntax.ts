@@ -16,7 +16,7 @@ export function formatMacroName(symbolPrefix: string, name: string): string {
 }
 
 /** Inserts a space into each trigraph and comment delimiter. */
-function escapeCommentLine(line: string): string {
+export function escapeCommentLine(line: string): string {
   return line.replace(/\?\?(?=[=/'()!<>-])|\*(?=\/)|\/(?=\*)/g, '$& ');
 }
 

@@ -6,7 +6,7 @@ import type { Access } from '../../model/access';
 import { isReserved, type Field } from '../../model/field';
 import type { Register } from '../../model/register';
 import { deriveSymbolPrefix } from '../../model/symbolPrefix';
-import { describeNumberFormat } from '../text/descriptions';
+import { describeNumberFormat } from '../../numberFormat/describeNumberFormat';
 import { joinBlocks } from '../text/plainText';
 import { escapeXml, XML_DECLARATION } from '../text/xmlText';
 import { validateCodeLayout } from './blockingErrors';

@@ -1,11 +1,9 @@
-import { isValidRange } from '../../bits/bitRange';
-import { getFieldMask } from '../../bits/fieldMath';
-import { formatHex } from '../../bits/formatValue';
 import { diagnoseLayout } from '../../layout/diagnostics/diagnoseLayout';
 import type { Diagnostic } from '../../layout/diagnostics/diagnostic';
 import { sortFields } from '../../layout/sortFields';
 import type { Field } from '../../model/field';
 import type { Register } from '../../model/register';
+import { formatMask } from '../text/descriptions';
 import { addByteOrderMark, formatCsvRows } from './csvText';
 import { FIELD_CSV_COLUMN_TITLES, formatChoicesCell, type FieldCsvColumn } from './fieldCsvFormat';
 
@@ -19,7 +17,7 @@ function createRecord(field: Field, width: number, diagnostics: Diagnostic[]): F
     name: field.name,
     msb: String(field.msb),
     lsb: String(field.lsb),
-    mask: isValidRange(field, width) ? formatHex(getFieldMask(field), width) : '',
+    mask: formatMask(field, width),
     access: field.access,
     resetValue: field.resetValue ?? '',
     description: field.description,

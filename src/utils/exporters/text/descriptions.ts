@@ -1,27 +1,14 @@
+import { isValidRange, type BitRange } from '../../bits/bitRange';
+import { getFieldMask, getMaxValue } from '../../bits/fieldMath';
 import { formatHex } from '../../bits/formatValue';
 import type { Diagnostic } from '../../layout/diagnostics/diagnostic';
-import type { NumberFormat } from '../../model/field';
-import type { Register } from '../../model/register';
+import { getRegisterReset } from '../../layout/resetValue';
+import type { Layout, Register } from '../../model/register';
 
 // Wording that several formats share. Every result is unescaped text.
 
-const ENCODING_NAMES: Record<NumberFormat['encoding'], string> = {
-  unsigned: 'Unsigned',
-  signed: "Two's complement",
-  float: 'IEEE 754',
-};
-
-/** "Two's complement, scale 0.0625, offset -40, in °C" */
-export function describeNumberFormat({ encoding, scale, valueOffset, unit }: NumberFormat): string {
-  const phrases = [ENCODING_NAMES[encoding]];
-  if (scale !== '1') phrases.push(`scale ${scale}`);
-  if (valueOffset !== '0') phrases.push(`offset ${valueOffset}`);
-  if (unit !== '') phrases.push(`in ${unit}`);
-  return phrases.join(', ');
-}
-
 /** Pads an address to whole bytes: "0x0F", "0x40020008". */
-export function formatAddress(address: string): string {
+function formatAddress(address: string): string {
   const digitCount = address.length - '0x'.length;
   return formatHex(BigInt(address), Math.ceil(digitCount / 2) * 8);
 }
@@ -35,4 +22,20 @@ export function describeRegister({ width, groupName, address }: Register): strin
 /** "Error: Overlap on bit 6. MODE [6:4] and READY [6] both claim it." */
 export function describeDiagnostic({ severity, title, message }: Diagnostic): string {
   return `${severity === 'error' ? 'Error' : 'Warning'}: ${title}. ${message}`;
+}
+
+/** Pads the mask to `width` bits. A range that is invalid for `width` has no mask: the result is empty. */
+export function formatMask(bitRange: BitRange, width: number): string {
+  return isValidRange(bitRange, width) ? formatHex(getFieldMask(bitRange), width) : '';
+}
+
+/** "Reset value: 0x0020 (known bits: 0x00FF)." `formatValue` marks up each hex value. */
+export function describeReset(layout: Layout, formatValue: (hexValue: string) => string = String): string {
+  const { value, knownMask } = getRegisterReset(layout);
+  if (knownMask === 0n) return 'Reset value: unknown.';
+  const isFullyKnown = knownMask === getMaxValue(layout.width);
+  const knownBits = isFullyKnown
+    ? 'all bits known'
+    : `known bits: ${formatValue(formatHex(knownMask, layout.width))}`;
+  return `Reset value: ${formatValue(formatHex(value, layout.width))} (${knownBits}).`;
 }

@@ -26,13 +26,13 @@ export function escapeMarkdown(text: string): string {
 /** Escapes user text as paragraphs that keep their line breaks. */
 export function formatParagraphs(text: string): string[] {
   return splitTextLines(text).map(
-    (line, index, lines) => escapeMarkdownLine(line) + (line && lines[index + 1] ? '<br>' : ''),
+    (line, index, lines) => escapeMarkdownLine(line) + (line && lines[index + 1] ? '\\' : ''),
   );
 }
 
-/** `text` must be an identifier or a number: it is not escaped. */
+/** `text` must be an identifier or a number: it is not escaped. Empty text stays empty. */
 export function formatCodeSpan(text: string): string {
-  return `\`${text}\``;
+  return text && `\`${text}\``;
 }
 
 export function formatHeading(depth: number, markdown: string): string[] {

@@ -1,0 +1,8 @@
+const baseConfig = require('../../jest.config');
+
+module.exports = {
+  ...baseConfig,
+  rootDir: '../..',
+  roots: ['<rootDir>/test/conformance'],
+  testPathIgnorePatterns: [],
+};
