@@ -8,7 +8,7 @@
     />
     <meta name="color-scheme" content="light dark" />
     <title>Maskwork</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="../assets/icon.svg" />
     <link rel="stylesheet" href="./styles.css" />
   </head>
   <body>

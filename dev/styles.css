@@ -51,3 +51,8 @@ body,
 #root {
   display: flex;
 }
+
+/* expo-checkbox fills an unchecked box with white only in the browser. A checked box has an inline color. */
+input[type='checkbox'] + div {
+  background-color: transparent;
+}
