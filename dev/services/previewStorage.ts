@@ -41,6 +41,8 @@ export function createPreviewStorage(store: UseStore, faults: Faults): StorageSe
     async setMany(entries) {
       await simulateStorageWriteFaults(faults);
       await setMany(Object.entries(entries), store);
+      // The first write after a failed load is the repair, and the repaired records must load.
+      if (faults.workspace === 'damaged') faults.workspace = null;
     },
     async removeMany(entryKeys) {
       await simulateStorageWriteFaults(faults);
