@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { ReferenceInput, ReferenceStatus } from '../../utils/model/reference';
+import type { ReferenceInput } from '../../utils/model/reference';
+import { countStatuses } from '../../utils/references/countStatuses';
 import { createProjectRecordsSelector } from '../projects/createProjectRecordsSelector';
 import type { RootState } from '../types';
 
@@ -27,8 +28,4 @@ export const selectProjectReferences = createProjectRecordsSelector(
   sortByName,
 );
 
-export const selectReferenceStatusCounts = createSelector([selectProjectReferences], (references) => {
-  const statusCounts: Record<ReferenceStatus, number> = { unchecked: 0, pass: 0, fail: 0, stale: 0 };
-  for (const reference of references) statusCounts[reference.lastStatus]++;
-  return statusCounts;
-});
+export const selectReferenceStatusCounts = createSelector([selectProjectReferences], countStatuses);

@@ -1,6 +1,7 @@
 import isEqual from 'lodash/isEqual';
 
 import { createTimestamp } from '../../utils/model/primitives';
+import { countStatuses, type StatusCounts } from '../../utils/references/countStatuses';
 import { createReference, type ReferenceValues } from '../../utils/references/createReference';
 import { decodeCheckedFields } from '../../utils/references/expectedValues';
 import { recheckReference } from '../../utils/references/recheckReference';
@@ -21,7 +22,8 @@ export function saveReference(projectId: string, values: ReferenceValues, refere
   };
 }
 
-export function recheckReferences(projectId: string): AppThunk {
+/** Rechecks every reference of the project, and returns how many have each status. */
+export function recheckReferences(projectId: string): AppThunk<StatusCounts> {
   return (dispatch, getState) => {
     const layout = selectLayout(getState(), projectId);
     const checkedAt = createTimestamp();
@@ -29,6 +31,7 @@ export function recheckReferences(projectId: string): AppThunk {
       recheckReference(reference, layout, checkedAt),
     );
     dispatch(referencesSaved({ references }));
+    return countStatuses(references);
   };
 }
 

@@ -27,7 +27,7 @@ export type MergePlan = {
   addedFields: Field[];
 };
 
-function findConflicts(field: Field, layout: Layout): MergeConflict[] {
+export function findConflicts(field: Field, layout: Layout): MergeConflict[] {
   if (!isValidRange(field, layout.width)) {
     const message =
       field.lsb > field.msb ? 'Its LSB is above its MSB.' : `Doesn’t fit in ${layout.width} bits.`;

@@ -20,3 +20,7 @@ export const ReviewRecordSchema = v.object({
   updatedAt: TimestampSchema,
 });
 export type ReviewRecord = v.InferOutput<typeof ReviewRecordSchema>;
+
+export function isBlankItem({ text }: ChecklistItem): boolean {
+  return text.trim() === '';
+}

@@ -53,3 +53,13 @@ export function decodeCheckedFields(reference: ReferenceInput, layout: Layout): 
   const fields = getCheckableFields(layout).filter((field) => field.name in expected);
   return decodeFields(fields, BigInt(reference.rawValue));
 }
+
+/** Returns the fields whose expected value `decodeCheckedFields` changes or drops. A rename alone keeps it. */
+export function findOverwrittenFieldNames(reference: ReferenceInput, layout: Layout): string[] {
+  const { expected, droppedFieldNames } = migrateExpectedValues(reference, layout);
+  const decoded = decodeCheckedFields(reference, layout);
+  const changedFieldNames = Object.keys(decoded).filter(
+    (fieldName) => decoded[fieldName] !== expected[fieldName],
+  );
+  return [...changedFieldNames, ...droppedFieldNames];
+}

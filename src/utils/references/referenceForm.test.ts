@@ -49,7 +49,7 @@ test.each([
   [{ name: '' }, { nameError: 'Enter a name.' }],
   [
     { rawValue: '0x10000' },
-    { rawValueError: '0x10000 doesn’t fit in 16 bits. The largest value is 0xFFFF.' },
+    { rawValue: { message: '0x10000 doesn’t fit in 16 bits. The largest value is 0xFFFF.' } },
   ],
   [{ expected: { MODE: '8' } }, { expectedError: 'Correct the expected value of MODE.' }],
   [{ expected: {} }, { expectedError: 'Enter an expected value for at least one field.' }],

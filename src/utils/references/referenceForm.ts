@@ -1,9 +1,8 @@
-import mapValues from 'lodash/mapValues';
-
 import { getFieldWidth } from '../bits/bitRange';
 import { formatHex } from '../bits/formatValue';
 import { parseHexValue, parseValue, type ValueParseResult } from '../bits/parseValue';
 import type { ParseResult } from '../errors/parseResult';
+import { formatFieldValue } from '../layout/decodeField';
 import type { Field } from '../model/field';
 import type { ExpectedValues, ReferenceInput } from '../model/reference';
 import type { ReferenceForm } from '../model/referenceForm';
@@ -12,15 +11,20 @@ import { parseName } from '../text/names';
 import type { ReferenceValues } from './createReference';
 import { decodeExpectedValues, getCheckableFields, migrateExpectedValues } from './expectedValues';
 
-function formatExpectedValues(expected: ExpectedValues): ReferenceForm['expected'] {
-  return mapValues(expected, (expectedHex) => BigInt(expectedHex).toString());
+function formatExpectedValues(expected: ExpectedValues, layout: Layout): ReferenceForm['expected'] {
+  const texts: ReferenceForm['expected'] = {};
+  for (const field of getCheckableFields(layout)) {
+    const expectedHex = expected[field.name];
+    if (expectedHex) texts[field.name] = formatFieldValue(field, BigInt(expectedHex));
+  }
+  return texts;
 }
 
 export function createReferenceForm(layout: Layout, rawValue: bigint): ReferenceForm {
   return {
     name: '',
     rawValue: formatHex(rawValue, layout.width),
-    expected: formatExpectedValues(decodeExpectedValues(layout, rawValue)),
+    expected: formatExpectedValues(decodeExpectedValues(layout, rawValue), layout),
   };
 }
 
@@ -28,7 +32,7 @@ export function convertReferenceToForm(reference: ReferenceInput, layout: Layout
   return {
     name: reference.name,
     rawValue: formatHex(BigInt(reference.rawValue), layout.width),
-    expected: formatExpectedValues(migrateExpectedValues(reference, layout).expected),
+    expected: formatExpectedValues(migrateExpectedValues(reference, layout).expected, layout),
   };
 }
 
@@ -39,7 +43,11 @@ export function setFormRawValue(form: ReferenceForm, rawValue: string, layout: L
   if (next.status !== 'valid' || (previous.status === 'valid' && previous.value === next.value)) {
     return { ...form, rawValue };
   }
-  return { ...form, rawValue, expected: formatExpectedValues(decodeExpectedValues(layout, next.value)) };
+  return {
+    ...form,
+    rawValue,
+    expected: formatExpectedValues(decodeExpectedValues(layout, next.value), layout),
+  };
 }
 
 /** Returns `null` for blank text, which leaves the field unchecked. */
@@ -51,7 +59,7 @@ export type ParsedReferenceForm = {
   /** `null` while the form has any error. */
   values: ReferenceValues | null;
   nameError: string | null;
-  rawValueError: string | null;
+  rawValue: ValueParseResult;
   /** Concerns the expected values as a whole. `parseExpectedValue` gives the error of one input. */
   expectedError: string | null;
 };
@@ -82,7 +90,7 @@ export function parseReferenceForm(form: ReferenceForm, layout: Layout): ParsedR
       ? { name: name.value, rawValue: formatHex(rawValue.value), expected: expected.value }
       : null,
     nameError: name.status === 'valid' ? null : name.message,
-    rawValueError: rawValue.status === 'valid' ? null : rawValue.message,
+    rawValue,
     expectedError: expected.status === 'valid' ? null : expected.message,
   };
 }

@@ -10,6 +10,15 @@ import { useIsReduceMotionEnabled } from '../../component/theme/useIsReduceMotio
 import { BackupsScreen } from '../Backups/BackupsScreen';
 import { ImportBackupScreen } from '../ImportBackup/ImportBackupScreen';
 import { LibraryScreen } from '../Library/LibraryScreen';
+import { MergeFieldsScreen } from '../Merge/MergeFieldsScreen';
+import { MergeScreen } from '../Merge/MergeScreen';
+import { ReferenceEditorScreen } from '../ReferenceEditor/ReferenceEditorScreen';
+import { ReferencesScreen } from '../References/ReferencesScreen';
+import { ReviewEditorScreen } from '../ReviewEditor/ReviewEditorScreen';
+import { ReviewLinksScreen } from '../ReviewEditor/ReviewLinksScreen';
+import { ReviewsScreen } from '../Reviews/ReviewsScreen';
+import { VersionComparisonScreen } from '../VersionComparison/VersionComparisonScreen';
+import { VersionsScreen } from '../Versions/VersionsScreen';
 import type { RouteParams } from './routes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -41,6 +50,15 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         <Stack.Screen name="Library" component={LibraryScreen} />
         <Stack.Screen name="Backups" component={BackupsScreen} />
 
+        <Stack.Screen name="References" component={ReferencesScreen} />
+        <Stack.Screen name="Versions" component={VersionsScreen} />
+        <Stack.Screen name="VersionComparison" component={VersionComparisonScreen} />
+        <Stack.Screen name="Merge" component={MergeScreen} />
+        <Stack.Screen name="MergeFields" component={MergeFieldsScreen} />
+        <Stack.Screen name="Reviews" component={ReviewsScreen} />
+        <Stack.Screen name="ReviewEditor" component={ReviewEditorScreen} />
+        <Stack.Screen name="ReviewLinks" component={ReviewLinksScreen} />
+
         <Stack.Group screenOptions={DRAG_SCREEN_OPTIONS}>{null}</Stack.Group>
 
         <Stack.Group
@@ -50,6 +68,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
           }}
         >
           <Stack.Screen name="ImportBackup" component={ImportBackupScreen} />
+          <Stack.Screen name="ReferenceEditor" component={ReferenceEditorScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

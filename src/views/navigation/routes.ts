@@ -19,8 +19,12 @@ export type RouteParams = {
   References: { projectId: string };
   ReferenceEditor: { projectId: string; referenceId?: string; rawValue?: string; isDraftResumed?: boolean };
   Versions: { projectId: string };
+  VersionComparison: { projectId: string; versionId: string };
   Merge: { projectId: string };
+  MergeFields: { projectId: string; sourceProjectId: string };
   Reviews: { projectId: string };
+  ReviewEditor: { projectId: string; reviewId: string };
+  ReviewLinks: { projectId: string; reviewId: string };
 
   Trace: { projectId: string };
 

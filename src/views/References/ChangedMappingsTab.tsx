@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+
+import { EmptyState } from '../../component/EmptyState';
+import { FieldChangeRow } from '../../component/evidence/ChangeRows';
+import { SelectField } from '../../component/inputs/SelectField';
+import { FixedContent } from '../../component/layout/FixedContent';
+import { List } from '../../component/layout/List';
+import type { ChangedMappings } from './useChangedMappings';
+
+export function ChangedMappingsTab({
+  options,
+  baselineId,
+  setBaselineId,
+  fieldChanges,
+}: ChangedMappings): ReactNode {
+  if (baselineId === undefined) {
+    return (
+      <EmptyState
+        icon="swap-horizontal"
+        title="Nothing to compare with"
+        message="Add a reference or save a version. Fields that you rename, move or remove after that are listed here."
+      />
+    );
+  }
+  return (
+    <>
+      <FixedContent>
+        <SelectField label="Changed since" options={options} value={baselineId} onChange={setBaselineId} />
+      </FixedContent>
+      {fieldChanges.length === 0 ? (
+        <EmptyState
+          icon="check"
+          title="No changed mappings"
+          message="Every field still has the same name and bits."
+        />
+      ) : (
+        <List
+          items={fieldChanges}
+          getKey={({ field }, index) => `${field.id}:${index}`}
+          renderItem={(fieldChange) => <FieldChangeRow fieldChange={fieldChange} />}
+        />
+      )}
+    </>
+  );
+}

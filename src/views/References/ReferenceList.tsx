@@ -1,0 +1,36 @@
+import partition from 'lodash/partition';
+import { useMemo, type ReactNode } from 'react';
+
+import { List } from '../../component/layout/List';
+import { useAppSelector } from '../../redux/hooks';
+import { selectLayout } from '../../redux/layout/layoutSelectors';
+import type { ReferenceInput } from '../../utils/model/reference';
+import { ReferenceCard } from './ReferenceCard';
+import { useReferenceActions } from './useReferenceActions';
+
+type ReferenceListProps = { projectId: string; references: ReferenceInput[] };
+
+/** Failing references come first. */
+export function ReferenceList({ projectId, references }: ReferenceListProps): ReactNode {
+  const layout = useAppSelector((state) => selectLayout(state, projectId));
+  const { openReference, acceptDecode } = useReferenceActions(projectId, layout);
+  const sortedReferences = useMemo(
+    () => partition(references, (reference) => reference.lastStatus === 'fail').flat(),
+    [references],
+  );
+  return (
+    <List
+      variant="spaced"
+      items={sortedReferences}
+      getKey={(reference) => reference.id}
+      renderItem={(reference) => (
+        <ReferenceCard
+          reference={reference}
+          layout={layout}
+          onPress={() => void openReference(reference)}
+          onUpdateExpected={() => void acceptDecode(reference)}
+        />
+      )}
+    />
+  );
+}

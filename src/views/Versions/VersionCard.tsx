@@ -1,0 +1,76 @@
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../component/AppText';
+import { Badge } from '../../component/Badge';
+import { LayoutStrip } from '../../component/fields/LayoutStrip';
+import { IconButton } from '../../component/IconButton';
+import { TouchableCard } from '../../component/layout/Card';
+import { SPACING } from '../../component/theme/tokens';
+import { countChanges } from '../../utils/diff/change';
+import { diffLayouts } from '../../utils/diff/diffLayouts';
+import type { Snapshot, Version } from '../../utils/model/version';
+import { formatCount } from '../../utils/text/formatCount';
+import { describeVersion } from './createVersionOption';
+
+function ChangeBadge({ before, after }: { before: Snapshot; after: Snapshot }): ReactNode {
+  const { breaking, additive, documentation } = useMemo(
+    () => countChanges(diffLayouts(before, after)),
+    [before, after],
+  );
+  if (breaking > 0) return <Badge tone="error" label={formatCount(breaking, 'breaking change')} />;
+  if (additive + documentation > 0)
+    return <Badge label={formatCount(additive + documentation, 'compatible change')} />;
+  return <Badge tone="success" icon="check" label="Current layout" />;
+}
+
+type VersionCardProps = {
+  version: Version;
+  currentSnapshot: Snapshot;
+  onPress: () => void;
+  onMenuPress: () => void;
+};
+
+export function VersionCard({ version, currentSnapshot, onPress, onMenuPress }: VersionCardProps): ReactNode {
+  return (
+    <View>
+      <TouchableCard
+        aria-label={`Compare ${version.name}`}
+        onPress={onPress}
+        onLongPress={onMenuPress}
+        style={styles.card}
+      >
+        <AppText variant="headline" style={styles.name}>
+          {version.name}
+        </AppText>
+        <LayoutStrip layout={version.snapshot} />
+        <View style={styles.details}>
+          <AppText variant="caption" color="textMuted">
+            {describeVersion(version)}
+          </AppText>
+          <ChangeBadge before={version.snapshot} after={currentSnapshot} />
+        </View>
+      </TouchableCard>
+      <IconButton
+        icon="dots-horizontal"
+        color="textMuted"
+        accessibilityLabel={`Actions for ${version.name}`}
+        onPress={onMenuPress}
+        style={styles.menuButton}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10 },
+  name: { marginRight: 2 * SPACING.lg },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 6,
+  },
+  menuButton: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
+});
