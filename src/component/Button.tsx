@@ -14,7 +14,8 @@ export type ButtonProps = {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
-  size?: 'regular' | 'small';
+  /** `compact` is for a crowded row, and `small` for a header or a notice. */
+  size?: 'regular' | 'compact' | 'small';
   icon?: IconName;
   /** Defaults to `label`. */
   accessibilityLabel?: string;
@@ -68,7 +69,7 @@ export function Button({
       {isBusy && <ActivityIndicator aria-hidden size="small" color={colors[content]} />}
       {icon && !isBusy && <Icon name={icon} size={isSmall ? 18 : 20} color={content} />}
       <AppText
-        variant={isSmall ? 'label' : 'bodyStrong'}
+        variant={size === 'regular' ? 'bodyStrong' : 'label'}
         color={content}
         numberOfLines={2}
         style={styles.label}
@@ -88,6 +89,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   regular: { minHeight: 50, paddingHorizontal: SPACING.lg, borderRadius: RADIUS.button },
+  compact: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 11, borderRadius: RADIUS.input },
   small: { minHeight: SMALL_HEIGHT, paddingHorizontal: SPACING.md, borderRadius: RADIUS.input },
   expanded: { flexGrow: 1, flexShrink: 1 },
   label: { flexShrink: 1, textAlign: 'center' },

@@ -1,14 +1,11 @@
 import type { ReactNode } from 'react';
 
-import type { DiagnosticCounts } from '../../utils/layout/diagnostics/diagnostic';
-import { formatCount } from '../../utils/text/formatCount';
+import { describeDiagnosticCounts, type DiagnosticCounts } from '../../utils/layout/diagnostics/diagnostic';
 import { Badge } from '../Badge';
 
-/** Shows the count of the highest severity present. */
-export function DiagnosticBadge({ errorCount, warningCount }: DiagnosticCounts): ReactNode {
-  if (errorCount > 0)
-    return <Badge tone="error" icon="alert-circle-outline" label={formatCount(errorCount, 'error')} />;
-  if (warningCount > 0)
-    return <Badge tone="warning" icon="alert-outline" label={formatCount(warningCount, 'warning')} />;
-  return <Badge tone="success" icon="check" label="No issues" />;
+export function DiagnosticBadge(counts: DiagnosticCounts): ReactNode {
+  const label = describeDiagnosticCounts(counts);
+  if (counts.errorCount > 0) return <Badge tone="error" icon="alert-circle-outline" label={label} />;
+  if (counts.warningCount > 0) return <Badge tone="warning" icon="alert-outline" label={label} />;
+  return <Badge tone="success" icon="check" label={label} />;
 }

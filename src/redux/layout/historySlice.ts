@@ -1,4 +1,5 @@
 import { createReducer } from '@reduxjs/toolkit';
+import isEqual from 'lodash/isEqual';
 
 import {
   layoutEdited,
@@ -20,18 +21,16 @@ export type HistoryState = Record<string, History>;
 
 const INITIAL_STATE: HistoryState = {};
 
-function recordEdit(
-  histories: HistoryState,
-  { ownerId, inverseChanges }: LayoutEdit,
-  undoGroupId?: string,
-): void {
-  const history = (histories[ownerId] ??= { undoStack: [], redoStack: [] });
+function recordEdit(histories: HistoryState, edit: LayoutEdit, undoGroupId?: string): void {
+  const history = (histories[edit.ownerId] ??= { undoStack: [], redoStack: [] });
   const isSameGroup = undoGroupId !== undefined && undoGroupId === history.lastUndoGroupId;
-  const earlierChanges = isSameGroup ? history.undoStack.pop() : undefined;
-  history.undoStack.push({ ...inverseChanges, ...earlierChanges });
+  const groupInverseChanges = isSameGroup ? history.undoStack.pop() : undefined;
+  const isGroupReverted = isEqual(groupInverseChanges, edit.changes);
+
+  if (!isGroupReverted) history.undoStack.push({ ...edit.inverseChanges, ...groupInverseChanges });
   if (history.undoStack.length > MAX_UNDO_STEP_COUNT) history.undoStack.shift();
   history.redoStack = [];
-  history.lastUndoGroupId = undoGroupId;
+  history.lastUndoGroupId = isGroupReverted ? undefined : undoGroupId;
 }
 
 export const historyReducer = createReducer(INITIAL_STATE, (builder) => {

@@ -3,14 +3,10 @@ import { createSelector } from '@reduxjs/toolkit';
 import { diagnoseLayout } from '../../utils/layout/diagnostics/diagnoseLayout';
 import { countDiagnostics } from '../../utils/layout/diagnostics/diagnostic';
 import type { Field } from '../../utils/model/field';
-import type { Project } from '../../utils/model/project';
+import { isTemplate, type LayoutOwner } from '../../utils/model/layoutOwner';
 import type { Layout, RegisterWidth } from '../../utils/model/register';
-import type { Template } from '../../utils/model/template';
 import { findRecipe } from '../../utils/recipes/recipes';
 import type { RootState } from '../types';
-
-/** A record that has a layout: a project, a user template or a recipe. */
-export type LayoutOwner = Project | Template;
 
 // A screen stays mounted during its exit animation, so these selectors accept the id of a deleted owner.
 const NO_FIELDS: Field[] = [];
@@ -34,7 +30,7 @@ export function selectWidth(state: RootState, ownerId: string): RegisterWidth {
 
 export function selectFields(state: RootState, ownerId: string): Field[] {
   const owner = selectLayoutOwner(state, ownerId);
-  if (owner && 'fields' in owner) return owner.fields;
+  if (owner && isTemplate(owner)) return owner.fields;
   return state.workspace.fields[ownerId] ?? NO_FIELDS;
 }
 

@@ -1,4 +1,5 @@
-export type Radix = 2 | 10 | 16;
+export const RADIXES = [16, 10, 2] as const;
+export type Radix = (typeof RADIXES)[number];
 
 export const RADIX_LABELS: Record<Radix, string> = { 2: 'BIN', 10: 'DEC', 16: 'HEX' };
 export const RADIX_NAMES: Record<Radix, string> = { 2: 'binary', 10: 'decimal', 16: 'hex' };
@@ -18,4 +19,16 @@ export function formatHex(value: bigint, bitCount = 0): string {
 /** Separates groups of four digits, counted from the right: "1 0110". */
 export function groupDigits(digits: string, separator = ' '): string {
   return digits.replace(/\B(?=(\w{4})+$)/g, separator);
+}
+
+export const LITERAL_PREFIXES: Record<Radix, string> = { 2: '0b', 10: '', 16: '0x' };
+
+/** Formats a value as source code or a debugger expects it: "0x0070", "112", "0b01110000". */
+export function formatLiteral(value: bigint, radix: Radix, bitCount: number): string {
+  return LITERAL_PREFIXES[radix] + formatDigits(value, radix, bitCount);
+}
+
+/** Pads a stored address to 32 bits, as datasheets and debuggers do. */
+export function formatAddress(address: string): string {
+  return formatHex(BigInt(address), 32);
 }

@@ -1,7 +1,7 @@
 import type { ParseResult } from '../errors/parseResult';
 import { formatCount } from '../text/formatCount';
 import { getMaxValue } from './fieldMath';
-import { formatHex, RADIX_NAMES, type Radix } from './formatValue';
+import { formatHex, LITERAL_PREFIXES, RADIX_NAMES, type Radix } from './formatValue';
 
 /** In a hex input, "0b11" is either 0xB11 or binary 11. The user decides. */
 export type AmbiguousValue = { status: 'ambiguous'; message: string; hexValue: bigint; binaryValue: bigint };
@@ -10,7 +10,6 @@ export type ValueParseResult = ParseResult<bigint> | AmbiguousValue;
 
 export const MAX_VALUE_TEXT_LENGTH = 200;
 
-const LITERAL_PREFIXES: Record<Radix, string> = { 2: '0b', 10: '', 16: '0x' };
 const INVALID_DIGIT_PATTERNS: Record<Radix, RegExp> = { 2: /[^01]/u, 10: /[^0-9]/u, 16: /[^0-9a-fA-F]/u };
 const C_SUFFIX_PATTERN = /(?:ul{0,2}|l{1,2}u?)$/i;
 const COMMA_GROUPS_PATTERN = /^[1-9]\d{0,2}(?:,\d{3})+$/;

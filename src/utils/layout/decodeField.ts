@@ -1,6 +1,6 @@
 import { getFieldWidth, isValidRange, type BitRange } from '../bits/bitRange';
 import { extractFieldValue } from '../bits/fieldMath';
-import { formatHex } from '../bits/formatValue';
+import { formatHex, type Radix } from '../bits/formatValue';
 import type { Choice, Field } from '../model/field';
 import { formatScaledValue } from '../numberFormat/scaledValue';
 
@@ -21,7 +21,11 @@ export function getValueLabel(field: Field, fieldValue: bigint): string | null {
   return findChoice(field, fieldValue)?.label ?? formatScaledValue(field, fieldValue);
 }
 
-/** Formats a raw value for display: decimal, or hex for a field wide enough to be an address or a bitmap. */
+/** Raw values are shown in decimal, or in hex for a field wide enough to be an address or a bitmap. */
+export function getFieldRadix(bitRange: BitRange): Radix {
+  return getFieldWidth(bitRange) > MAX_DECIMAL_FIELD_WIDTH ? 16 : 10;
+}
+
 export function formatFieldValue(bitRange: BitRange, fieldValue: bigint): string {
-  return getFieldWidth(bitRange) > MAX_DECIMAL_FIELD_WIDTH ? formatHex(fieldValue) : fieldValue.toString();
+  return getFieldRadix(bitRange) === 16 ? formatHex(fieldValue) : fieldValue.toString();
 }

@@ -1,4 +1,5 @@
 import type { BitRange } from '../../bits/bitRange';
+import { formatCount } from '../../text/formatCount';
 
 export type DiagnosticKind =
   'invalid_range' | 'overlap' | 'naming_collision' | 'conflicting_reset' | 'unassigned_bits';
@@ -18,4 +19,10 @@ export type DiagnosticCounts = { errorCount: number; warningCount: number };
 export function countDiagnostics(diagnostics: readonly Diagnostic[]): DiagnosticCounts {
   const errorCount = diagnostics.filter((diagnostic) => diagnostic.severity === 'error').length;
   return { errorCount, warningCount: diagnostics.length - errorCount };
+}
+
+/** Names the count of the highest severity present: "2 errors", "1 warning" or "No issues". */
+export function describeDiagnosticCounts({ errorCount, warningCount }: DiagnosticCounts): string {
+  if (errorCount > 0) return formatCount(errorCount, 'error');
+  return warningCount > 0 ? formatCount(warningCount, 'warning') : 'No issues';
 }

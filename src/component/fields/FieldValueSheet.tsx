@@ -1,0 +1,129 @@
+import { useState, type ReactNode } from 'react';
+
+import { formatBitRange, getFieldWidth } from '../../utils/bits/bitRange';
+import { getMaxValue } from '../../utils/bits/fieldMath';
+import { findChoice, formatFieldValue, getFieldRadix } from '../../utils/layout/decodeField';
+import { evaluateFieldValueEntry, type FieldValueEntry } from '../../utils/layout/fieldValueEntry';
+import type { Field } from '../../utils/model/field';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { InlineError } from '../inputs/InlineError';
+import { NumberField } from '../inputs/NumberField';
+import { TextField } from '../inputs/TextField';
+import { Columns } from '../layout/Columns';
+import { ListRow } from '../layout/ListRow';
+import { Sheet } from '../overlay/Sheet';
+
+type FieldValueSheetProps = {
+  field: Field;
+  initialValue: bigint;
+  /** Defaults to the field's range and access. */
+  subtitle?: string;
+  confirmLabel?: string;
+  onSubmit: (fieldValue: bigint) => void;
+};
+
+const FLAG_LABELS = ['Clear', 'Set'];
+
+function getOptions(field: Field): { value: bigint; label: string }[] {
+  const fieldWidth = getFieldWidth(field);
+  if (fieldWidth === 1) {
+    return FLAG_LABELS.map((label, bit) => ({
+      value: BigInt(bit),
+      label: findChoice(field, BigInt(bit))?.label ?? label,
+    }));
+  }
+  return field.choices
+    .map(({ value, label }) => ({ value: BigInt(value), label }))
+    .filter(({ value }) => value <= getMaxValue(fieldWidth));
+}
+
+function NumberEntry({
+  field,
+  initialValue,
+  confirmLabel = 'Set value',
+  onSubmit,
+}: FieldValueSheetProps): ReactNode {
+  const [entry, setEntry] = useState<FieldValueEntry>({
+    input: 'raw',
+    text: formatFieldValue(field, initialValue),
+  });
+  const { fieldValue, rawText, scaledText, error, roundingNote } = evaluateFieldValueEntry(field, entry);
+  const invalidInput = error ? entry.input : null;
+
+  function submitValue(): void {
+    if (fieldValue !== null) onSubmit(fieldValue);
+  }
+
+  return (
+    <>
+      <Columns>
+        {field.numberFormat && (
+          <TextField
+            label="Scaled value"
+            isCode
+            value={scaledText}
+            onChangeText={(text) => setEntry({ input: 'scaled', text })}
+            isInvalid={invalidInput === 'scaled'}
+            keyboardType="numbers-and-punctuation"
+            selectTextOnFocus
+            onSubmitEditing={submitValue}
+            trailing={
+              <AppText variant="caption" color="textMuted">
+                {field.numberFormat.unit}
+              </AppText>
+            }
+          />
+        )}
+        <NumberField
+          label={field.numberFormat ? 'Raw value' : 'Value'}
+          radix={getFieldRadix(field)}
+          value={rawText}
+          onChangeText={(text) => setEntry({ input: 'raw', text })}
+          isInvalid={invalidInput === 'raw'}
+          autoFocus={field.choices.length === 0 && !field.numberFormat}
+          selectTextOnFocus
+          onSubmitEditing={submitValue}
+        />
+      </Columns>
+      <InlineError message={error} />
+      {roundingNote !== undefined && (
+        <AppText variant="caption" color="warning">
+          {roundingNote}
+        </AppText>
+      )}
+      <Button label={confirmLabel} isDisabled={fieldValue === null} onPress={submitValue} />
+    </>
+  );
+}
+
+/** Asks for one field's value: a choice, a raw number or a scaled number. */
+export function FieldValueSheet(props: FieldValueSheetProps): ReactNode {
+  const { field, initialValue, subtitle = `${formatBitRange(field)} ${field.access}`, onSubmit } = props;
+  return (
+    <Sheet
+      title={field.name}
+      subtitle={subtitle}
+      isList
+      footer={getFieldWidth(field) > 1 && <NumberEntry {...props} />}
+    >
+      {getOptions(field).map(({ value, label }, index) => (
+        <ListRow
+          key={index}
+          role="radio"
+          aria-checked={value === initialValue}
+          accessibilityLabel={label}
+          title={label}
+          leading={
+            <AppText variant="mono" color="textMuted">
+              {formatFieldValue(field, value)}
+            </AppText>
+          }
+          trailing={value === initialValue && <Icon name="check" />}
+          onPress={() => onSubmit(value)}
+        />
+      ))}
+    </Sheet>
+  );
+}

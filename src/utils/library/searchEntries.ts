@@ -1,0 +1,28 @@
+import { isTemplate } from '../model/layoutOwner';
+import type { LibraryEntry } from './libraryEntries';
+
+function getSearchTerms(query: string): string[] {
+  return query.toUpperCase().match(/\S+/g) ?? [];
+}
+
+export function getGroupName({ owner }: LibraryEntry): string | null {
+  return isTemplate(owner) ? null : owner.groupName;
+}
+
+export function listGroupNames(entries: readonly LibraryEntry[]): string[] {
+  return [...new Set(entries.map(getGroupName))].filter((groupName) => groupName !== null).sort();
+}
+
+/** Keeps the entries in whose name, group, address or field names every word of `query` occurs. */
+export function searchEntries(entries: LibraryEntry[], query: string): LibraryEntry[] {
+  return getSearchTerms(query).reduce(
+    (matches, term) => matches.filter((entry) => entry.getSearchText().includes(term)),
+    entries,
+  );
+}
+
+/** Returns the name of a field that explains a match which the entry's own name does not. */
+export function findMatchedFieldName({ owner, fields }: LibraryEntry, query: string): string | undefined {
+  const terms = getSearchTerms(query).filter((term) => !owner.name.toUpperCase().includes(term));
+  return fields.find((field) => terms.some((term) => field.name.includes(term)))?.name;
+}
