@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { SegmentedControl } from '../../../component/inputs/SegmentedControl';
+import { CODE_INPUT_PROPS } from '../../../component/inputs/TextField';
+import { RADIX_LABELS, RADIXES } from '../../../utils/bits/formatValue';
+import { appendDigit, getEmptyEntryText } from '../../../utils/bits/valueEntry';
+import { useStableCallback } from '../../shared/useStableCallback';
+import type { EntrySession, ValueEntryController } from '../useValueEntry';
+import { KeypadKey } from './KeypadKey';
+
+type KeypadProps = { session: EntrySession; controller: ValueEntryController };
+
+const KEY_ROWS = [
+  ['C', 'D', 'E', 'F', 'Backspace'],
+  ['8', '9', 'A', 'B', 'Clear'],
+  ['4', '5', '6', '7', 'Paste'],
+  ['0', '1', '2', '3', 'Done'],
+];
+
+const RADIX_SEGMENTS = RADIXES.map((radix) => ({ value: radix, label: RADIX_LABELS[radix] }));
+
+export function Keypad({ session, controller }: KeypadProps): ReactNode {
+  const handleKeyPress = useStableCallback((keyName: string) => {
+    switch (keyName) {
+      case 'Backspace':
+        return controller.deleteDigit();
+      case 'Clear':
+        return controller.changeText(getEmptyEntryText(session.radix));
+      case 'Paste':
+        return void controller.pasteValue();
+      case 'Done':
+        return controller.closeSession();
+      default:
+        return controller.changeText(appendDigit(session, keyName));
+    }
+  });
+
+  return (
+    <View style={styles.keypad}>
+      <SegmentedControl
+        accessibilityLabel="Radix"
+        segments={RADIX_SEGMENTS}
+        value={session.radix}
+        onChange={controller.selectRadix}
+      />
+      {KEY_ROWS.map((keyNames, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {keyNames.map((name) => (
+            <KeypadKey
+              key={name}
+              name={name}
+              isDisabled={name.length === 1 && parseInt(name, 16) >= session.radix}
+              onPress={handleKeyPress}
+            />
+          ))}
+        </View>
+      ))}
+      {/* Receives a hardware keyboard's typing and pasting. The value card draws the text. */}
+      <TextInput
+        key={session.radix}
+        aria-label="Typed value"
+        autoFocus
+        showSoftInputOnFocus={false}
+        value={session.text ?? ''}
+        onChangeText={controller.changeText}
+        onSubmitEditing={controller.closeSession}
+        style={styles.hiddenInput}
+        {...CODE_INPUT_PROPS}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  keypad: { gap: 7 },
+  row: { flexDirection: 'row', gap: 7 },
+  hiddenInput: { position: 'absolute', width: 1, height: 1, padding: 0, opacity: 0 },
+});

@@ -1,0 +1,76 @@
+import uniqueId from 'lodash/uniqueId';
+import { useCallback, useState } from 'react';
+
+import { readClipboardText } from '../../redux/clipboardThunks';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks';
+import { selectRegisterValue, selectWidth } from '../../redux/layout/layoutSelectors';
+import { setRegisterValue } from '../../redux/layout/valueThunks';
+import type { Radix } from '../../utils/bits/formatValue';
+import { parseValue, type ValueParseResult } from '../../utils/bits/parseValue';
+import { deleteLastDigit, parseEntryText, type ValueEntry } from '../../utils/bits/valueEntry';
+
+/** One use of the keypad. It is one undo step. */
+export type EntrySession = ValueEntry & {
+  undoGroupId: string;
+  /** Restored while the typed text is invalid, so an out-of-range number leaves no part of itself behind. */
+  fallbackValue: bigint;
+  problem: Exclude<ValueParseResult, { status: 'valid' }> | null;
+};
+
+export type ValueEntryController = {
+  session: EntrySession | null;
+  selectRadix: (radix: Radix) => void;
+  /** Applies text that is still being typed. */
+  changeText: (text: string) => void;
+  deleteDigit: () => void;
+  /** Applies a complete value. If it is invalid, the value stays as it is. */
+  replaceValue: (text: string) => void;
+  pasteValue: () => Promise<void>;
+  closeSession: () => void;
+};
+
+export function useValueEntry(ownerId: string): ValueEntryController {
+  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const width = useAppSelector((state) => selectWidth(state, ownerId));
+  const [session, setSession] = useState<EntrySession | null>(null);
+
+  // Read on demand: a subscription would render the whole Workbench on every toggle.
+  const getRegisterValue = (): bigint => selectRegisterValue(store.getState(), ownerId);
+
+  function selectRadix(radix: Radix): void {
+    const undoGroupId = session?.undoGroupId ?? uniqueId();
+    setSession({ radix, text: null, undoGroupId, fallbackValue: getRegisterValue(), problem: null });
+  }
+
+  function changeText(text: string): void {
+    if (!session) return;
+    const result = parseEntryText(text, session.radix, width);
+    const isValid = result.status === 'valid';
+    setSession({ ...session, text, problem: isValid ? null : result });
+    dispatch(setRegisterValue(ownerId, isValid ? result.value : session.fallbackValue, session.undoGroupId));
+  }
+
+  function deleteDigit(): void {
+    if (session) changeText(deleteLastDigit(session, getRegisterValue()));
+  }
+
+  function replaceValue(text: string): void {
+    if (!session) return;
+    const result = parseValue(text, session.radix, width);
+    if (result.status !== 'valid') return setSession({ ...session, text: null, problem: result });
+    setSession({ ...session, text: null, fallbackValue: result.value, problem: null });
+    dispatch(setRegisterValue(ownerId, result.value, session.undoGroupId));
+  }
+
+  async function pasteValue(): Promise<void> {
+    const text = await dispatch(readClipboardText());
+    if (text.trim() !== '') replaceValue(text);
+    else if (session)
+      setSession({ ...session, problem: { status: 'invalid', message: 'The clipboard has no text.' } });
+  }
+
+  const closeSession = useCallback(() => setSession(null), []);
+
+  return { session, selectRadix, changeText, deleteDigit, replaceValue, pasteValue, closeSession };
+}

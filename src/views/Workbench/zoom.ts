@@ -1,0 +1,19 @@
+import clamp from 'lodash/clamp';
+
+export const MIN_ZOOM = 1;
+export const MAX_ZOOM = 4;
+
+const BITS_PER_ROW_AT_MIN_ZOOM = 16;
+
+export function getDefaultZoom(width: number): number {
+  return width === 64 ? 1 : 2;
+}
+
+export function getBitsPerRow(zoom: number): number {
+  return BITS_PER_ROW_AT_MIN_ZOOM / zoom;
+}
+
+/** Multiplies `zoom` by `factor` and rounds to the nearest step: 1, 2 or 4. */
+export function scaleZoom(zoom: number, factor: number): number {
+  return clamp(2 ** Math.round(Math.log2(zoom * factor)), MIN_ZOOM, MAX_ZOOM);
+}
