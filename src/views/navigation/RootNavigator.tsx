@@ -19,6 +19,10 @@ import { ReviewLinksScreen } from '../ReviewEditor/ReviewLinksScreen';
 import { ReviewsScreen } from '../Reviews/ReviewsScreen';
 import { VersionComparisonScreen } from '../VersionComparison/VersionComparisonScreen';
 import { VersionsScreen } from '../Versions/VersionsScreen';
+import { WorkbenchScreen } from '../Workbench/WorkbenchScreen';
+import { TemplatePreviewScreen } from '../TemplatePreview/TemplatePreviewScreen';
+import { NewProjectScreen } from '../NewProject/NewProjectScreen';
+import { SettingsScreen } from '../Settings/SettingsScreen';
 import type { RouteParams } from './routes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -48,6 +52,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         screenOptions={{ headerShown: false, animation: isReduceMotionEnabled ? 'none' : 'default' }}
       >
         <Stack.Screen name="Library" component={LibraryScreen} />
+        <Stack.Screen name="TemplatePreview" component={TemplatePreviewScreen} />
         <Stack.Screen name="Backups" component={BackupsScreen} />
 
         <Stack.Screen name="References" component={ReferencesScreen} />
@@ -59,7 +64,9 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         <Stack.Screen name="ReviewEditor" component={ReviewEditorScreen} />
         <Stack.Screen name="ReviewLinks" component={ReviewLinksScreen} />
 
-        <Stack.Group screenOptions={DRAG_SCREEN_OPTIONS}>{null}</Stack.Group>
+        <Stack.Group screenOptions={DRAG_SCREEN_OPTIONS}>
+          <Stack.Screen name="Workbench" component={WorkbenchScreen} />
+        </Stack.Group>
 
         <Stack.Group
           screenOptions={{
@@ -69,6 +76,8 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         >
           <Stack.Screen name="ImportBackup" component={ImportBackupScreen} />
           <Stack.Screen name="ReferenceEditor" component={ReferenceEditorScreen} />
+          <Stack.Screen name="NewProject" component={NewProjectScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -7,7 +7,7 @@ import type { BitRange } from '../../utils/bits/bitRange';
 /** Parameters must be JSON-serializable, so values travel as hex strings. */
 export type RouteParams = {
   Library: undefined;
-  NewProject: { templateId?: string } | undefined;
+  NewProject: { templateId: string } | undefined;
   TemplatePreview: { templateId: string };
 
   Workbench: { ownerId: string };

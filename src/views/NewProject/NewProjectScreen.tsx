@@ -1,0 +1,138 @@
+import { useState, type ReactNode } from 'react';
+
+import { AppText } from '../../component/AppText';
+import { Button } from '../../component/Button';
+import { SegmentedControl } from '../../component/inputs/SegmentedControl';
+import { TextField } from '../../component/inputs/TextField';
+import { WidthField } from '../../component/inputs/WidthField';
+import { BottomBar } from '../../component/layout/BottomBar';
+import { ScrollContent } from '../../component/layout/ScrollContent';
+import { Section } from '../../component/layout/Section';
+import { Notice } from '../../component/Notice';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { createProject } from '../../redux/projects/projectThunks';
+import { selectTemplate, selectUserTemplates } from '../../redux/templates/templateSelectors';
+import { getParseError } from '../../utils/errors/parseResult';
+import { findFieldsBeyondWidth } from '../../utils/layout/widthChange';
+import { MAX_NAME_LENGTH } from '../../utils/model/limits';
+import type { RegisterWidth } from '../../utils/model/register';
+import type { Template } from '../../utils/model/template';
+import { RECIPES } from '../../utils/recipes/recipes';
+import { parseName } from '../../utils/text/names';
+import type { RouteProps } from '../navigation/routes';
+import { AppScreen } from '../shared/AppScreen';
+import { useFormGuard } from '../shared/useFormGuard';
+import { BlankSource } from './BlankSource';
+import { TemplateGrid } from './TemplateGrid';
+
+const SOURCES = [
+  { value: 'blank', label: 'Blank' },
+  { value: 'recipe', label: 'Recipe' },
+  { value: 'template', label: 'My templates' },
+] as const;
+
+type Source = (typeof SOURCES)[number]['value'];
+
+const DEFAULT_WIDTH = 32;
+
+function getSource(template: Template | undefined): Source {
+  if (!template) return 'blank';
+  return template.builtIn ? 'recipe' : 'template';
+}
+
+export function NewProjectScreen({ navigation, route }: RouteProps<'NewProject'>): ReactNode {
+  const dispatch = useAppDispatch();
+  const userTemplates = useAppSelector(selectUserTemplates);
+  const initialTemplate = useAppSelector(
+    (state) => route.params && selectTemplate(state, route.params.templateId),
+  );
+
+  const [source, setSource] = useState(getSource(initialTemplate));
+  const [template, setTemplate] = useState(initialTemplate);
+  const [width, setWidth] = useState<RegisterWidth>(initialTemplate?.width ?? DEFAULT_WIDTH);
+  const [typedName, setTypedName] = useState<string | null>(null);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const allowExit = useFormGuard(Boolean(typedName));
+
+  const templatesBySource = { blank: [], recipe: RECIPES, template: userTemplates };
+  const nameText = typedName ?? template?.name ?? '';
+  const nameResult = parseName(nameText);
+
+  function chooseTemplate(chosenTemplate: Template | undefined): void {
+    setTemplate(chosenTemplate);
+    if (chosenTemplate) setWidth(chosenTemplate.width);
+  }
+
+  function chooseSource(chosenSource: Source): void {
+    if (chosenSource === source) return;
+    setSource(chosenSource);
+    chooseTemplate(templatesBySource[chosenSource][0]);
+  }
+
+  function submitForm(): void {
+    setHasSubmitted(true);
+    if (nameResult.status !== 'valid') return;
+    const ownerId = dispatch(createProject(nameResult.value, width, template));
+    allowExit();
+    // Back from the new project leads to the Projects tab, wherever the form was opened.
+    navigation.reset({ index: 1, routes: [{ name: 'Library' }, { name: 'Workbench', params: { ownerId } }] });
+  }
+
+  return (
+    <AppScreen
+      title="New project"
+      backIcon="close"
+      footer={
+        <BottomBar>
+          <Button label="Create project" isExpanded onPress={submitForm} />
+        </BottomBar>
+      }
+    >
+      <ScrollContent>
+        <TextField
+          label="Name"
+          value={nameText}
+          onChangeText={setTypedName}
+          error={hasSubmitted || typedName !== null ? getParseError(nameResult) : null}
+          maxLength={MAX_NAME_LENGTH}
+          hasCounter
+          autoFocus={!initialTemplate}
+          selectTextOnFocus={typedName === null}
+          enterKeyHint="done"
+        />
+        <WidthField
+          value={width}
+          onChange={setWidth}
+          isWidthDisabled={(option) => findFieldsBeyondWidth(template?.fields ?? [], option).length > 0}
+        />
+        <Section title="Start from">
+          <SegmentedControl
+            accessibilityLabel="Start from"
+            segments={SOURCES}
+            value={source}
+            onChange={chooseSource}
+          />
+        </Section>
+        {template && (
+          <TemplateGrid
+            templates={templatesBySource[source]}
+            selectedId={template.id}
+            onSelect={chooseTemplate}
+          />
+        )}
+        {Boolean(template?.description) && (
+          <AppText variant="caption" color="textMuted">
+            {template?.description}
+          </AppText>
+        )}
+        {source === 'template' && !template && (
+          <Notice
+            title="No templates yet"
+            message="In a project, choose More, then Save as template. This project will start blank."
+          />
+        )}
+        {source === 'blank' && <BlankSource width={width} />}
+      </ScrollContent>
+    </AppScreen>
+  );
+}

@@ -1,0 +1,71 @@
+import chunk from 'lodash/chunk';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../component/AppText';
+import { LayoutStrip } from '../../component/fields/LayoutStrip';
+import { Icon } from '../../component/Icon';
+import { TouchableCard } from '../../component/layout/Card';
+import { Columns } from '../../component/layout/Columns';
+import { createThemedStyles } from '../../component/theme/createThemedStyles';
+import { SPACING } from '../../component/theme/tokens';
+import { describeLayout } from '../../utils/layout/describeLayout';
+import type { Template } from '../../utils/model/template';
+
+type TemplateGridProps = {
+  templates: readonly Template[];
+  selectedId: string | undefined;
+  onSelect: (template: Template) => void;
+};
+
+const COLUMN_COUNT = 2;
+
+export function TemplateGrid({ templates, selectedId, onSelect }: TemplateGridProps): ReactNode {
+  const styles = useStyles();
+
+  function renderCard(template: Template): ReactNode {
+    const isSelected = template.id === selectedId;
+    return (
+      <TouchableCard
+        key={template.id}
+        role="radio"
+        aria-checked={isSelected}
+        aria-label={template.name}
+        accessibilityHint={describeLayout(template)}
+        onPress={() => onSelect(template)}
+        style={[styles.card, isSelected && styles.selectedCard]}
+      >
+        <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
+          {template.name}
+        </AppText>
+        <LayoutStrip layout={template} />
+        <View style={styles.summaryRow}>
+          <AppText variant="small" color="textMuted" style={styles.summary}>
+            {describeLayout(template)}
+          </AppText>
+          {isSelected && <Icon name="check-circle" size={16} />}
+        </View>
+      </TouchableCard>
+    );
+  }
+
+  return (
+    <View role="radiogroup" aria-label="Layout" style={styles.grid}>
+      {chunk(templates, COLUMN_COUNT).map((rowTemplates, rowIndex) => (
+        <Columns key={rowIndex}>
+          {rowTemplates.map(renderCard)}
+          {rowTemplates.length < COLUMN_COUNT && <View />}
+        </Columns>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  grid: { gap: SPACING.sm },
+  card: { flexGrow: 1, gap: 7, padding: SPACING.md },
+  selectedCard: { borderWidth: 2, borderColor: colors.text, padding: SPACING.md - 1 },
+  title: { flexGrow: 1 },
+  summaryRow: { flexDirection: 'row', alignItems: 'center', minHeight: 18 },
+  summary: { flex: 1 },
+}));
