@@ -5,6 +5,7 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   'expo-checkbox',
   'immer',
+  'marked',
   'react-redux',
   'uuid',
 ];

@@ -17,7 +17,20 @@ import {
 const TEXT_FRAGMENTS = [
   ...['*/', '/*', '//', '*', '/', '\\', '??/', '??=', '"', '"""', "'", '%s', '\\u12', 'coding: rot13'],
   ...['|', '<b>', '&amp;', '`', '```', '_', '__x__', '# ', '- ', '1. ', '> ', '---', '===', '~~', '$x$'],
-  ...['[a](b)', '![a]', 'www.a_b.com', 'http://a.com/_b_', 'a@b.com', ']]>', '<!--', '-->', '<?'],
+  ...[
+    '[a](b)',
+    '[6:4]',
+    '(b)',
+    ': b',
+    '![a]',
+    'www.a_b.com',
+    'http://a.com/_b_',
+    'a@b.com',
+    ']]>',
+    '<!--',
+    '-->',
+    '<?',
+  ],
   ...['=1+1', '+', '-', '@SUM(A1)', ',', ';', '\n', '\n\n    ', '\r\n', '\r', '\t', ' ', '  '],
   ...[
     '\0',
@@ -65,7 +78,10 @@ const textArbitrary = fc
   .array(fc.constantFrom(...TEXT_FRAGMENTS), { maxLength: 8 })
   .map((parts) => parts.join(''));
 const nameArbitrary = fc.tuple(textArbitrary, textArbitrary).map((parts) => parts.join('x'));
-const fieldNameArbitrary = fc.oneof(fc.constantFrom(...FIELD_NAMES), fc.stringMatching(/^[A-Z_][A-Z0-9_]{0,11}$/));
+const fieldNameArbitrary = fc.oneof(
+  fc.constantFrom(...FIELD_NAMES),
+  fc.stringMatching(/^[A-Z_][A-Z0-9_]{0,11}$/),
+);
 const labelArbitrary = fc.oneof(fc.constantFrom(...CHOICE_LABELS), textArbitrary.filter(Boolean));
 
 function createHexArbitrary(bitCount) {

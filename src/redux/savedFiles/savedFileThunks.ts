@@ -9,6 +9,7 @@ import { retrySave } from '../persistence/saveThunks';
 import type { AppThunk } from '../types';
 import { createFile, discardEntry } from './createFile';
 import { sendFile, type FileDestination } from './outgoingFiles';
+import { selectSavedFiles } from './savedFileSelectors';
 import { savedFileAdded, savedFileDeleted } from './savedFilesSlice';
 
 const SAVED_FILES_DIRECTORY = 'saved-files';
@@ -83,5 +84,16 @@ export function deleteSavedFile(savedFile: SavedFile): AppThunk<Promise<void>> {
     const location = getLocation(savedFile.path);
     if (await fileSystem.hasEntry(location)) await fileSystem.removeEntry(location);
     dispatch(savedFileDeleted({ savedFileId: savedFile.id }));
+  };
+}
+
+/** Resolves to the ids of the records whose file does not exist. A file that cannot be checked is not missing. */
+export function findMissingFileIds(): AppThunk<Promise<Set<string>>> {
+  return async (_dispatch, getState, { fileSystem }) => {
+    const missingFileIds = new Set<string>();
+    for (const { id, path } of selectSavedFiles(getState())) {
+      if (!(await fileSystem.hasEntry(getLocation(path)).catch(() => true))) missingFileIds.add(id);
+    }
+    return missingFileIds;
   };
 }

@@ -8,6 +8,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTheme } from '../../component/theme/ThemeProvider';
 import { useIsReduceMotionEnabled } from '../../component/theme/useIsReduceMotionEnabled';
 import { BackupsScreen } from '../Backups/BackupsScreen';
+import { ExportScreen } from '../Export/ExportScreen';
 import { ImportBackupScreen } from '../ImportBackup/ImportBackupScreen';
 import { LibraryScreen } from '../Library/LibraryScreen';
 import { MergeFieldsScreen } from '../Merge/MergeFieldsScreen';
@@ -17,6 +18,8 @@ import { ReferencesScreen } from '../References/ReferencesScreen';
 import { ReviewEditorScreen } from '../ReviewEditor/ReviewEditorScreen';
 import { ReviewLinksScreen } from '../ReviewEditor/ReviewLinksScreen';
 import { ReviewsScreen } from '../Reviews/ReviewsScreen';
+import { SavedFilePreviewScreen } from '../SavedFiles/SavedFilePreviewScreen';
+import { SavedFilesScreen } from '../SavedFiles/SavedFilesScreen';
 import { VersionComparisonScreen } from '../VersionComparison/VersionComparisonScreen';
 import { VersionsScreen } from '../Versions/VersionsScreen';
 import { WorkbenchScreen } from '../Workbench/WorkbenchScreen';
@@ -54,6 +57,9 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         <Stack.Screen name="Library" component={LibraryScreen} />
         <Stack.Screen name="TemplatePreview" component={TemplatePreviewScreen} />
         <Stack.Screen name="Backups" component={BackupsScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="SavedFiles" component={SavedFilesScreen} />
+        <Stack.Screen name="SavedFilePreview" component={SavedFilePreviewScreen} />
 
         <Stack.Screen name="References" component={ReferencesScreen} />
         <Stack.Screen name="Versions" component={VersionsScreen} />

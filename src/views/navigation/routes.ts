@@ -30,6 +30,7 @@ export type RouteParams = {
 
   Export: { projectId: string; versionId?: string };
   SavedFiles: undefined;
+  SavedFilePreview: { savedFileId: string };
 
   Backups: undefined;
   ImportBackup: { savedFileId: string } | { pickedFile: PickedFile };

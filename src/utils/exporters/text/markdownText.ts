@@ -3,8 +3,11 @@ import { alignColumns, splitTextLines } from './plainText';
 /** Padding to a long description would make every row of the table change when that description does. */
 const MAX_PADDED_CELL_LENGTH = 24;
 
-/** Inline syntax of CommonMark and GitHub, including `$` for math and the triggers of an automatic link. */
-const INLINE_SYNTAX_PATTERN = /[\\`*[\]<>|&~#$@]|:(?=\/\/)/g;
+/**
+ * Inline syntax of CommonMark and GitHub, including `$` for math and the triggers of an automatic link.
+ * A bit range such as "[6:4]" is literal unless a link destination follows it.
+ */
+const INLINE_SYNTAX_PATTERN = /[\\`*<>|&~#$@]|\[(?![\d:]+\](?![(:]))|:(?=\/\/)/g;
 /** An underscore between two letters or digits is literal, so `RX_FIFO` needs no escape. */
 const EDGE_UNDERSCORES_PATTERN = /\b_+|_+\b/g;
 /** Each alternative ends in the character to escape: a list marker, a heading underline, or "www.". */

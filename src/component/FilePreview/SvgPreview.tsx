@@ -1,0 +1,67 @@
+import unescape from 'lodash/unescape';
+import { useMemo, useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { parse, SvgAst, type JsxAST, type XmlAST } from 'react-native-svg';
+
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { useMeasuredWidth } from '../layout/useMeasuredWidth';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { SPACING } from '../theme/tokens';
+import { FONT_FAMILIES } from '../theme/typography';
+
+/** The library's parser leaves character references such as `&amp;` in text nodes. */
+function unescapeTextNodes(element: XmlAST): XmlAST {
+  const children = element.children.map((child) =>
+    typeof child === 'string' ? unescape(child) : unescapeTextNodes(child),
+  );
+  return { ...element, children };
+}
+
+function parseSvg(xml: string): JsxAST | null {
+  try {
+    return parse(xml, unescapeTextNodes);
+  } catch {
+    return null;
+  }
+}
+
+export function SvgPreview({ xml }: { xml: string }): ReactNode {
+  const styles = useStyles();
+  const [availableWidth, handleLayout] = useMeasuredWidth();
+  const [isActualSize, setIsActualSize] = useState(false);
+  const syntaxTree = useMemo(() => parseSvg(xml), [xml]);
+  if (!syntaxTree) return <EmptyState title="No preview" message="This file is damaged. Export it again." />;
+
+  const actualWidth = Number(syntaxTree.props.width);
+  const width = isActualSize ? actualWidth : Math.min(actualWidth, availableWidth);
+  const height = (Number(syntaxTree.props.height) * width) / actualWidth;
+  return (
+    <View style={styles.container} onLayout={handleLayout}>
+      <ScrollView>
+        <ScrollView horizontal bounces={false} contentContainerStyle={styles.content}>
+          <View accessible role="img" aria-label="Diagram of the register layout">
+            <SvgAst ast={syntaxTree} override={{ width, height, fontFamily: FONT_FAMILIES.mono }} />
+          </View>
+        </ScrollView>
+      </ScrollView>
+      {actualWidth > availableWidth && (
+        <View style={styles.toolbar}>
+          <Button
+            label={isActualSize ? 'Fit to width' : 'Actual size'}
+            icon={isActualSize ? 'magnify-minus-outline' : 'magnify-plus-outline'}
+            variant="plain"
+            size="small"
+            onPress={() => setIsActualSize(!isActualSize)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { flex: 1 },
+  content: { flexGrow: 1, justifyContent: 'center' },
+  toolbar: { padding: SPACING.xs, borderTopWidth: 1, borderColor: colors.border },
+}));

@@ -1,0 +1,75 @@
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SelectField } from '../../component/inputs/SelectField';
+import { Columns } from '../../component/layout/Columns';
+import { Notice } from '../../component/Notice';
+import { SPACING } from '../../component/theme/tokens';
+import { useAppSelector } from '../../redux/hooks';
+import { selectProjectVersions } from '../../redux/versions/versionSelectors';
+import { EXPORT_FORMATS, EXPORT_KINDS, type ExportCategory } from '../../utils/exporters/exportFormats';
+import type { ExportNotice } from '../../utils/exporters/prepareExport';
+import { FILE_TYPES } from '../../utils/files/generatedFile';
+import { formatRelativeTime } from '../../utils/text/formatRelativeTime';
+import type { ExportSelection } from './useExportResult';
+
+type ExportOptionsProps = {
+  projectId: string;
+  selection: ExportSelection;
+  notice: ExportNotice | null;
+  /** Puts the two inputs in a column instead of a row. */
+  isStacked: boolean;
+  onChange: (selection: ExportSelection) => void;
+};
+
+const CATEGORY_TITLES: Record<ExportCategory, string> = { code: 'Code', document: 'Documents' };
+
+const FORMAT_OPTIONS = EXPORT_KINDS.map((kind) => ({
+  value: kind,
+  label: FILE_TYPES[kind].label,
+  description: EXPORT_FORMATS[kind].purpose,
+  groupTitle: CATEGORY_TITLES[EXPORT_FORMATS[kind].category],
+}));
+
+/** No version has an empty id. */
+const CURRENT_OPTION = { value: '', label: 'Current', description: 'The layout as it is now' };
+
+export function ExportOptions({
+  projectId,
+  selection,
+  notice,
+  isStacked,
+  onChange,
+}: ExportOptionsProps): ReactNode {
+  const versions = useAppSelector((state) => selectProjectVersions(state, projectId));
+  const versionOptions = versions.map(({ id, name, createdAt }) => ({
+    value: id,
+    label: name,
+    description: formatRelativeTime(createdAt),
+    groupTitle: 'Versions',
+  }));
+  const InputContainer = isStacked ? Fragment : Columns;
+  return (
+    <View style={styles.options}>
+      <InputContainer>
+        <SelectField
+          label="Format"
+          options={FORMAT_OPTIONS}
+          value={selection.kind}
+          onChange={(kind) => onChange({ ...selection, kind })}
+        />
+        <SelectField
+          label="Target"
+          options={[CURRENT_OPTION, ...versionOptions]}
+          value={selection.versionId ?? CURRENT_OPTION.value}
+          onChange={(versionId) => onChange({ ...selection, versionId: versionId || null })}
+        />
+      </InputContainer>
+      {notice && <Notice tone="warning" {...notice} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { gap: SPACING.md },
+});
