@@ -57,6 +57,7 @@ export function exportBackup(
         onProgress: (progress) => onProgress?.((fileIndex + progress) / files.length),
       });
       if (outcome.status === 'cancelled') return 'cancelled';
+      onProgress?.((fileIndex + 1) / files.length);
 
       const name = formatBackupFileName(exportedAt, fileIndex, files.length);
       const status = await dispatch(deliverFile({ name, kind: 'backup', text: outcome.result }, destination));

@@ -2,7 +2,7 @@ import { Buffer } from 'node:buffer';
 
 import times from 'lodash/times';
 
-import { buildImportSource } from '../../../test/support/backupFactories';
+import { buildImportSource, failStorageAfter, getStoredNames } from '../../../test/support/backupFactories';
 import { buildRegister } from '../../../test/support/layoutFactories';
 import {
   buildProjectBundle,
@@ -45,16 +45,9 @@ function getProjectNames(store) {
     .sort();
 }
 
-async function getStoredProjectNames(services) {
-  return getProjectNames((await restartTestStore(services)).store);
-}
-
 /** Runs an import whose writes fail after `successfulWriteCount` of them, then repairs the storage. */
 async function failImport({ store, services }, source, successfulWriteCount, options) {
-  let writeCount = 0;
-  services.storage.beforeOperation = () => {
-    if (++writeCount > successfulWriteCount) throw new Error('SQLITE_FULL');
-  };
+  failStorageAfter(services.storage, successfulWriteCount);
   await expect(store.dispatch(runImportJob(source, options))).rejects.toThrow();
   services.storage.beforeOperation = null;
 }
@@ -63,7 +56,7 @@ describe('a successful import', () => {
   test('is in storage when it resolves', async () => {
     const { store, services } = await openTestStore();
     expect(await store.dispatch(runImportJob(buildSource(['A', 'B'])))).toBe('completed');
-    expect(await getStoredProjectNames(services)).toEqual(['A', 'B']);
+    expect(await getStoredNames(services)).toEqual(['A', 'B']);
   });
 
   test.each([
@@ -120,7 +113,7 @@ describe('a failed import', () => {
     const app = await openTestStore();
     await failImport(app, source, savedItemCount);
     await app.store.dispatch(runImportJob(source));
-    expect(await getStoredProjectNames(app.services)).toEqual(['A', 'B', 'C']);
+    expect(await getStoredNames(app.services)).toEqual(['A', 'B', 'C']);
   });
 
   test.each([0, 1, 2])('is resumed by the next launch after %i saved items', async (savedItemCount) => {
@@ -128,7 +121,7 @@ describe('a failed import', () => {
     await failImport(app, source, savedItemCount);
     const { store, services } = await restartTestStore(app.services);
     await store.dispatch(runImportJob(buildSource(['A', 'B', 'C'])));
-    expect(await getStoredProjectNames(services)).toEqual(['A', 'B', 'C']);
+    expect(await getStoredNames(services)).toEqual(['A', 'B', 'C']);
   });
 
   test('imports an item again if its copy was deleted before the retry', async () => {
@@ -188,5 +181,5 @@ test('a cancelled import finishes the item that is being written, and starts no 
     runImportJob(buildSource(['A', 'B']), { signal: abortController.signal }),
   );
   expect(status).toBe('cancelled');
-  expect(await getStoredProjectNames(services)).toEqual(['A']);
+  expect(await getStoredNames(services)).toEqual(['A']);
 });

@@ -8,10 +8,12 @@ import type { Template } from '../model/template';
 import type { Workspace } from '../model/workspace';
 import { formatCount } from '../text/formatCount';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export type BackupItem =
   { kind: 'project'; bundle: ProjectBundle } | { kind: 'template'; template: Template };
 
-export type BackupCollections = Pick<
+type BackupCollections = Pick<
   Workspace,
   'projects' | 'fields' | 'references' | 'versions' | 'reviews' | 'templates'
 >;
@@ -52,6 +54,6 @@ export function formatItemSummary(item: BackupItem): string {
   const { versions, references, reviews } = item.bundle;
   const childCounts = Object.entries({ version: versions, reference: references, review: reviews })
     .filter(([, records]) => records.length > 0)
-    .map(([noun, records]) => formatCount(records.length, noun));
+    .map(([noun, records]) => formatCount(records.length, noun).replace(' ', NO_BREAK_SPACE));
   return [layoutSummary, ...childCounts].join(' · ');
 }

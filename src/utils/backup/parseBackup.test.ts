@@ -62,7 +62,7 @@ describe('a valid backup', () => {
       { name: 'House GPIO', summary: 'Template · 16-bit · 2 fields', content: { template } },
       {
         name: 'DMA control',
-        summary: '8-bit · 2 fields · 1 version · 1 reference · 1 review',
+        summary: '8-bit · 2 fields · 1\u00A0version · 1\u00A0reference · 1\u00A0review',
         content: { bundle },
       },
     ]);

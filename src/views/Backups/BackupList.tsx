@@ -21,6 +21,7 @@ import {
 import { getBackupSizeBytes } from '../../utils/backup/splitBackup';
 import { formatByteSize } from '../../utils/text/byteSize';
 import { formatInteger } from '../../utils/text/formatCount';
+import { DamagedRecordsNotice } from './DamagedRecordsNotice';
 import type { BackupSelection } from './useBackupSelection';
 
 function ItemRow({ item, selection }: { item: BackupItem; selection: BackupSelection }): ReactNode {
@@ -54,20 +55,25 @@ function describeSelection({ items, selectedCount, selectedItems }: BackupSelect
   return `${formatInteger(selectedCount)} of ${formatInteger(items.length)} selected · ${size}`;
 }
 
-type BackupListProps = { selection: BackupSelection; notices: ReactNode; ref: Ref<FlashListRef<BackupItem>> };
+type BackupListProps = {
+  selection: BackupSelection;
+  exportNotice: ReactNode;
+  ref: Ref<FlashListRef<BackupItem>>;
+};
 
-export function BackupList({ selection, notices, ref }: BackupListProps): ReactNode {
+export function BackupList({ selection, exportNotice, ref }: BackupListProps): ReactNode {
   const [searchText, setSearchText] = useState('');
   const query = searchText.trim().toLowerCase();
   const matches = selection.items.filter((item) => getItemRecord(item).name.toLowerCase().includes(query));
 
   const header = (
     <>
-      {notices}
-      {query === '' && (
+      {exportNotice}
+      <DamagedRecordsNotice />
+      {!exportNotice && query === '' && (
         <Notice
-          title="Your work is only on this phone"
-          message="The phone’s cloud backup doesn’t include it. Export a backup and keep it somewhere else."
+          title="Not in your phone’s cloud backup"
+          message="Maskwork stores your work only on this phone. Export a backup and keep it somewhere else."
         />
       )}
       {matches.length > 0 ? (

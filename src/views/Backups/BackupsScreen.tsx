@@ -83,11 +83,8 @@ export function BackupsScreen(): ReactNode {
       <BackupList
         ref={listRef}
         selection={selection}
-        notices={
-          <>
-            {result && <ExportNotice result={result} onContinue={() => void startExport(result.request)} />}
-            <DamagedRecordsNotice />
-          </>
+        exportNotice={
+          result && <ExportNotice result={result} onContinue={() => void startExport(result.request)} />
         }
       />
     </AppScreen>

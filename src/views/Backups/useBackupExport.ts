@@ -28,13 +28,12 @@ export function useBackupExport(): BackupExport {
     let request = initialRequest;
     function setExportedFileCount(exportedFileCount: number): void {
       request = { ...request, exportedFileCount };
-      setProgress(exportedFileCount / request.files.length);
     }
 
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
     setResult(null);
-    setExportedFileCount(request.exportedFileCount);
+    setProgress(request.exportedFileCount / request.files.length);
     try {
       const options = { signal, onProgress: setProgress, onFileExported: setExportedFileCount };
       const status = await dispatch(exportBackup(request, options));

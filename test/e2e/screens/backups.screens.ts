@@ -1,0 +1,77 @@
+import { expect, test } from '../support/fixtures';
+
+async function exportSampleBackup(app) {
+  await app.open('sample');
+  await app.tap('Backups');
+  await app.tap('Export backup');
+  return app.receiveFile(() => app.tap('Save to a folder'));
+}
+
+test('backups', { tag: '@main' }, async ({ app, captureScreen }) => {
+  await app.open('sample');
+  await app.tap('Backups');
+  await app.tap('Thermal status', 'checkbox');
+  await captureScreen('backups');
+  await app.tap('Export backup');
+  await app.tap('Increase Number of files');
+  await captureScreen('backups-export-sheet');
+});
+
+test('backups: results of an export and a search', async ({ app, page, captureScreen }) => {
+  await exportSampleBackup(app);
+  await captureScreen('backups-saved');
+  await app.tap('Export backup');
+  await app.tap('Save to Saved Files');
+  await captureScreen('backups-saved-files');
+
+  await app.setFaults({ diskFull: true });
+  await app.tap('Export backup');
+  await app.tap('Share');
+  await captureScreen('backups-disk-full');
+
+  await app.setFaults({ diskFull: false, writeDelayMs: 60_000 });
+  await app.tap('Export backup');
+  await app.tap('Save to Saved Files');
+  await captureScreen('backups-writing');
+  await page.getByRole('searchbox', { name: 'Search projects and templates' }).fill('uart');
+  await captureScreen('backups-no-results');
+});
+
+test('backups: empty and large workspaces', async ({ app, page, captureScreen }) => {
+  await app.open();
+  await app.tap('Backups');
+  await captureScreen('backups-empty');
+
+  await app.open('sample=large&reset');
+  await app.tap('Backups');
+  await expect(page.getByText(/selected · .* MB$/)).toBeVisible({ timeout: 60_000 });
+  await captureScreen('backups-large');
+});
+
+test('import backup', { tag: '@main' }, async ({ app, captureScreen }) => {
+  await app.pickFile(await exportSampleBackup(app), () => app.tap('Import backup'));
+  await captureScreen('import-backup-preview');
+  await app.setFaults({ failWritesAfter: 2 });
+  await app.tap('Import 6 items');
+  await captureScreen('import-backup-failed');
+});
+
+test('import backup: bad file, progress and success', async ({ app, page, captureScreen }) => {
+  const backupFile = await exportSampleBackup(app);
+  const invalidFile = { ...backupFile, text: backupFile.text.replace('"lsb":4', '"lsb":-4') };
+  await app.pickFile(invalidFile, () => app.tap('Import backup'));
+  await captureScreen('import-backup-invalid');
+
+  await app.pickFile(backupFile, () => app.tap('Choose another file'));
+  await app.setFaults({ writeDelayMs: 3_000 });
+  await app.tap('Import 6 items');
+  await expect(page.getByText('1 of 6 saved')).toBeVisible();
+  await captureScreen('import-backup-saving');
+  await app.tap('Stop');
+  await expect(page.getByText(/^Import stopped/)).toBeVisible();
+  await captureScreen('import-backup-stopped');
+
+  await app.setFaults({ writeDelayMs: 0 });
+  await app.tap('Resume import');
+  await captureScreen('import-backup-saved');
+});
