@@ -23,9 +23,7 @@ export type LoadedWorkspace = {
 export type WorkspaceDamage = { validRecords: Workspace; damagedRecords: DamagedRecord[] };
 
 export type LoadFailure =
-  | { status: 'unreadable' }
-  | { status: 'newerSchema'; schemaVersion: number }
-  | ({ status: 'damaged' } & WorkspaceDamage);
+  { status: 'unreadable' | 'newerSchema' } | ({ status: 'damaged' } & WorkspaceDamage);
 
 type LoadResult = ({ status: 'loaded' } & LoadedWorkspace) | LoadFailure;
 
@@ -46,8 +44,7 @@ async function readStorage(storage: StorageService): Promise<StorageContent> {
 }
 
 function parseStorageContent({ entries, quarantinedRecordCount }: StorageContent): LoadResult {
-  const schemaVersion = Number(entries.get(SCHEMA_VERSION_KEY));
-  if (schemaVersion > STORAGE_SCHEMA_VERSION) return { status: 'newerSchema', schemaVersion };
+  if (Number(entries.get(SCHEMA_VERSION_KEY)) > STORAGE_SCHEMA_VERSION) return { status: 'newerSchema' };
   // The records are validated in any case, and the next commit rewrites a missing or invalid version.
   entries.delete(SCHEMA_VERSION_KEY);
 
