@@ -1,4 +1,6 @@
-import { createSyntaxError, createTruncationError, findMarkup, type XmlDocument } from './xmlDocument';
+import sortedLastIndex from 'lodash/sortedLastIndex';
+
+import { createSyntaxError, createTruncationError, type XmlDocument } from './xmlDocument';
 
 /** `start` and `end` are the offsets of the tag itself. An empty element, `<fields/>`, has no end tag. */
 export type StartTag = { name: string; start: number; end: number; isEmpty: boolean };
@@ -6,43 +8,58 @@ export type StartTag = { name: string; start: number; end: number; isEmpty: bool
 const TAG_PATTERN = /<(\/?)([^\s<>/]+)(?=[\s/>])[^"'<>]*(?:(?:"[^"]*"|'[^']*')[^"'<>]*)*>/y;
 const NAME_TERMINATORS = '> \t\r\n/';
 
-/** Locates elements without parsing them. Skipping an element costs about one native string search. */
+/** Moves forward through elements without parsing them. Skipping one costs a native string search. */
 export class XmlCursor {
   readonly document: XmlDocument;
   offset: number;
+  /** The first opaque range that the cursor has not passed. */
+  private opaqueIndex: number;
 
   constructor(document: XmlDocument, offset: number) {
     this.document = document;
     this.offset = offset;
+    this.opaqueIndex = sortedLastIndex(document.opaqueEnds, offset);
+  }
+
+  /** Moves to the next `searchText` that is outside every opaque range. Returns whether there is one. */
+  seekMarkup(searchText: string): boolean {
+    const { text, opaqueStarts, opaqueEnds } = this.document;
+    let offset = text.indexOf(searchText, this.offset);
+    while (offset >= (opaqueStarts[this.opaqueIndex] ?? text.length)) {
+      const opaqueEnd = opaqueEnds[this.opaqueIndex++] ?? text.length;
+      if (offset < opaqueEnd) offset = text.indexOf(searchText, opaqueEnd);
+    }
+    this.offset = offset === -1 ? text.length : offset;
+    return offset !== -1;
   }
 
   /** Moves past the next start tag, or past the end tag of `parent`, in which case it returns `null`. */
   readChildTag(parent: StartTag | null): StartTag | null {
     if (parent?.isEmpty) return null;
-    const start = findMarkup(this.document, '<', this.offset);
-    if (start === -1) throw this.createError(parent?.start ?? 0);
-    return this.readTag(start, parent);
+    if (!this.seekMarkup('<')) throw this.createError(parent?.start ?? 0);
+    return this.readTag(this.offset, parent);
   }
 
-  /** Moves past the end of the element that `tag` starts. */
+  /** Moves past the end of the element whose start tag, `tag`, was just read. */
   skipElement(tag: StartTag): void {
     const { text } = this.document;
     let depth = tag.isEmpty ? 0 : 1;
-    this.offset = tag.end;
     while (depth > 0) {
-      const nameOffset = findMarkup(this.document, tag.name, this.offset);
-      if (nameOffset === -1) throw this.createError(tag.start);
-      this.offset = nameOffset + tag.name.length;
+      if (!this.seekMarkup(tag.name)) throw this.createError(tag.start);
+      const nameOffset = this.offset;
+      this.offset += tag.name.length;
+      if (!NAME_TERMINATORS.includes(text.charAt(this.offset))) continue;
 
-      const start = text[nameOffset - 1] === '/' ? nameOffset - 2 : nameOffset - 1;
-      if (text[start] !== '<' || !NAME_TERMINATORS.includes(text.charAt(this.offset))) continue;
-      const nestedTag = this.readTag(start, tag);
-      if (nestedTag === null) depth--;
-      else if (!nestedTag.isEmpty) depth++;
+      if (text[nameOffset - 1] === '<') {
+        if (!this.readTag(nameOffset - 1, tag)?.isEmpty) depth++;
+      } else if (text[nameOffset - 1] === '/' && text[nameOffset - 2] === '<') {
+        this.offset = text.indexOf('>', this.offset) + 1 || text.length;
+        depth--;
+      }
     }
   }
 
-  /** Moves past the end of the element that `tag` starts, and returns the element's XML. */
+  /** Like `skipElement`, but returns the element's XML. */
   readSource(tag: StartTag): string {
     this.skipElement(tag);
     return this.document.text.slice(tag.start, this.offset);

@@ -10,7 +10,7 @@ import {
   type SvdElement,
 } from './svdElement';
 import { XmlCursor, type StartTag } from './XmlCursor';
-import { findMarkup, scanXmlDocument } from './xmlDocument';
+import { scanXmlDocument } from './xmlDocument';
 
 const ADDRESSABLE_TAG_NAMES = new Set(['peripheral', 'cluster', 'register']);
 const DEFERRED_TAG_NAMES = new Set(['registers', 'cluster', 'register', 'fields']);
@@ -61,7 +61,7 @@ function readFields(cursor: XmlCursor, tag: StartTag, register: SvdElement, fiel
 export function* loadDevice(text: string): Task<SvdElement> {
   const document = yield* scanXmlDocument(text);
   const cursor = new XmlCursor(document, 0);
-  const tag = findMarkup(document, '<', 0) === -1 ? null : cursor.readChildTag(null);
+  const tag = cursor.seekMarkup('<') ? cursor.readChildTag(null) : null;
   if (tag?.name !== 'device') {
     const cause = tag
       ? `its root element is ${quoteText(tag.name)}, not “device”`

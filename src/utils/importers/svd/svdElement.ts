@@ -32,7 +32,7 @@ export type SvdElement = {
 };
 
 const PROPERTY_NAME_SET: ReadonlySet<string> = new Set(PROPERTY_NAMES);
-const INSTRUCTION_PATTERN = /(<!\[CDATA\[[^]*?\]\]>|<!--[^]*?-->)|<\?[^]*?\?>/g;
+const IGNORED_MARKUP_PATTERN = /(<!\[CDATA\[[^]*?\]\]>)|<!--[^]*?-->|<\?[^]*?\?>/g;
 const NO_TAGS: readonly StartTag[] = [];
 
 export function isPropertyName(tagName: string): tagName is SvdPropertyName {
@@ -81,12 +81,14 @@ export function convertNode(node: TNode, parent: SvdElement): SvdElement {
 
 /** Parses `source`, the XML of the element that `tag` starts. */
 export function parseNode(document: XmlDocument, tag: StartTag, source: string): TNode {
-  // txml ends a processing instruction at its first ">", and by default reads HTML void tags as empty.
-  const xml = source.includes('<?') ? source.replace(INSTRUCTION_PATTERN, '$1') : source;
+  // txml ends a processing instruction, and a comment that starts with ">", at the first ">".
+  const hasIgnoredMarkup = source.includes('<!--') || source.includes('<?');
+  const xml = hasIgnoredMarkup ? source.replace(IGNORED_MARKUP_PATTERN, '$1') : source;
   try {
     return parseXml(xml, {
       decodeEntities: xml.includes('&'),
       keepWhitespace: true,
+      // The default is HTML's void elements, such as `link`.
       selfClosingTags: [],
     })[0] as TNode;
   } catch (error) {

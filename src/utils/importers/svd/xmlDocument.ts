@@ -1,5 +1,3 @@
-import sortedLastIndex from 'lodash/sortedLastIndex';
-
 import { UserFacingError } from '../../errors/UserFacingError';
 import type { Task } from '../../tasks/runTask';
 import { formatInteger } from '../../text/formatCount';
@@ -87,16 +85,4 @@ export function* scanXmlDocument(text: string): Task<XmlDocument> {
 
   if (document.opaqueStarts.some((start) => text.startsWith('<!ENTITY', start))) assertNoCustomEntities(text);
   return document;
-}
-
-/** Like `indexOf`, but ignores matches inside opaque ranges. */
-export function findMarkup(document: XmlDocument, searchText: string, start: number): number {
-  const { text, opaqueStarts, opaqueEnds } = document;
-  let offset = text.indexOf(searchText, start);
-  while (offset !== -1) {
-    const opaqueEnd = opaqueEnds[sortedLastIndex(opaqueStarts, offset) - 1] ?? 0;
-    if (opaqueEnd <= offset) break;
-    offset = text.indexOf(searchText, opaqueEnd);
-  }
-  return offset;
 }
