@@ -13,6 +13,8 @@ type ListProps<Item> = Pick<FlashListProps<Item>, 'getItemType'> & {
   renderItem: (item: Item, index: number) => ReactNode;
   /** `grouped` draws the rows as one card, `spaced` leaves a gap between them, and `plain` does neither. */
   variant?: 'grouped' | 'spaced' | 'plain';
+  /** In a `grouped` list, a heading is drawn outside the card and starts a new one. */
+  isHeading?: (item: Item) => boolean;
   header?: ReactElement;
   footer?: ReactElement;
   ref?: Ref<FlashListRef<Item>>;
@@ -27,13 +29,15 @@ export function List<Item>({
   getKey,
   renderItem,
   variant = 'grouped',
+  isHeading,
   header,
   footer,
   ...listProps
 }: ListProps<Item>): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isGrouped = variant === 'grouped';
+  const isInCard = (item: Item | undefined): boolean =>
+    variant === 'grouped' && item !== undefined && !isHeading?.(item);
   return (
     <FlashList
       data={items}
@@ -41,9 +45,9 @@ export function List<Item>({
       renderItem={({ item, index }) => (
         <View
           style={[
-            styles[variant],
-            isGrouped && index === 0 && styles.firstInGroup,
-            isGrouped && index === items.length - 1 && styles.lastInGroup,
+            !isHeading?.(item) && styles[variant],
+            isInCard(item) && !isInCard(items[index - 1]) && styles.firstInGroup,
+            isInCard(item) && !isInCard(items[index + 1]) && styles.lastInGroup,
           ]}
         >
           {renderItem(item, index)}

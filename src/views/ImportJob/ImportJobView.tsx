@@ -26,6 +26,8 @@ type ImportJobViewProps = {
   /** Called when the user leaves before every item is saved. */
   onCancel: () => void;
   onDone: (createdIds: string[]) => void;
+  /** Offers to open the project after an import of exactly one. */
+  onOpenProject?: (projectId: string) => void;
 };
 
 function ItemRow({ plannedItem, isStarted }: { plannedItem: PlannedItem; isStarted: boolean }): ReactNode {
@@ -47,6 +49,7 @@ export function ImportJobView({
   isAutoStarted = false,
   onCancel,
   onDone,
+  onOpenProject,
 }: ImportJobViewProps): ReactNode {
   const { state, plannedItems, startImport, stopImport } = useImportJob(source, isAutoStarted);
   const { status } = state;
@@ -58,6 +61,15 @@ export function ImportJobView({
   useEffect(() => listRef.current?.scrollToTop(), [status]);
 
   function renderButtons(): ReactNode {
+    const [projectId] = createdIds;
+    if (status === 'completed' && onOpenProject && projectId && createdIds.length === 1) {
+      return (
+        <>
+          <Button label="Done" variant="secondary" onPress={closeView} />
+          <Button label="Open project" isExpanded onPress={() => onOpenProject(projectId)} />
+        </>
+      );
+    }
     if (status === 'completed') return <Button label="Done" isExpanded onPress={closeView} />;
     if (status === 'saving') {
       return (
