@@ -1,21 +1,40 @@
-import { buildFieldXml, buildValueListXml, buildValueXml, parseFieldsXml } from '../../../../test/support/svdFactories';
+import {
+  buildFieldXml,
+  buildValueListXml,
+  buildValueXml,
+  parseFieldsXml,
+} from '../../../../test/support/svdFactories';
 
 function parseValueLists(fieldProperties, ...valueLists) {
-  const { fields, messages } = parseFieldsXml(buildFieldXml({ bitRange: '[2:0]', ...fieldProperties }, ...valueLists));
+  const { fields, messages } = parseFieldsXml(
+    buildFieldXml({ bitRange: '[2:0]', ...fieldProperties }, ...valueLists),
+  );
   return { choices: fields[0].choices.map(({ value, label }) => `${Number(value)}=${label}`), messages };
 }
 
 function parseValues(values, fieldProperties = {}) {
-  return parseValueLists(fieldProperties, buildValueListXml({}, ...values.map((value) => buildValueXml(value))));
+  return parseValueLists(
+    fieldProperties,
+    buildValueListXml({}, ...values.map((value) => buildValueXml(value))),
+  );
 }
 
 test('a value with "do not care" bits names every value that it matches', () => {
-  const values = [{ name: 'A', value: '#011' }, { name: 'B', value: '#1x0' }, { name: 'C', value: '0b00X' }];
+  const values = [
+    { name: 'A', value: '#011' },
+    { name: 'B', value: '#1x0' },
+    { name: 'C', value: '0b00X' },
+  ];
   expect(parseValues(values)).toEqual({ choices: ['3=A', '4=B', '6=B', '0=C', '1=C'], messages: [] });
 });
 
 test('an exact value takes precedence over an earlier pattern', () => {
-  expect(parseValues([{ name: 'ANY', value: '#1x' }, { name: 'MAX', value: 3 }]).choices).toEqual(['3=MAX', '2=ANY']);
+  expect(
+    parseValues([
+      { name: 'ANY', value: '#1x' },
+      { name: 'MAX', value: 3 },
+    ]).choices,
+  ).toEqual(['3=MAX', '2=ANY']);
 });
 
 test('a pattern that matches more than 256 values is skipped', () => {
@@ -26,14 +45,22 @@ test('a pattern that matches more than 256 values is skipped', () => {
 });
 
 test('a value that is not a number is skipped', () => {
-  expect(parseValues([{ name: 'BAD', value: '1F' }, { name: 'OFF', value: 0 }])).toEqual({
+  expect(
+    parseValues([
+      { name: 'BAD', value: '1F' },
+      { name: 'OFF', value: 0 },
+    ]),
+  ).toEqual({
     choices: ['0=OFF'],
     messages: ['Choice “BAD” skipped: its value “1F” isn’t a number.'],
   });
 });
 
 describe('isDefault', () => {
-  const values = [{ name: 'OTHER', isDefault: true }, { name: 'ON', value: 1 }];
+  const values = [
+    { name: 'OTHER', isDefault: true },
+    { name: 'ON', value: 1 },
+  ];
 
   test('names the unlisted values', () => {
     expect(parseValues(values, { bitRange: '[1:0]' })).toEqual({

@@ -1,7 +1,18 @@
-import { buildDeviceXml, buildFieldXml, buildPeripheralXml, buildRegisterXml, parseDeviceXml, parseFieldsXml, parseRegistersXml } from '../../../../test/support/svdFactories';
+import {
+  buildDeviceXml,
+  buildFieldXml,
+  buildPeripheralXml,
+  buildRegisterXml,
+  parseDeviceXml,
+  parseFieldsXml,
+  parseRegistersXml,
+} from '../../../../test/support/svdFactories';
 import { getRegisterReset } from '../../layout/resetValue';
 
-const NIBBLE_FIELDS = [buildFieldXml({ name: 'LO', bitRange: '[3:0]' }), buildFieldXml({ name: 'HI', bitRange: '[7:4]' })];
+const NIBBLE_FIELDS = [
+  buildFieldXml({ name: 'LO', bitRange: '[3:0]' }),
+  buildFieldXml({ name: 'HI', bitRange: '[7:4]' }),
+];
 
 describe('bit ranges', () => {
   test.each([
@@ -13,16 +24,28 @@ describe('bit ranges', () => {
     [{ bitOffset: 4, bitWidth: 0 }, '', ['Skipped: it has no valid bit range.']],
     [{ bitRange: 'high' }, '', ['Skipped: it has no valid bit range.']],
   ])('%j gives "%s"', (properties, expectedLayout, messages) => {
-    expect(parseFieldsXml(buildFieldXml(properties))).toMatchObject({ layouts: { P_R: expectedLayout }, messages });
+    expect(parseFieldsXml(buildFieldXml(properties))).toMatchObject({
+      layouts: { P_R: expectedLayout },
+      messages,
+    });
   });
 
   test('a field array steps by its increment in bits', () => {
-    const fieldXml = buildFieldXml({ name: 'CH%s', dim: 3, dimIndex: '0-2', dimIncrement: 2, bitOffset: 0, bitWidth: 2 });
+    const fieldXml = buildFieldXml({
+      name: 'CH%s',
+      dim: 3,
+      dimIndex: '0-2',
+      dimIncrement: 2,
+      bitOffset: 0,
+      bitWidth: 2,
+    });
     expect(parseFieldsXml(fieldXml).layouts).toEqual({ P_R: 'CH0[1:0] CH1[3:2] CH2[5:4]' });
   });
 
   test('two fields named RESERVED are both reserved and do not collide', () => {
-    const { fields } = parseFieldsXml(...['[3:1]', '[7:5]'].map((bitRange) => buildFieldXml({ name: 'RESERVED', bitRange })));
+    const { fields } = parseFieldsXml(
+      ...['[3:1]', '[7:5]'].map((bitRange) => buildFieldXml({ name: 'RESERVED', bitRange })),
+    );
     expect(fields).toMatchObject([
       { name: 'RSVD_3_1', access: 'RSVD' },
       { name: 'RSVD_7_5', access: 'RSVD' },
@@ -32,7 +55,10 @@ describe('bit ranges', () => {
 
 test('a register with no size at any level is as wide as the bus', () => {
   const xml = buildDeviceXml({ size: undefined, width: 16 }, buildPeripheralXml({}, buildRegisterXml()));
-  expect(parseDeviceXml(xml)).toMatchObject({ registers: [{ width: 16 }], messages: ['No valid size is given, so it’s read as 16 bits.'] });
+  expect(parseDeviceXml(xml)).toMatchObject({
+    registers: [{ width: 16 }],
+    messages: ['No valid size is given, so it’s read as 16 bits.'],
+  });
 });
 
 describe('reset values', () => {
@@ -40,39 +66,56 @@ describe('reset values', () => {
     [{}, null, null, []],
     [{ resetValue: 0 }, '0x0', '0x0', []],
     [{ resetValue: '0xA5', resetMask: '0x0F' }, '0x5', null, []],
-    [{ resetValue: '0xA5', resetMask: '0x3F' }, '0x5', null, ['Reset value skipped: only some of its bits are defined.']],
+    [
+      { resetValue: '0xA5', resetMask: '0x3F' },
+      '0x5',
+      null,
+      ['Reset value skipped: only some of its bits are defined.'],
+    ],
     [{ resetValue: '0xX5' }, null, null, ['Reset value skipped: “0xX5” isn’t a number.']],
     [{ resetValue: '0x1A5', size: 8 }, '0x5', '0xA', ['Reset value 0x1A5 is truncated to 8 bits.']],
-  ])('%j resets the low nibble to %s and the high nibble to %s', (properties, lowReset, highReset, messages) => {
-    expect(parseRegistersXml(buildRegisterXml(properties, ...NIBBLE_FIELDS))).toMatchObject({
-      fields: [{ resetValue: lowReset }, { resetValue: highReset }],
-      messages,
-    });
-  });
+  ])(
+    '%j resets the low nibble to %s and the high nibble to %s',
+    (properties, lowReset, highReset, messages) => {
+      expect(parseRegistersXml(buildRegisterXml(properties, ...NIBBLE_FIELDS))).toMatchObject({
+        fields: [{ resetValue: lowReset }, { resetValue: highReset }],
+        messages,
+      });
+    },
+  );
 
   test('unassigned bits that reset to 1 become a reserved field', () => {
-    const { registers, fields } = parseRegistersXml(buildRegisterXml({ size: 8, resetValue: '0xFF' }, buildFieldXml({ name: 'EN', bitRange: '[0:0]' })));
+    const { registers, fields } = parseRegistersXml(
+      buildRegisterXml({ size: 8, resetValue: '0xFF' }, buildFieldXml({ name: 'EN', bitRange: '[0:0]' })),
+    );
     expect(fields[1]).toMatchObject({ lsb: 1, msb: 7, access: 'RSVD' });
     expect(getRegisterReset(registers[0])).toEqual({ value: 0xffn, knownMask: 0xffn });
   });
 
   test('the bits added to a 24-bit register do not inherit a reset value', () => {
     const registerXml = buildRegisterXml({ size: 24 }, buildFieldXml({ bitRange: '[23:0]' }));
-    expect(parseDeviceXml(buildDeviceXml({ resetValue: '0xFFFFFFFF' }, buildPeripheralXml({}, registerXml)))).toMatchObject({
+    expect(
+      parseDeviceXml(buildDeviceXml({ resetValue: '0xFFFFFFFF' }, buildPeripheralXml({}, registerXml))),
+    ).toMatchObject({
       fields: [{ resetValue: '0xFFFFFF' }],
       messages: ['Widened from 24 to 32 bits.'],
     });
   });
 
   test('a 64-bit reset value is exact', () => {
-    const registerXml = buildRegisterXml({ size: 64, resetValue: '18446744073709551615' }, buildFieldXml({ bitRange: '[63:0]' }));
+    const registerXml = buildRegisterXml(
+      { size: 64, resetValue: '18446744073709551615' },
+      buildFieldXml({ bitRange: '[63:0]' }),
+    );
     expect(parseRegistersXml(registerXml).fields[0].resetValue).toBe('0xFFFFFFFFFFFFFFFF');
   });
 });
 
 describe('access', () => {
   const parseAccess = (registerProperties, fieldProperties) =>
-    parseRegistersXml(buildRegisterXml(registerProperties, buildFieldXml({ bitRange: '[0:0]', ...fieldProperties })));
+    parseRegistersXml(
+      buildRegisterXml(registerProperties, buildFieldXml({ bitRange: '[0:0]', ...fieldProperties })),
+    );
 
   describe.each([
     [{}, 'RW'],
@@ -86,7 +129,10 @@ describe('access', () => {
     [{ access: 'read-only', readAction: 'clear' }, 'RC'],
   ])('%j', (properties, access) => {
     test(`on a field is ${access}`, () => {
-      expect(parseAccess({ access: 'read-write' }, properties)).toMatchObject({ fields: [{ access }], messages: [] });
+      expect(parseAccess({ access: 'read-write' }, properties)).toMatchObject({
+        fields: [{ access }],
+        messages: [],
+      });
     });
 
     test(`on a register makes its field ${access}`, () => {
@@ -99,8 +145,16 @@ describe('access', () => {
     [{ access: 'writeOnce' }, 'writeOnce', 'WO'],
     [{ access: 'secure' }, 'secure', 'RW'],
     [{ access: 'write-only', modifiedWriteValues: 'oneToClear' }, 'write-only, oneToClear on write', 'W1C'],
-    ...['zeroToSet', 'zeroToToggle', 'clear', 'set'].map((effect) => [{ modifiedWriteValues: effect }, `read-write, ${effect} on write`, 'RW']),
-    ...['set', 'modify', 'modifyExternal'].map((effect) => [{ access: 'read-only', readAction: effect }, `read-only, ${effect} on read`, 'RO']),
+    ...['zeroToSet', 'zeroToToggle', 'clear', 'set'].map((effect) => [
+      { modifiedWriteValues: effect },
+      `read-write, ${effect} on write`,
+      'RW',
+    ]),
+    ...['set', 'modify', 'modifyExternal'].map((effect) => [
+      { access: 'read-only', readAction: effect },
+      `read-only, ${effect} on read`,
+      'RO',
+    ]),
     [{ readAction: 'clear' }, 'read-write, clear on read', 'RC'],
   ])('%j is approximated', (properties, sourceText, access) => {
     expect(parseAccess({}, properties)).toMatchObject({

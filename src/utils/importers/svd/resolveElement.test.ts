@@ -1,4 +1,15 @@
-import { buildClusterXml, buildDeviceXml, buildFieldXml, buildPeripheralXml, buildRegisterXml, buildValueListXml, buildValueXml, parseDeviceXml, parseFieldsXml, parseRegistersXml } from '../../../../test/support/svdFactories';
+import {
+  buildClusterXml,
+  buildDeviceXml,
+  buildFieldXml,
+  buildPeripheralXml,
+  buildRegisterXml,
+  buildValueListXml,
+  buildValueXml,
+  parseDeviceXml,
+  parseFieldsXml,
+  parseRegistersXml,
+} from '../../../../test/support/svdFactories';
 import { runTaskSync } from '../../tasks/runTask';
 import { indexSvdDevice } from './indexSvdDevice';
 import { listSvdRegisters } from './listSvdRegisters';
@@ -35,7 +46,11 @@ describe('a derived peripheral', () => {
       const deviceIndex = indexSvdDevice(buildDeviceXml({}, peripheralXml, BASE_XML));
       const tasks = [0, 1].map(() => listSvdRegisters(deviceIndex, deviceIndex.peripherals[0]));
       for (let step = 0; step < stepCount; step++) tasks[1].next();
-      const names = tasks.map((task) => runTaskSync(task).entries.map((entry) => entry.metadata.name).join());
+      const names = tasks.map((task) =>
+        runTaskSync(task)
+          .entries.map((entry) => entry.metadata.name)
+          .join(),
+      );
       expect(names).toEqual(['P_R0,P_R1', 'P_R0,P_R1']);
     }
   });
@@ -54,12 +69,19 @@ test('a derived cluster applies its own offset and defaults to the inherited reg
 
 describe('a derived register', () => {
   test('has the fields of its base at its own address', () => {
-    const result = parseRegistersXml(R0_XML, buildRegisterXml({ name: 'R1', derivedFrom: 'R0', addressOffset: 4 }));
+    const result = parseRegistersXml(
+      R0_XML,
+      buildRegisterXml({ name: 'R1', derivedFrom: 'R0', addressOffset: 4 }),
+    );
     expect(result).toMatchObject({ layouts: { P_R1: 'MODE[6:4]' }, addresses: { P_R1: '0x1004' } });
   });
 
   test('follows a chain into another peripheral', () => {
-    const { layouts } = parseWithBase({}, buildRegisterXml({ name: 'A', derivedFrom: 'B' }), buildRegisterXml({ name: 'B', derivedFrom: 'BASE.R0' }));
+    const { layouts } = parseWithBase(
+      {},
+      buildRegisterXml({ name: 'A', derivedFrom: 'B' }),
+      buildRegisterXml({ name: 'B', derivedFrom: 'BASE.R0' }),
+    );
     expect(layouts).toEqual({ P_A: 'MODE[6:4]', P_B: 'MODE[6:4]' });
   });
 
@@ -92,22 +114,33 @@ describe('a derived field', () => {
   });
 
   test('overrides an inherited bitOffset with lsb and msb', () => {
-    const { layouts } = parseFieldsXml(buildFieldXml({ name: 'A', bitOffset: 0, bitWidth: 2 }), buildFieldXml({ name: 'B', derivedFrom: 'A', lsb: 4, msb: 7 }));
+    const { layouts } = parseFieldsXml(
+      buildFieldXml({ name: 'A', bitOffset: 0, bitWidth: 2 }),
+      buildFieldXml({ name: 'B', derivedFrom: 'A', lsb: 4, msb: 7 }),
+    );
     expect(layouts).toEqual({ P_R: 'A[1:0] B[7:4]' });
   });
 });
 
-test.each(['Speed', 'MODE.Speed', 'R0.MODE.Speed', 'BASE.R0.MODE.Speed'])('enumerated values derive from %s', (derivedFrom) => {
-  const fieldXml = buildFieldXml({ bitRange: '[1:0]' }, buildValueListXml({ derivedFrom }));
-  expect(parseWithBase({}, buildRegisterXml({}, fieldXml)).fields[0].choices).toEqual([{ value: '0x1', label: 'FAST' }]);
-});
+test.each(['Speed', 'MODE.Speed', 'R0.MODE.Speed', 'BASE.R0.MODE.Speed'])(
+  'enumerated values derive from %s',
+  (derivedFrom) => {
+    const fieldXml = buildFieldXml({ bitRange: '[1:0]' }, buildValueListXml({ derivedFrom }));
+    expect(parseWithBase({}, buildRegisterXml({}, fieldXml)).fields[0].choices).toEqual([
+      { value: '0x1', label: 'FAST' },
+    ]);
+  },
+);
 
 test('enumerated values derive from the nearest list of that name', () => {
   const { fields } = parseRegistersXml(
     R0_XML,
     buildRegisterXml(
       {},
-      buildFieldXml({ name: 'A', bitRange: '[0:0]' }, buildValueListXml({ name: 'Speed' }, buildValueXml({ name: 'SLOW', value: 1 }))),
+      buildFieldXml(
+        { name: 'A', bitRange: '[0:0]' },
+        buildValueListXml({ name: 'Speed' }, buildValueXml({ name: 'SLOW', value: 1 })),
+      ),
       buildFieldXml({ name: 'B', bitRange: '[1:1]' }, '<enumeratedValues derivedFrom="Speed"/>'),
     ),
   );
@@ -123,7 +156,14 @@ describe('an invalid reference', () => {
   });
 
   test('in a cycle is listed for each register', () => {
-    const { messages } = parseRegistersXml(buildRegisterXml({ name: 'A', derivedFrom: 'B' }), buildRegisterXml({ name: 'B', derivedFrom: 'A' }));
-    expect(messages).toEqual(Array(2).fill('Nothing is inherited from “A”: the derivedFrom references form a cycle or are too deep.'));
+    const { messages } = parseRegistersXml(
+      buildRegisterXml({ name: 'A', derivedFrom: 'B' }),
+      buildRegisterXml({ name: 'B', derivedFrom: 'A' }),
+    );
+    expect(messages).toEqual(
+      Array(2).fill(
+        'Nothing is inherited from “A”: the derivedFrom references form a cycle or are too deep.',
+      ),
+    );
   });
 });
