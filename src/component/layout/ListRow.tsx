@@ -10,6 +10,8 @@ import { CARD_PADDING } from './Card';
 
 export type ListRowProps = Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-expanded'> & {
   title: string;
+  /** A short value at the end of the title's line, such as an address. */
+  titleDetail?: string | null;
   subtitle?: string;
   /** Sets the title and subtitle in the monospace font. */
   isCode?: boolean;
@@ -29,6 +31,7 @@ export type ListRowProps = Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-
 
 export function ListRow({
   title,
+  titleDetail,
   subtitle,
   isCode = false,
   titleColor,
@@ -43,13 +46,25 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const styles = useStyles();
   const contentStyle = [styles.content, Boolean(action) && styles.contentBeforeAction];
+  const titleText = (
+    <AppText variant={isCode ? 'monoStrong' : 'bodyStrong'} color={titleColor} style={styles.title}>
+      {title}
+    </AppText>
+  );
   const content = (
     <>
       {leading}
       <View style={styles.textBlock}>
-        <AppText variant={isCode ? 'monoStrong' : 'bodyStrong'} color={titleColor}>
-          {title}
-        </AppText>
+        {titleDetail ? (
+          <View style={styles.titleLine}>
+            {titleText}
+            <AppText variant="monoSmall" color="textMuted">
+              {titleDetail}
+            </AppText>
+          </View>
+        ) : (
+          titleText
+        )}
         {Boolean(subtitle) && (
           <AppText variant={isCode ? 'monoSmall' : 'caption'} color="textMuted">
             {subtitle}
@@ -96,6 +111,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   contentBeforeAction: { paddingRight: SPACING.xs },
   pressed: { backgroundColor: colors.surfaceRaised },
   textBlock: { flex: 1, gap: 1 },
+  title: { maxWidth: '100%' },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
   trailing: {
     flexDirection: 'row',
     flexWrap: 'wrap',
