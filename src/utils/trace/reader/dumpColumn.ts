@@ -1,0 +1,100 @@
+import type { Task } from '../../tasks/runTask';
+import { parseDumpLine, type DumpLine } from './dumpLine';
+import { mapLines, type SourceLine } from './sourceLines';
+import type { ColumnMatch, TokenRow } from './traceFormat';
+
+/** hexdump and `xxd -a` print this instead of lines that equal the line above. */
+const REPEAT_MARKER = '*';
+
+const DUMP_ADDRESS_PATTERN = /^\s*(?:0x\w+|[\da-f]{8,})(?::| [=<])/i;
+
+type DumpEntry = { line: SourceLine; dumpLine: DumpLine | null };
+
+function parseEntry(line: SourceLine): DumpEntry {
+  return { line, dumpLine: parseDumpLine(line.text) };
+}
+
+function getEndAddress({ address, sizeBytes }: DumpLine): bigint {
+  return address + BigInt(sizeBytes);
+}
+
+/** Pairs each line with the address on the next one. A blank line is passed through without waiting. */
+function* iterateEntries(lines: Iterable<SourceLine>): Generator<DumpEntry & { nextAddress?: bigint }, void> {
+  let heldEntry: DumpEntry | null = null;
+  for (const line of lines) {
+    const entry = parseEntry(line);
+    if (line.text === '') {
+      yield entry;
+      continue;
+    }
+    if (heldEntry) yield { ...heldEntry, nextAddress: entry.dumpLine?.address };
+    heldEntry = entry;
+  }
+  if (heldEntry) yield heldEntry;
+}
+
+/** hexdump pads its last word with zeros, then prints the address at which the data ends. */
+function getUnpaddedSize(dumpLine: DumpLine, nextAddress = getEndAddress(dumpLine)): number {
+  const paddingSizeBytes = Number(getEndAddress(dumpLine) - nextAddress);
+  const isPadded = paddingSizeBytes > 0 && paddingSizeBytes < dumpLine.sizeBytes / dumpLine.words.length;
+  return isPadded ? dumpLine.sizeBytes - paddingSizeBytes : dumpLine.sizeBytes;
+}
+
+function countRepeats(repeatedLine: DumpLine, nextAddress = getEndAddress(repeatedLine)): number {
+  const repeatCount = Number(nextAddress - getEndAddress(repeatedLine)) / repeatedLine.sizeBytes;
+  return Number.isInteger(repeatCount) ? repeatCount : 0;
+}
+
+export function* iterateDumpRows(lines: Iterable<SourceLine>): Generator<TokenRow, void> {
+  let previousLine: DumpLine | null = null;
+  let expectedAddress: bigint | undefined;
+  for (const { line, dumpLine, nextAddress } of iterateEntries(lines)) {
+    const repeatCount =
+      previousLine && line.text.trim() === REPEAT_MARKER ? countRepeats(previousLine, nextAddress) : 0;
+    if (dumpLine && dumpLine.words.length > 0) {
+      const sizeBytes = getUnpaddedSize(dumpLine, nextAddress);
+      yield { line, tokens: dumpLine.words, isContinuation: dumpLine.address === expectedAddress, sizeBytes };
+      previousLine = dumpLine;
+      expectedAddress = dumpLine.address + BigInt(sizeBytes);
+    } else if (previousLine && repeatCount > 0) {
+      for (let index = 0; index < repeatCount; index++) {
+        yield { line, tokens: previousLine.words, isContinuation: true };
+      }
+      expectedAddress = nextAddress;
+    } else if (!dumpLine || dumpLine.address !== expectedAddress) {
+      yield { line, tokens: [], isContinuation: true };
+    }
+  }
+}
+
+export type DumpMatch = {
+  match: ColumnMatch;
+  /** Whether addresses advance by each line's size, or are written as only a dump writes them. */
+  isLikely: boolean;
+};
+
+export function* findDumpColumn(lines: readonly SourceLine[]): Task<DumpMatch | null> {
+  const entries = yield* mapLines(lines, parseEntry);
+  const dataEntries = entries.flatMap(({ line, dumpLine }) =>
+    dumpLine?.words.length ? [{ line, dumpLine }] : [],
+  );
+  const [firstEntry] = dataEntries;
+  if (!firstEntry) return null;
+
+  const hasContiguousLines = entries.some(({ dumpLine }, index) => {
+    const nextEntry = entries[index + 1];
+    if (!dumpLine?.sizeBytes || !nextEntry) return false;
+    const nextAddress = nextEntry.dumpLine?.address;
+    const endAddress = dumpLine.address + BigInt(getUnpaddedSize(dumpLine, nextAddress));
+    return nextAddress === endAddress || nextEntry.line.text === REPEAT_MARKER;
+  });
+  const match: ColumnMatch = {
+    column: { kind: 'dump' },
+    title: 'Hex memory dump',
+    tokens: dataEntries.flatMap(({ dumpLine }) => dumpLine.words),
+    lineCount: dataEntries.length,
+    firstOffset: firstEntry.line.offset,
+    isAmbiguous: true,
+  };
+  return { match, isLikely: hasContiguousLines || DUMP_ADDRESS_PATTERN.test(firstEntry.line.text) };
+}

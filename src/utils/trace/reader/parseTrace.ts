@@ -1,0 +1,96 @@
+import mapValues from 'lodash/mapValues';
+
+import { UserFacingError } from '../../errors/UserFacingError';
+import { MAX_TRACE_SAMPLE_COUNT } from '../../model/limits';
+import type { Task } from '../../tasks/runTask';
+import { formatCount, formatInteger } from '../../text/formatCount';
+import {
+  getHighWord,
+  getLowWord,
+  SKIP_REASONS,
+  type LinePositions,
+  type SkipReason,
+  type Trace,
+} from '../trace';
+import { Uint32List } from '../Uint32List';
+import { decodeLines, type DecodedLine } from './decodeLines';
+import { iterateLines, type SourceLine } from './sourceLines';
+import type { TraceFormat } from './traceFormat';
+
+/** Work is counted in characters, plus a fixed cost for each line. */
+const WORK_PER_STEP = 4_000;
+const WORK_PER_LINE = 20;
+
+class LinePositionList {
+  private readonly lineNumbers = new Uint32List();
+  private readonly lineOffsets = new Uint32List();
+
+  push({ lineNumber, offset }: SourceLine): void {
+    this.lineNumbers.push(lineNumber);
+    this.lineOffsets.push(offset);
+  }
+
+  toPositions(): LinePositions {
+    return { lineNumbers: this.lineNumbers.toArray(), lineOffsets: this.lineOffsets.toArray() };
+  }
+}
+
+function createSampleLimitError({ lineNumber }: SourceLine): UserFacingError {
+  return new UserFacingError(
+    `sampleCount must be at most ${MAX_TRACE_SAMPLE_COUNT}, exceeded on line ${lineNumber}`,
+    `A trace holds at most ${formatCount(MAX_TRACE_SAMPLE_COUNT, 'sample')}. Split the log before line ${formatInteger(lineNumber)}.`,
+  );
+}
+
+export function* parseTrace(text: string, format: TraceFormat, width: number): Task<Trace> {
+  const lowWords = new Uint32List();
+  const highWords = new Uint32List();
+  const sampleLines = new LinePositionList();
+  const skippedLines = Object.fromEntries(
+    SKIP_REASONS.map((reason) => [reason, new LinePositionList()]),
+  ) as Record<SkipReason, LinePositionList>;
+
+  let stepWork = 0;
+  for (const { line, values, skipReason } of decodeLines(iterateLines(text), format, width)) {
+    if (skipReason !== null) skippedLines[skipReason].push(line);
+    for (const value of values) {
+      lowWords.push(getLowWord(value));
+      highWords.push(getHighWord(value));
+      sampleLines.push(line);
+    }
+    if (lowWords.length > MAX_TRACE_SAMPLE_COUNT) throw createSampleLimitError(line);
+
+    stepWork += line.text.length + WORK_PER_LINE * (1 + values.length);
+    if (stepWork >= WORK_PER_STEP) {
+      stepWork = 0;
+      yield line.offset / text.length;
+    }
+  }
+
+  return {
+    text,
+    sampleCount: lowWords.length,
+    lowWords: lowWords.toArray(),
+    highWords: highWords.toArray(),
+    ...sampleLines.toPositions(),
+    skippedLines: mapValues(skippedLines, (lines) => lines.toPositions()),
+  };
+}
+
+/** Decodes the first `lineCount` non-blank lines from `startOffset`, exactly as `parseTrace` would. */
+export function previewTrace(
+  text: string,
+  format: TraceFormat,
+  width: number,
+  { startOffset, lineCount }: { startOffset: number; lineCount: number },
+): DecodedLine[] {
+  const linesByOffset = new Map<number, DecodedLine>();
+  let work = 0;
+  for (const decodedLine of decodeLines(iterateLines(text, startOffset), format, width)) {
+    const { line } = decodedLine;
+    if (line.text !== '' && !linesByOffset.has(line.offset)) linesByOffset.set(line.offset, decodedLine);
+    work += line.text.length + WORK_PER_LINE;
+    if (linesByOffset.size === lineCount || work >= WORK_PER_STEP) break;
+  }
+  return [...linesByOffset.values()];
+}

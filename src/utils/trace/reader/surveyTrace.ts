@@ -1,0 +1,97 @@
+import orderBy from 'lodash/orderBy';
+import uniq from 'lodash/uniq';
+
+import { UserFacingError } from '../../errors/UserFacingError';
+import type { Task } from '../../tasks/runTask';
+import { findDumpColumn } from './dumpColumn';
+import { findLogColumns } from './logColumns';
+import { isIntegerToken, isPrefixedToken } from './numberTokens';
+import { collectSurveyLines, type SourceLine } from './sourceLines';
+import { surveyTable } from './tableColumns';
+import type { ColumnMatch, TraceRadix } from './traceFormat';
+
+/** A column that the user can choose, with what its surveyed numbers show about their notation. */
+export type ColumnCandidate = Omit<ColumnMatch, 'tokens'> & {
+  /** Stays the same when the text is surveyed with another line filter. */
+  key: string;
+  exampleTokens: string[];
+  radixOptions: TraceRadix[];
+  /** `null` if the digits give no evidence, so that the user must choose. */
+  suggestedRadix: TraceRadix | null;
+  maxDigitCount: number;
+};
+
+const MAX_CANDIDATE_COUNT = 100;
+const MAX_PROFILED_TOKEN_COUNT = 1_000;
+const EXAMPLE_TOKEN_COUNT = 3;
+/** One stray word such as "ADC" among decimal numbers is no evidence of hex. */
+const MIN_HEX_EVIDENCE_SHARE = 0.25;
+
+function getRadixOptions({ column }: ColumnMatch, tokens: string[]): TraceRadix[] {
+  if (column.kind === 'dump') return [16];
+  if (column.kind === 'channels') return [2];
+  if (!tokens.some((token) => /^0x/i.test(token))) return [16, 10, 2];
+  return tokens.every(isPrefixedToken) ? ['prefixed'] : [16, 10, 2, 'prefixed'];
+}
+
+function suggestRadix(tokens: string[]): TraceRadix | null {
+  const unprefixedTokens = tokens.filter((token) => !isPrefixedToken(token));
+  if (unprefixedTokens.length === 0) return null;
+  if (unprefixedTokens.every((token) => /^0b[01_]+$/.test(token))) return 2;
+  const hexTokens = unprefixedTokens.filter((token) => /\d[a-fh]|[a-f]\d/i.test(token));
+  return hexTokens.length >= unprefixedTokens.length * MIN_HEX_EVIDENCE_SHARE ? 16 : null;
+}
+
+function profileColumn(match: ColumnMatch): ColumnCandidate {
+  const { tokens: allTokens, ...properties } = match;
+  const tokens = uniq(allTokens.slice(0, MAX_PROFILED_TOKEN_COUNT)).filter(isIntegerToken);
+  const radixOptions = getRadixOptions(match, tokens);
+  return {
+    ...properties,
+    key: JSON.stringify(match.column),
+    exampleTokens: tokens.slice(0, EXAMPLE_TOKEN_COUNT),
+    radixOptions,
+    suggestedRadix: (radixOptions.length === 1 ? radixOptions[0] : suggestRadix(tokens)) ?? null,
+    maxDigitCount: Math.max(...tokens.map((token) => token.replace(/^0x|^0b(?=[01]{8})/i, '').length)),
+  };
+}
+
+/** Registers are usually printed with `0x`, unlike timestamps and counters. */
+function rankMatches(matches: ColumnMatch[]): ColumnMatch[] {
+  const isSpecific = ({ column }: ColumnMatch): boolean => column.kind !== 'last_number';
+  const getScore = ({ lineCount, tokens }: ColumnMatch): number =>
+    /^0x/i.test(tokens[0] ?? '') ? lineCount * 4 : lineCount;
+  return orderBy(matches, [isSpecific, getScore], ['desc', 'desc']);
+}
+
+function* findTextColumns(allLines: SourceLine[], filteredLines: SourceLine[]): Task<ColumnMatch[]> {
+  const table = yield* surveyTable(allLines);
+  if (!table) return yield* findLogColumns(filteredLines);
+
+  // A cell can hold a log message such as "STATUS=0x1D84".
+  const messageMatches = (yield* findLogColumns(table.messageLines)).filter(
+    ({ column }) => column.kind === 'log' && column.label !== '',
+  );
+  return [...table.matches, ...messageMatches];
+}
+
+/** Finds the columns that could hold the register, the most likely first, from a bounded share of `text`. */
+export function* surveyTrace(text: string, lineFilter = ''): Task<ColumnCandidate[]> {
+  if (/(?:[^\0]\0){6}/.test(text.slice(0, 100))) {
+    throw new UserFacingError(
+      'text must be UTF-8, found a NUL after every character',
+      'This file is saved as UTF-16. Save it as UTF-8 and try again.',
+    );
+  }
+  const allLines = yield* collectSurveyLines(text, '');
+  const filteredLines = lineFilter === '' ? allLines : yield* collectSurveyLines(text, lineFilter);
+  const matches = rankMatches(yield* findTextColumns(allLines, filteredLines)).slice(0, MAX_CANDIDATE_COUNT);
+
+  const dump = yield* findDumpColumn(filteredLines);
+  if (dump?.isLikely) matches.unshift(dump.match);
+  else if (dump) matches.push(dump.match);
+
+  const candidates: ColumnCandidate[] = [];
+  for (const match of matches) yield candidates.push(profileColumn(match)) / matches.length;
+  return candidates;
+}

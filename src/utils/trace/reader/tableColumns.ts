@@ -1,0 +1,155 @@
+import countBy from 'lodash/countBy';
+import findLast from 'lodash/findLast';
+import maxBy from 'lodash/maxBy';
+import range from 'lodash/range';
+import Papa from 'papaparse';
+
+import type { Task } from '../../tasks/runTask';
+import { visitItems } from '../../tasks/taskSteps';
+import { isIntegerToken } from './numberTokens';
+import { mapLines, type SourceLine } from './sourceLines';
+import type { CellColumn, ChannelsColumn, ColumnMatch, TableShape } from './traceFormat';
+
+/** Comma is last: where it is the decimal separator, it also occurs in every row. */
+const DELIMITERS = ['\t', ';', ','];
+
+type TableRow = { line: SourceLine; cells: string[] };
+type Table = { shape: TableShape; headings: string[]; rows: TableRow[] };
+
+/** `messageLines` are the rows in which one cell holds both a word and a number. */
+export type TableSurvey = { matches: ColumnMatch[]; messageLines: SourceLine[] };
+
+function removeQuotes(cell: string): string {
+  return cell[0] === '"' && cell.length > 1 && cell.endsWith('"') ? cell.slice(1, -1) : cell;
+}
+
+/** Each line is split on its own, so that a stray quote in a log cannot swallow the lines after it. */
+function splitCells(lineText: string, delimiter: string): string[] {
+  const cells = lineText.split(delimiter).map(removeQuotes);
+  // Setting up the CSV parser costs more than the rest of a line's work, so it gets only the lines that need it.
+  if (!cells.some((cell) => cell.includes('"'))) return cells;
+  return Papa.parse<string[]>(lineText, { delimiter, newline: '\n' }).data[0] ?? [];
+}
+
+/** Saleae writes `'a' (0x61)` in its ASCII and hex mode, and `0b  0110  0001` in binary mode. */
+function getCellToken(cell = ''): string {
+  const text = cell.trim();
+  if (text.startsWith('0b ')) return text.replace(/ /g, '');
+  return text.endsWith(')') ? (/\((0x\w+)\)$/.exec(text)?.[1] ?? text) : text;
+}
+
+function hasContent(cell: string): boolean {
+  return cell.trim() !== '';
+}
+
+function isBitToken(token: string): boolean {
+  return token === '0' || token === '1';
+}
+
+function selectTokens(cells: string[], column: CellColumn | ChannelsColumn): string[] {
+  if (column.kind === 'cell') {
+    const token = getCellToken(cells[column.cellIndex]);
+    return token === '' ? [] : [token];
+  }
+  const bits = column.cellIndexes.map((cellIndex) => getCellToken(cells[cellIndex]));
+  return bits.every(isBitToken) ? [bits.join('')] : [];
+}
+
+export function readTableTokens(line: SourceLine, column: CellColumn | ChannelsColumn): string[] {
+  const { delimiter, cellCount, dataOffset } = column.table;
+  if (line.offset < dataOffset) return [];
+  const cells = splitCells(line.text, delimiter);
+  // An extra cell shifts the others, whereas missing cells are empty ones that the writer left off the end.
+  const hasExtraCell = cells.slice(cellCount).some(hasContent);
+  return hasExtraCell ? [] : selectTokens(cells, column);
+}
+
+/** Requires a leading digit, because headings such as `ADC` and `D0` are valid hex. */
+function hasNumericCell({ cells }: TableRow): boolean {
+  return cells.some((cell) => /^-?\d[\w.,:+-]*$/.test(getCellToken(cell)));
+}
+
+/** `D0,D1` is a header above `1,0`, but a row of hex bytes above `1D,84`. */
+function isHeaderOf(cells: string[], dataCells: string[]): boolean {
+  const resemblesData = cells.every(
+    (cell, index) => isIntegerToken(cell.trim()) && cell.length === dataCells[index]?.length,
+  );
+  return cells.length >= dataCells.length && !resemblesData && cells.some(hasContent);
+}
+
+function* detectTable(lines: readonly SourceLine[], delimiter: string): Task<Table | null> {
+  const delimitedLines = lines.filter(({ text }) => text.includes(delimiter));
+  const allRows = yield* mapLines(delimitedLines, (line) => {
+    const row = { line, cells: splitCells(line.text, delimiter) };
+    return { ...row, isData: hasNumericCell(row) };
+  });
+  const dataRows = allRows.filter(({ isData }) => isData);
+  const rowCounts = countBy(dataRows, ({ cells }) => cells.length);
+  const firstRow = maxBy(dataRows, ({ cells }) => rowCounts[cells.length]);
+  // A list with a comma after each value has no second column.
+  if (!firstRow || !dataRows.some(({ cells }) => cells.slice(1).some(hasContent))) return null;
+
+  const remainingLineCount = lines.length - lines.indexOf(firstRow.line);
+  const headerRow = findLast(
+    allRows.slice(0, allRows.indexOf(firstRow)),
+    ({ cells, isData }) => !isData && isHeaderOf(cells, firstRow.cells),
+  );
+  const rows = headerRow ? dataRows.filter(({ line }) => line.offset > headerRow.line.offset) : dataRows;
+  if (rows.length <= (headerRow ? remainingLineCount : lines.length) / 2) return null;
+
+  const dataOffset = headerRow ? headerRow.line.offset + 1 : 0;
+  const cellCount = (headerRow ?? firstRow).cells.length;
+  return { shape: { delimiter, cellCount, dataOffset }, headings: headerRow?.cells ?? [], rows };
+}
+
+function matchColumn({ rows }: Table, column: CellColumn | ChannelsColumn, title: string): ColumnMatch {
+  const matchingRows = rows.filter(({ cells }) => selectTokens(cells, column).some(isIntegerToken));
+  return {
+    column,
+    title,
+    tokens: matchingRows.flatMap(({ cells }) => selectTokens(cells, column)),
+    lineCount: matchingRows.length,
+    firstOffset: matchingRows[0]?.line.offset ?? 0,
+    isAmbiguous: true,
+  };
+}
+
+function matchChannels(table: Table, cellIndexes: number[]): ColumnMatch[] {
+  if (cellIndexes.length < 2) return [];
+  const matchOrder = (orderedIndexes: number[], lsbPosition: string): ColumnMatch => {
+    const column: ChannelsColumn = { kind: 'channels', table: table.shape, cellIndexes: orderedIndexes };
+    return matchColumn(table, column, `${cellIndexes.length} channels, ${lsbPosition} is bit 0`);
+  };
+  return [matchOrder([...cellIndexes].reverse(), 'first'), matchOrder(cellIndexes, 'last')];
+}
+
+function* matchColumns(table: Table): Task<ColumnMatch[]> {
+  const { shape, headings } = table;
+  const cellMatches: ColumnMatch[] = [];
+  const channelIndexes: number[] = [];
+  for (const cellIndex of range(shape.cellCount)) {
+    const heading = headings[cellIndex] ?? '';
+    const isDistinct = hasContent(heading) && headings.indexOf(heading) === headings.lastIndexOf(heading);
+    const title = isDistinct ? heading.trim() : `Column ${cellIndex + 1}`;
+    const match = matchColumn(table, { kind: 'cell', table: shape, cellIndex }, title);
+    if (match.lineCount > 0) cellMatches.push(match);
+    if (match.lineCount > table.rows.length / 2 && match.tokens.every(isBitToken))
+      channelIndexes.push(cellIndex);
+    yield cellIndex / shape.cellCount;
+  }
+  return [...matchChannels(table, channelIndexes), ...cellMatches];
+}
+
+/** Returns `null` unless most of `lines` are rows of one table. */
+export function* surveyTable(lines: readonly SourceLine[]): Task<TableSurvey | null> {
+  for (const delimiter of DELIMITERS) {
+    const table = yield* detectTable(lines, delimiter);
+    if (!table) continue;
+    const messageLines: SourceLine[] = [];
+    yield* visitItems(table.rows, ({ line, cells }) => {
+      if (cells.some((cell) => /[a-z_][\d"]*[ =:]+[\da-f]/i.test(cell))) messageLines.push(line);
+    });
+    return { matches: yield* matchColumns(table), messageLines };
+  }
+  return null;
+}

@@ -1,0 +1,54 @@
+import type { ByteOrder } from '../../bits/byteOrder';
+import type { Radix } from '../../bits/formatValue';
+import type { SourceLine } from './sourceLines';
+
+/** The numbers that follow `label` on a line. The label of the numbers before any word is empty. */
+export type LogColumn = { kind: 'log'; label: string; numberIndex: number | 'all' };
+
+/** `dataOffset` is the offset of the first row below the header. */
+export type TableShape = { delimiter: string; cellCount: number; dataOffset: number };
+
+export type CellColumn = { kind: 'cell'; table: TableShape; cellIndex: number };
+
+/** One cell per bit, as a logic analyzer exports its channels. `cellIndexes` starts at the MSB. */
+export type ChannelsColumn = { kind: 'channels'; table: TableShape; cellIndexes: number[] };
+
+/** Selects the numbers of a line that hold the register. */
+export type TraceColumn =
+  LogColumn | CellColumn | ChannelsColumn | { kind: 'last_number' } | { kind: 'dump' };
+
+/** Each number is split into bytes in `wordOrder`, and the bytes are joined into samples in `registerOrder`. */
+export type BytePacking = { wordSizeBytes: number; wordOrder: ByteOrder; registerOrder: ByteOrder };
+
+/** The radix of numbers without a `0x` prefix. With `prefixed`, such numbers are skipped. */
+export type TraceRadix = Radix | 'prefixed';
+
+export type TraceFormat = {
+  column: TraceColumn;
+  radix: TraceRadix;
+  /** `null` when each number is one sample. */
+  packing: BytePacking | null;
+  /** Only lines that contain this text are read. */
+  lineFilter: string;
+};
+
+/** The numbers that a column selects on one line, still as text. */
+export type TokenRow = {
+  line: SourceLine;
+  tokens: string[];
+  /** Whether the bytes of `tokens` directly follow those of the previous row. */
+  isContinuation: boolean;
+  /** Set if the last token may hold fewer bytes than a full word. */
+  sizeBytes?: number;
+};
+
+/** A column, with the tokens that it selects on the surveyed lines. */
+export type ColumnMatch = {
+  column: TraceColumn;
+  title: string;
+  tokens: string[];
+  lineCount: number;
+  firstOffset: number;
+  /** Whether the text leaves doubt that every token belongs to one register. */
+  isAmbiguous: boolean;
+};

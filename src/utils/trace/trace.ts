@@ -1,0 +1,68 @@
+/**
+ * Register values as two 32-bit halves. Loops over them use integer operators, whereas every `bigint`
+ * operation allocates.
+ */
+export type Samples = { lowWords: Uint32Array; highWords: Uint32Array };
+
+/** Parallel arrays that locate lines in `Trace.text`. Line numbers start at 1. */
+export type LinePositions = { lineNumbers: Uint32Array; lineOffsets: Uint32Array };
+
+export const SKIP_REASONS = [
+  'no_value',
+  'filtered',
+  'no_prefix',
+  'invalid_number',
+  'too_wide',
+  'incomplete_value',
+  'line_too_long',
+] as const;
+export type SkipReason = (typeof SKIP_REASONS)[number];
+
+export type Trace = Samples &
+  LinePositions & {
+    text: string;
+    sampleCount: number;
+    skippedLines: Record<SkipReason, LinePositions>;
+  };
+
+export const WORD_BIT_COUNT = 32;
+
+export function getLowWord(value: bigint): number {
+  return Number(value & 0xffff_ffffn);
+}
+
+export function getHighWord(value: bigint): number {
+  return Number(value >> 32n);
+}
+
+export function createSamples(registerValues: readonly bigint[]): Samples {
+  return {
+    lowWords: new Uint32Array(registerValues.map(getLowWord)),
+    highWords: new Uint32Array(registerValues.map(getHighWord)),
+  };
+}
+
+export function getSampleValue({ lowWords, highWords }: Samples, sampleIndex: number): bigint {
+  return (BigInt(highWords[sampleIndex] ?? 0) << 32n) | BigInt(lowWords[sampleIndex] ?? 0);
+}
+
+export function getLineNumber({ lineNumbers }: LinePositions, index: number): number {
+  return lineNumbers[index] ?? 0;
+}
+
+export function countSkippedLines({ skippedLines }: Trace): number {
+  return SKIP_REASONS.reduce((lineCount, reason) => lineCount + skippedLines[reason].lineNumbers.length, 0);
+}
+
+export function describeSkipReason(reason: SkipReason, width: number): string {
+  const descriptions: Record<SkipReason, string> = {
+    no_value: 'No value',
+    filtered: 'Filtered out',
+    no_prefix: 'No 0x prefix',
+    invalid_number: 'Not a register value',
+    too_wide: `Wider than ${width} bits`,
+    incomplete_value: 'Leftover bytes',
+    line_too_long: 'Line too long',
+  };
+  return descriptions[reason];
+}
