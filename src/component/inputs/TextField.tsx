@@ -1,12 +1,12 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { formatInteger } from '../../utils/text/formatCount';
 import { AppText } from '../AppText';
 import { useTheme } from '../theme/ThemeProvider';
 import { MAX_FONT_SCALE, SPACING } from '../theme/tokens';
 import { InlineError } from './InlineError';
 import { useInputStyles } from './useInputStyles';
+import { useLengthLimit } from './useLengthLimit';
 
 export type TextFieldProps = Omit<TextInputProps, 'style' | 'value' | 'onChangeText' | 'maxLength'> & {
   label: string;
@@ -16,7 +16,7 @@ export type TextFieldProps = Omit<TextInputProps, 'style' | 'value' | 'onChangeT
   isLabelHidden?: boolean;
   /** Monospace, without autocorrect: for identifiers, numbers and pasted source. */
   isCode?: boolean;
-  /** An edit past it is refused with a message. The native prop would truncate pasted text silently. */
+  /** An edit past it is refused with a message. */
   maxLength?: number;
   hasCounter?: boolean;
   error?: string | null;
@@ -53,14 +53,8 @@ export function TextField({
   const { colors } = useTheme();
   const inputStyles = useInputStyles();
   const [isFocused, setIsFocused] = useState(false);
-  const [isEditRefused, setIsEditRefused] = useState(false);
-  const message = isEditRefused ? `The limit is ${formatInteger(maxLength)} characters.` : error;
-
-  function handleChangeText(text: string): void {
-    const isTooLong = text.length > maxLength;
-    setIsEditRefused(isTooLong);
-    if (!isTooLong) onChangeText(text);
-  }
+  const lengthLimit = useLengthLimit(maxLength, onChangeText);
+  const message = lengthLimit.error ?? error;
 
   return (
     <View style={styles.field}>
@@ -79,14 +73,14 @@ export function TextField({
         <TextInput
           aria-label={label}
           value={value}
-          onChangeText={handleChangeText}
+          onChangeText={lengthLimit.handleChangeText}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setIsFocused(false);
-            setIsEditRefused(false);
+            lengthLimit.clearError();
             onBlur?.(event);
           }}
           maxFontSizeMultiplier={MAX_FONT_SCALE}

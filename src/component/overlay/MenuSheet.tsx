@@ -19,9 +19,9 @@ type MenuSheetProps = MenuOptions & { onSelect: (item: MenuItem) => void };
 export function MenuSheet({ title, subtitle, items, onSelect }: MenuSheetProps): ReactNode {
   return (
     <Sheet title={title} subtitle={subtitle} isList>
-      {items.map((item) => (
+      {items.map((item, index) => (
         <ListRow
-          key={item.label}
+          key={index}
           accessibilityLabel={item.label}
           title={item.label}
           subtitle={item.description}

@@ -1,18 +1,13 @@
 import type { BitRange } from '../../utils/bits/bitRange';
-import { createReservedField } from '../../utils/layout/createField';
+import { createReservedField, upsertField } from '../../utils/layout/createField';
 import type { Field } from '../../utils/model/field';
 import type { AppThunk } from '../types';
 import { editLayout } from './editLayout';
 import { selectFields } from './layoutSelectors';
 
-/** Replaces the field with the same id, or appends `savedField` if there is none. */
-export function saveField(ownerId: string, savedField: Field): AppThunk {
+export function saveField(ownerId: string, field: Field): AppThunk {
   return (dispatch, getState) => {
-    const currentFields = selectFields(getState(), ownerId);
-    const fields = currentFields.some((field) => field.id === savedField.id)
-      ? currentFields.map((field) => (field.id === savedField.id ? { ...field, ...savedField } : field))
-      : [...currentFields, savedField];
-    dispatch(editLayout(ownerId, { fields }));
+    dispatch(editLayout(ownerId, { fields: upsertField(selectFields(getState(), ownerId), field) }));
   };
 }
 

@@ -40,3 +40,9 @@ export function createReservedField(bitRange: BitRange, usedNames: ReadonlySet<s
   const name = createUniqueFieldName(getReservedFieldName(bitRange), usedNames);
   return createField({ name, lsb: bitRange.lsb, msb: bitRange.msb, access: 'RSVD' });
 }
+
+/** Replaces the field with the same id, or appends `savedField` if there is none. */
+export function upsertField(fields: readonly Field[], savedField: Field): Field[] {
+  if (!fields.some((field) => field.id === savedField.id)) return [...fields, savedField];
+  return fields.map((field) => (field.id === savedField.id ? { ...field, ...savedField } : field));
+}

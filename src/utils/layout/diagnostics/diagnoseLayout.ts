@@ -23,6 +23,7 @@ function diagnoseRange(field: Field, width: number): Diagnostic[] {
     {
       kind: 'invalid_range',
       severity: 'error',
+      property: 'bitRange',
       title: 'Invalid range',
       message: `${formatFieldLabel(field)} ${cause}.`,
       fieldIds: [field.id],
@@ -36,6 +37,7 @@ function diagnoseOverlap({ first, second, sharedRange }: Overlap): Diagnostic {
   return {
     kind: 'overlap',
     severity: 'error',
+    property: 'bitRange',
     title: `Overlap on ${describeBitRanges([sharedRange])}`,
     message: `${formatFieldLabel(first)} and ${formatFieldLabel(second)} both claim ${pronoun}.`,
     fieldIds: [first.id, second.id],
@@ -49,6 +51,7 @@ function diagnoseNames(fields: Field[]): Diagnostic[] {
     .map((collidingFields) => ({
       kind: 'naming_collision',
       severity: 'error',
+      property: 'name',
       title: 'Naming collision',
       message: `${formatList(collidingFields.map(formatFieldLabel))} have the same name.`,
       fieldIds: collidingFields.map((field) => field.id),
@@ -65,6 +68,7 @@ function diagnoseUnassignedBits(layout: Layout): Diagnostic[] {
     {
       kind: 'unassigned_bits',
       severity: 'warning',
+      property: 'bitRange',
       title: 'Unassigned bits',
       message: `${subject} to no field.`,
       fieldIds: [],

@@ -10,11 +10,12 @@ import { getPositionedReset } from '../resetValue';
 import type { Diagnostic } from './diagnostic';
 import type { Overlap } from './findOverlaps';
 
-function createFieldConflict(field: Field, title: string, message: string): Diagnostic {
+function createFieldConflict(field: Field, property: 'resetValue' | 'choices', message: string): Diagnostic {
   return {
     kind: 'conflicting_reset',
     severity: 'error',
-    title,
+    property,
+    title: property === 'choices' ? 'Conflicting choice' : 'Conflicting reset',
     message: `${formatFieldLabel(field)} ${message}`,
     fieldIds: [field.id],
     bitRanges: [{ lsb: field.lsb, msb: field.msb }],
@@ -30,7 +31,7 @@ function describeCapacity(field: Field): string {
 export function diagnoseResetOverflow(field: Field): Diagnostic[] {
   if (field.resetValue === null || getPositionedReset(field) !== null) return [];
   const message = `resets to ${field.resetValue}, but ${describeCapacity(field)}.`;
-  return [createFieldConflict(field, 'Conflicting reset', message)];
+  return [createFieldConflict(field, 'resetValue', message)];
 }
 
 export function diagnoseChoices(field: Field): Diagnostic[] {
@@ -43,7 +44,7 @@ export function diagnoseChoices(field: Field): Diagnostic[] {
     .filter(([, choices]) => choices.length > 1)
     .map(([value, choices]) => `uses ${value} for ${formatList(choices.map((choice) => choice.label))}.`);
   return [...overflowMessages, ...duplicateMessages].map((message) =>
-    createFieldConflict(field, 'Conflicting choice', message),
+    createFieldConflict(field, 'choices', message),
   );
 }
 
@@ -60,6 +61,7 @@ export function diagnoseResetDisagreement({ first, second, sharedRange }: Overla
     {
       kind: 'conflicting_reset',
       severity: 'error',
+      property: 'resetValue',
       title: 'Conflicting reset',
       message: `${fieldLabels} reset ${describeBitRanges(bitRanges)} to different values.`,
       fieldIds: [first.id, second.id],

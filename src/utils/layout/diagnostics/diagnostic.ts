@@ -7,6 +7,8 @@ export type DiagnosticKind =
 export type Diagnostic = {
   kind: DiagnosticKind;
   severity: 'error' | 'warning';
+  /** The part of a field to correct. The Field Editor shows the message beside that input. */
+  property: 'name' | 'bitRange' | 'resetValue' | 'choices';
   title: string;
   message: string;
   /** The fields involved, in creation order. Empty for unassigned bits. */

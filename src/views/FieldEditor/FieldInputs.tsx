@@ -1,0 +1,98 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
+
+import { BitRangeField } from '../../component/inputs/BitRangeField';
+import { Dropdown } from '../../component/inputs/Dropdown';
+import { InlineError } from '../../component/inputs/InlineError';
+import { NumberField } from '../../component/inputs/NumberField';
+import { TextField } from '../../component/inputs/TextField';
+import { Columns } from '../../component/layout/Columns';
+import { describeResetOverflow } from '../../utils/forms/fieldForm';
+import type { Diagnostic } from '../../utils/layout/diagnostics/diagnostic';
+import { ACCESS_KINDS, ACCESS_LABELS } from '../../utils/model/access';
+import { isReserved } from '../../utils/model/field';
+import { MAX_DESCRIPTION_LENGTH, MAX_FIELD_NAME_LENGTH } from '../../utils/model/limits';
+import { ChoicesSection } from './ChoicesSection';
+import { ColorPicker } from './ColorPicker';
+import { NumberFormatSection } from './NumberFormatSection';
+import type { FieldEditor } from './useFieldEditor';
+
+const ACCESS_OPTIONS = ACCESS_KINDS.map((access) => ({ value: access, label: ACCESS_LABELS[access] }));
+
+function summarizeDiagnostics(
+  diagnostics: Diagnostic[],
+  property: Diagnostic['property'],
+): string | undefined {
+  const [first, ...others] = diagnostics.filter((diagnostic) => diagnostic.property === property);
+  return first && others.length > 0 ? `${first.message} ${others.length} more like it.` : first?.message;
+}
+
+export function FieldInputs({ editor }: { editor: FieldEditor }): ReactNode {
+  const { initialField, isNew, form, field, errors, diagnostics, hasSubmitted, layout, changeForm } = editor;
+  const resetError =
+    errors.resetValue ??
+    (field && describeResetOverflow(field)) ??
+    summarizeDiagnostics(diagnostics, 'resetValue');
+
+  // "Save & add next" replaces `initialField` without remounting the input, so the keyboard stays open.
+  const nameInputRef = useRef<TextInput>(null);
+  useEffect(() => {
+    if (isNew) nameInputRef.current?.focus();
+  }, [isNew, initialField]);
+
+  return (
+    <>
+      <TextField
+        ref={nameInputRef}
+        label="Name"
+        isCode
+        autoFocus={isNew}
+        autoCapitalize="characters"
+        keyboardType="ascii-capable"
+        maxLength={MAX_FIELD_NAME_LENGTH}
+        value={form.name}
+        error={hasSubmitted || form.name !== '' ? errors.name : null}
+        onChangeText={(name) => changeForm({ name })}
+      />
+      <BitRangeField
+        value={form}
+        width={layout.width}
+        error={errors.bitRange ?? summarizeDiagnostics(diagnostics, 'bitRange')}
+        onChange={changeForm}
+      />
+      <Columns>
+        <Dropdown
+          label="Access"
+          options={ACCESS_OPTIONS}
+          value={form.access}
+          onChange={(access) => changeForm({ access })}
+        />
+        <NumberField
+          label="Reset value"
+          placeholder="Unknown"
+          radix={16}
+          value={form.resetValue}
+          isInvalid={resetError !== undefined}
+          onChangeText={(resetValue) => changeForm({ resetValue })}
+        />
+      </Columns>
+      <InlineError message={resetError} />
+      {!isReserved(form) && <ColorPicker value={form.color} onChange={(color) => changeForm({ color })} />}
+      <TextField
+        label="Description"
+        multiline
+        maxLength={MAX_DESCRIPTION_LENGTH}
+        value={form.description}
+        onChangeText={(description) => changeForm({ description })}
+      />
+      <ChoicesSection
+        choices={form.choices}
+        errors={errors.choices}
+        hasSubmitted={hasSubmitted}
+        onChange={(choices) => changeForm({ choices })}
+      />
+      <InlineError message={summarizeDiagnostics(diagnostics, 'choices')} />
+      <NumberFormatSection form={form} errors={errors.numberFormat} field={field} onChange={changeForm} />
+    </>
+  );
+}
