@@ -26,6 +26,9 @@ import { WorkbenchScreen } from '../Workbench/WorkbenchScreen';
 import { TemplatePreviewScreen } from '../TemplatePreview/TemplatePreviewScreen';
 import { NewProjectScreen } from '../NewProject/NewProjectScreen';
 import { SettingsScreen } from '../Settings/SettingsScreen';
+import { FieldEditorScreen } from '../FieldEditor/FieldEditorScreen';
+import { DiagnosticsScreen } from '../Diagnostics/DiagnosticsScreen';
+import { InspectorScreen } from '../Inspector/InspectorScreen';
 import type { RouteParams } from './routes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -55,6 +58,8 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         screenOptions={{ headerShown: false, animation: isReduceMotionEnabled ? 'none' : 'default' }}
       >
         <Stack.Screen name="Library" component={LibraryScreen} />
+        <Stack.Screen name="Inspector" component={InspectorScreen} />
+        <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
         <Stack.Screen name="TemplatePreview" component={TemplatePreviewScreen} />
         <Stack.Screen name="Backups" component={BackupsScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
@@ -84,6 +89,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
           <Stack.Screen name="ReferenceEditor" component={ReferenceEditorScreen} />
           <Stack.Screen name="NewProject" component={NewProjectScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="FieldEditor" component={FieldEditorScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
