@@ -1,0 +1,51 @@
+import { getFieldWidth, getMaskRanges, type BitRange } from '../../../bits/bitRange';
+import type { Access } from '../../../model/access';
+import { extractChoices } from '../../notation/extractChoices';
+import { parseAccess } from '../../notation/parseAccess';
+import type { RawField, ReportAdjustment } from '../../rawRegister';
+import { joinCommentLines } from '../commentText';
+import { readFieldComments } from './fieldComments';
+import { readFieldMembers } from './fieldMembers';
+import type { FieldProperties, HeaderField } from './headerField';
+import { readLabeledProperties } from './labeledFields';
+
+/** Macros take precedence over comments. */
+function readVendorProperties(
+  field: HeaderField,
+  bitRange: BitRange,
+  report: ReportAdjustment,
+): FieldProperties {
+  const { accessText, resetValue, choices } = readFieldMembers(field, bitRange, report);
+  const comments = readFieldComments(field);
+  return {
+    description: joinCommentLines(comments.description.split('\n')),
+    accessText: accessText ?? comments.accessText,
+    resetValue: resetValue ?? comments.resetValue,
+    choices: choices.length > 0 ? choices : extractChoices(comments.description, getFieldWidth(bitRange)),
+  };
+}
+
+/** Returns `null` for a skipped field. */
+export function createRawField(field: HeaderField, registerAccess: Access | undefined): RawField | null {
+  const bitRange = getMaskRanges(field.mask)[0];
+  if (!bitRange) return null;
+
+  const adjustmentMessages = field.adjustmentMessages.slice();
+  function report(message: string): void {
+    if (!adjustmentMessages.includes(message)) adjustmentMessages.push(message);
+  }
+  for (const constant of field.definitions.concat(field.members)) constant.adjustmentMessages.forEach(report);
+
+  const { description, accessText, resetValue, choices } =
+    field.kind === 'labeled' ? readLabeledProperties(field) : readVendorProperties(field, bitRange, report);
+  return {
+    name: field.name,
+    lsb: bitRange.lsb,
+    msb: bitRange.msb,
+    description,
+    access: accessText === null ? registerAccess : parseAccess(accessText, report),
+    resetValue,
+    choices,
+    adjustmentMessages,
+  };
+}

@@ -1,0 +1,87 @@
+import { MAX_REGISTER_WIDTH } from '../../../model/limits';
+import type { Constant } from '../evaluateConstants';
+import { getLowestBit, isContiguousMask } from '../masks';
+import type { FamilyRoles } from './familyMask';
+
+/** The macros that share a stem, keyed by upper-case suffix. The macro named as the stem has the key ''. */
+export type Family = Map<string, Constant>;
+
+// Each list is in order of precedence. A weak suffix is also a common last word of a field, choice or
+// address, so it counts only beside a macro in another role.
+const POSITION_SUFFIXES = ['POS', 'SHIFT', 'SHFT', 'SFT', 'POSN', 'POSITION', 'BITPOS', 'BP', 'GP'];
+const WEAK_POSITION_SUFFIXES = ['S', 'LSB', 'OFS', 'OFFSET', 'BIT'];
+const MASK_SUFFIXES = ['MSK', 'M', 'MASK', 'BMSK', 'BITMASK', 'BM', 'GM'];
+const WEAK_MASK_SUFFIXES = ['V', 'BITS'];
+const WIDTH_SUFFIXES = ['WIDTH', 'W'];
+const WEAK_WIDTH_SUFFIXES = ['LEN', 'LENGTH', 'SIZE', 'BITS'];
+
+export const ROLE_SUFFIXES: ReadonlySet<string> = new Set([
+  ...POSITION_SUFFIXES,
+  ...WEAK_POSITION_SUFFIXES,
+  ...MASK_SUFFIXES,
+  ...WEAK_MASK_SUFFIXES,
+  ...WIDTH_SUFFIXES,
+  ...WEAK_WIDTH_SUFFIXES,
+  'MSB',
+]);
+
+function findRole(
+  family: Family,
+  suffixes: readonly string[],
+  isValid: (constant: Constant, suffix: string) => boolean,
+): Constant | undefined {
+  for (const suffix of suffixes) {
+    const constant = family.get(suffix);
+    if (constant && !constant.isUsed && isValid(constant, suffix)) return constant;
+  }
+  return undefined;
+}
+
+function isBitCount({ value, notation }: Constant): boolean {
+  return value !== null && value <= MAX_REGISTER_WIDTH && notation === 'decimal';
+}
+
+/** `CTRL_EN`, defined as `1 << CTRL_EN_SHIFT`, is the mask of its own family. */
+function findWeakMask(family: Family, { value: lsb }: Constant): Constant | undefined {
+  if (lsb === null || lsb >= MAX_REGISTER_WIDTH) return undefined;
+  return findRole(family, [...WEAK_MASK_SUFFIXES, ''], ({ value, notation }, suffix) => {
+    if (value === null || !isContiguousMask(value)) return false;
+    const isUnshifted = family.has('S') && getLowestBit(value) === 1n;
+    if (suffix === 'V') return isUnshifted;
+    return (notation === 'hex' || notation === 'shift') && (isUnshifted || getLowestBit(value) === 1n << lsb);
+  });
+}
+
+/** Beside a mask, `_LEN` is a width only if it agrees. Otherwise it is a choice or another field. */
+function findWidth(family: Family, mask: Constant | undefined): Constant | undefined {
+  return (
+    findRole(family, WIDTH_SUFFIXES, isBitCount) ??
+    findRole(family, WEAK_WIDTH_SUFFIXES, (constant) => {
+      const maskBitCount = mask?.value?.toString(2).replace(/0/g, '').length;
+      return isBitCount(constant) && (maskBitCount === undefined || BigInt(maskBitCount) === constant.value);
+    })
+  );
+}
+
+/** Returns no roles if the suffixes of `family` do not describe a field. */
+export function assignRoles(family: Family): FamilyRoles {
+  const strongMask = findRole(
+    family,
+    MASK_SUFFIXES,
+    ({ notation }) => notation !== 'address' && notation !== 'pointer',
+  );
+  const strongPosition = findRole(
+    family,
+    POSITION_SUFFIXES,
+    ({ notation }) => notation === 'decimal' || (notation === 'hex' && family.size > 1),
+  );
+  const position = strongPosition ?? findRole(family, WEAK_POSITION_SUFFIXES, isBitCount);
+  if (!position) return { mask: strongMask };
+
+  const mask = strongMask?.failure === null ? strongMask : (findWeakMask(family, position) ?? strongMask);
+  const width = findWidth(family, mask);
+  const msb = position === family.get('LSB') ? findRole(family, ['MSB'], isBitCount) : undefined;
+  // `CTRL_EN_BIT` is a position, but `CTRL_SIZE_16_BIT` is a choice.
+  const isBitNumber = position === family.get('BIT') && !/_\d+_BIT$/i.test(position.name);
+  return strongPosition || isBitNumber || mask || width || msb ? { position, mask, width, msb } : {};
+}

@@ -1,0 +1,49 @@
+import { MAX_CHOICE_COUNT } from '../../../model/limits';
+import type { Constant } from '../evaluateConstants';
+import { findLongestPrefix, hasPrefix, removeLastWord } from '../macroNames';
+import { containsMask, getLowestBit } from '../masks';
+import { isExplicitAddress } from '../registers/addressMacros';
+import { isDirectlyBefore, type HeaderField } from './headerField';
+
+/** A literal padded to the register's width is positioned, except in Silicon Labs' and the Pico SDK's values. */
+function isPositionedValue({ notation, macro }: Constant): boolean {
+  return (
+    notation === 'shift' || (/0x0[\da-f]{3}/i.test(macro.body) && !/^_|_RESET$|_VALUE_/.test(macro.name))
+  );
+}
+
+/** A member's value lies within the mask, either as it is written or after a shift to the field's position. */
+function hasMemberValue(constant: Constant, { mask }: HeaderField): boolean {
+  const { value, notation } = constant;
+  if (notation === 'pointer' || notation === 'address') return false;
+  if (value === null) return notation !== 'shift';
+  if (containsMask(mask, value)) return true;
+  return mask !== 0n && !isPositionedValue(constant) && containsMask(mask, value * getLowestBit(mask));
+}
+
+/** Far from the mask `IRQ_RX`, the flag `IRQ_RX_CLEAR` and the offset `IRQ_RX_COUNT` are not its choices. */
+function hasMemberPosition(constant: Constant, constants: readonly Constant[], field: HeaderField): boolean {
+  const { index, name, notation, value } = constant;
+  const maskIndex = field.definitions[0].index;
+  // A register with one field can share its stem: `COUNT_OFFSET`, then `COUNT_MASK`.
+  if (index < maskIndex && isExplicitAddress(constant, constants)) return false;
+  if (field.definitions.length > 1 || isDirectlyBefore(field, constant)) return true;
+  if (notation === 'shift' && value !== field.mask && removeLastWord(name) === field.stem) return true;
+
+  const isShortlyBefore = index < maskIndex && maskIndex - index <= MAX_CHOICE_COUNT;
+  return (
+    isShortlyBefore && constants.slice(index, maskIndex).every((other) => hasPrefix(other.name, field.stem))
+  );
+}
+
+/** Returns the field of which `constant` is a choice, a bit or a property. */
+export function findParentField(
+  constant: Constant,
+  constants: readonly Constant[],
+  fieldsByStem: ReadonlyMap<string, HeaderField>,
+): HeaderField | null {
+  const field = fieldsByStem.get(findLongestPrefix(removeLastWord(constant.name), fieldsByStem) ?? '');
+  return field && hasMemberValue(constant, field) && hasMemberPosition(constant, constants, field)
+    ? field
+    : null;
+}

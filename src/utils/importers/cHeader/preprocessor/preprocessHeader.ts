@@ -1,0 +1,92 @@
+import type { Task } from '../../../tasks/runTask';
+import { applyConditionalDirective, getBranchState, type Conditional } from './conditionals';
+import { createEnumReader } from './enumReader';
+import { parseMacroDefinition, type Macro, type MacroDefinition } from './macro';
+import { readSourceLines, type SourceLine } from './readSourceLines';
+import { createTruncatedHeaderError } from './truncatedHeaderError';
+
+export type Header = {
+  /** In source order. Enumerators are included. */
+  macros: Map<string, Macro>;
+  /** Every line of code that is not a `#define`. */
+  codeLines: SourceLine[];
+};
+
+const DIRECTIVE_PATTERN = /^#\s*(\w*)\s*/;
+
+function hasEqualBody(first: Macro, second: Macro): boolean {
+  return first.body.replace(/\s/g, '') === second.body.replace(/\s/g, '');
+}
+
+/** The definition that a compiler would use wins. Among optional branches, the first one does. */
+function addMacro(macros: Map<string, Macro>, macro: Macro): void {
+  const existingMacro = macros.get(macro.name);
+  if (!existingMacro) {
+    macros.set(macro.name, macro);
+  } else if (hasEqualBody(existingMacro, macro)) {
+    existingMacro.isDefault ||= macro.isDefault;
+  } else if (macro.isDefault) {
+    const { precedingComments, line } = existingMacro;
+    macros.set(macro.name, { ...macro, precedingComments, conflictingLineNumber: line.lineNumber });
+  } else {
+    existingMacro.conflictingLineNumber = macro.line.lineNumber;
+  }
+}
+
+/** Collects the definitions of every branch that some configuration compiles. */
+export function* preprocessHeader(text: string): Task<Header> {
+  const macros = new Map<string, Macro>();
+  const codeLines: SourceLine[] = [];
+  const conditionals: Conditional[] = [];
+  const readEnumerators = createEnumReader();
+  let precedingComments: string[] = [];
+
+  function findDefaultMacro(name: string): Macro | undefined {
+    const macro = macros.get(name);
+    return macro?.isDefault ? macro : undefined;
+  }
+
+  function defineMacro({ name, parameters, body }: MacroDefinition, line: SourceLine): void {
+    const isDefault = getBranchState(conditionals) === 'default';
+    addMacro(macros, {
+      name,
+      parameters,
+      body,
+      line,
+      precedingComments,
+      isDefault,
+      conflictingLineNumber: null,
+    });
+    // An include guard is not a constant, so its comments pass to the next macro.
+    if (body !== '') precedingComments = [];
+  }
+
+  yield* readSourceLines(text, (line) => {
+    const match = DIRECTIVE_PATTERN.exec(line.code);
+    const directive = match?.[1];
+    const operand = line.code.slice(match?.[0].length);
+    if (directive && directive !== 'define') {
+      applyConditionalDirective(
+        conditionals,
+        { directive, operand, lineNumber: line.lineNumber },
+        findDefaultMacro,
+      );
+    }
+    const branchState = getBranchState(conditionals);
+    if (branchState === 'dead') return;
+
+    line.detachedComments.forEach((comment) => precedingComments.push(comment));
+    if (line.leadingComment !== '') precedingComments.push(line.leadingComment);
+
+    const definition = directive === 'define' ? parseMacroDefinition(operand) : null;
+    if (definition) return defineMacro(definition, line);
+
+    codeLines.push(line);
+    if (directive === 'undef' && branchState === 'default') macros.delete(operand);
+    if (!match) readEnumerators(line.code).forEach((enumerator) => defineMacro(enumerator, line));
+  });
+
+  const openConditional = conditionals.pop();
+  if (openConditional) throw createTruncatedHeaderError('#if', '#endif', openConditional.lineNumber);
+  return { macros, codeLines };
+}

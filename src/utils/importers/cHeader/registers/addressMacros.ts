@@ -1,0 +1,61 @@
+import { getCommentText, getTrailingDescription } from '../commentText';
+import { isAlias, type Constant } from '../evaluateConstants';
+import { parseIntegerType } from '../expression/integerTypes';
+import { hasPrefix } from '../macroNames';
+import { isContiguousMask } from '../masks';
+import type { RegisterFacts } from './registerFacts';
+
+const ADDRESS_SUFFIX_PATTERN = /_(?:REG_)?(?:OFFSET|OFFS|OFST|OFS|ADDRESS|ADDR|REG)$/;
+const ADDRESS_WORD_PATTERN = /(^|_)(?:REG|O)_/;
+const OFFSET_NAME_PATTERN = /_O_|_OF(?:FSET|FS|ST|S)$/;
+const NON_ADDRESS_NAME_PATTERN = /_(?:BASE|RESET_?VALUE|RESET_BITS)$/i;
+
+/** Returns the type name of a macro such as `((UART_Type *)UART0_BASE)`. */
+export function getPointeeTypeName({ notation, expandedBody }: Constant): string | null {
+  return notation === 'pointer' ? (/\(([\w\s]+)\*/.exec(expandedBody)?.[1]?.trim() ?? null) : null;
+}
+
+/** `UART_O_CTRL`, `UART_CTRL_OFFSET` and `UART_REG_CTRL` all give `UART_CTRL`. */
+export function getRegisterName({ name, notation }: Constant): string {
+  if (ADDRESS_SUFFIX_PATTERN.test(name)) return name.replace(ADDRESS_SUFFIX_PATTERN, '');
+  return notation === 'pointer' ? name.replace(/_R$/, '') : name.replace(ADDRESS_WORD_PATTERN, '$1');
+}
+
+/**
+ * Whether the name or the notation shows that `constant` is an address. ST's `I2C_SR1_ADDR` is not one: it is
+ * cast like a mask, and it follows other macros of its register.
+ */
+export function isExplicitAddress(constant: Constant, constants: readonly Constant[]): boolean {
+  const { name, notation, value, macro, index } = constant;
+  if (notation === 'pointer' || notation === 'address') return true;
+  if (!ADDRESS_SUFFIX_PATTERN.test(name)) return name.includes('_O_');
+  if (/int\d+_t/.test(macro.body) && isContiguousMask(value ?? 0n)) return false;
+  const previousName = constants[index - 1]?.name ?? '';
+  return !hasPrefix(previousName, getRegisterName(constant)) || ADDRESS_SUFFIX_PATTERN.test(previousName);
+}
+
+/** Any plain number can be an address. The fields that name or follow it decide. */
+export function canBeAddress(constant: Constant, constants: readonly Constant[]): boolean {
+  const { name, notation, value, index, isUsed } = constant;
+  if (isUsed || notation === 'shift' || NON_ADDRESS_NAME_PATTERN.test(name)) return false;
+  if (notation === 'pointer') return parseIntegerType(getPointeeTypeName(constant) ?? '') !== null;
+  if (notation === 'address') return true;
+  if (value === null || isAlias(constant)) return false;
+  if (notation === 'hex' || isExplicitAddress(constant, constants)) return true;
+  const next = constants[index + 1];
+  return next !== undefined && hasPrefix(next.name, name) && (next.isUsed || next.notation !== 'decimal');
+}
+
+export function getAddressFacts(constant: Constant): RegisterFacts {
+  const { name, value, macro } = constant;
+  const leadingText = getCommentText(macro.line.leadingComment).replace(`${name} register`, '').trim();
+  const facts: RegisterFacts = {
+    description: getTrailingDescription(macro.line) || leadingText || undefined,
+    width: parseIntegerType(getPointeeTypeName(constant) ?? '')?.bitCount,
+  };
+  if (value !== null) return { ...facts, [OFFSET_NAME_PATTERN.test(name) ? 'offset' : 'address']: value };
+
+  // The base is a parameter, or it is defined in another file.
+  const offset = /^[^+]+\+\s*\(?(0x[\da-f]+)[ul]*[\s)]*$/i.exec(macro.body)?.[1];
+  return offset ? { ...facts, offset: BigInt(offset) } : facts;
+}

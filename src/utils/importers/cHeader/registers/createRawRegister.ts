@@ -1,0 +1,62 @@
+import defaults from 'lodash/defaults';
+
+import type { RegisterReset } from '../../../layout/resetValue';
+import type { RawField, RawRegister, ReportAdjustment } from '../../rawRegister';
+import { createRawField } from '../fields/createRawField';
+import { getAddressFacts } from './addressMacros';
+import { resolveOffset, type InstancesByPeripheral } from './baseAddresses';
+import { inferWidth } from './inferWidth';
+import { removeRedundantFields } from './redundantFields';
+import type { RegisterFacts } from './registerFacts';
+import type { RegisterGroup } from './registerGroup';
+
+type RegisterEvidence = {
+  structMember: RegisterFacts | undefined;
+  reset: RegisterReset | null | undefined;
+  instances: InstancesByPeripheral;
+};
+
+/** A prose heading can be about anything, so its description is the last resort. */
+function mergeFacts(
+  { name, heading, addressMacro }: RegisterGroup,
+  structMember?: RegisterFacts,
+): RegisterFacts {
+  const addressFacts = addressMacro ? getAddressFacts(addressMacro) : undefined;
+  if (heading?.title !== undefined) return { ...heading.facts, address: addressFacts?.address };
+  const groupName = name.includes('_') ? name.slice(0, name.indexOf('_')) : undefined;
+  const facts: RegisterFacts = heading?.identifier ? { ...heading.facts } : {};
+  return defaults(facts, structMember, addressFacts, heading?.facts, { groupName });
+}
+
+export function createRawRegister(
+  group: RegisterGroup,
+  { structMember, reset, instances }: RegisterEvidence,
+): RawRegister {
+  const adjustments = [...group.adjustments];
+  const report: ReportAdjustment = (message) => adjustments.push({ fieldName: null, message });
+  const { description, groupName, width, access, address, offset } = mergeFacts(group, structMember);
+  const name = group.heading?.title || group.name || group.heading?.identifier || '';
+  if (name === '') report('The macros share no prefix, so the register has no name.');
+  group.addressMacro?.adjustmentMessages.forEach(report);
+
+  const fields: RawField[] = [];
+  group.fields.sort((first, second) => first.definitions[0].index - second.definitions[0].index);
+  for (const field of removeRedundantFields(group.fields)) {
+    const rawField = createRawField(field, access);
+    if (rawField) fields.push(rawField);
+    else adjustments.push({ fieldName: field.name, message: `Skipped: ${field.skipReason}.` });
+  }
+
+  const peripheralInstances = instances.get(groupName ?? '') ?? [];
+  return {
+    name,
+    symbolPrefix: group.name || undefined,
+    description,
+    groupName,
+    width: width ?? inferWidth(group.fields, report),
+    address: address ?? (offset === undefined ? null : resolveOffset(offset, peripheralInstances, report)),
+    reset,
+    fields,
+    adjustments,
+  };
+}
