@@ -12,24 +12,28 @@ export type DamagedItem = { key: string; title: string; consequence: string };
 const DESCRIPTIONS: Record<keyof Workspace | 'unknown', { label: string; consequence: string }> = {
   projects: {
     label: 'Settings',
-    consequence: 'The project stays, with rebuilt settings. Check its width, address and symbol prefix.',
+    consequence:
+      'Continuing keeps the project and rebuilds its settings. Check its width, address and symbol prefix afterwards.',
   },
   fields: {
     label: 'Fields',
-    consequence: 'The project opens without fields. A version or a backup can bring them back.',
+    consequence: 'Continuing leaves the project without fields. A version or a backup can bring them back.',
   },
-  references: { label: 'Reference', consequence: 'It is removed from References.' },
-  versions: { label: 'Version', consequence: 'It is removed from Versions.' },
-  reviews: { label: 'Review', consequence: 'It is removed from Reviews.' },
-  templates: { label: 'Template', consequence: 'It is removed. Projects made from it stay.' },
-  savedFiles: { label: 'Saved file', consequence: 'It is removed from Saved Files.' },
+  references: { label: 'Reference', consequence: 'Continuing removes it from References.' },
+  versions: { label: 'Version', consequence: 'Continuing removes it from Versions.' },
+  reviews: { label: 'Review', consequence: 'Continuing removes it from Reviews.' },
+  templates: { label: 'Template', consequence: 'Continuing removes it. Projects made from it stay.' },
+  savedFiles: { label: 'Saved file', consequence: 'Continuing removes it from Saved Files.' },
   importJobs: {
     label: 'Import progress',
-    consequence: 'Imported items stay. An unfinished import starts over.',
+    consequence: 'Continuing keeps the imported items, but the import can’t be resumed.',
   },
-  preferences: { label: 'Preferences', consequence: 'Favorite recipes and the last backup date are reset.' },
-  draft: { label: 'Unsaved form', consequence: 'The text typed into it is not offered again.' },
-  unknown: { label: 'Unrecognized data', consequence: 'It is left out of the workspace.' },
+  preferences: {
+    label: 'Preferences',
+    consequence: 'Continuing resets favorite recipes and the last backup date.',
+  },
+  draft: { label: 'Unsaved form', consequence: 'Continuing discards the text typed into it.' },
+  unknown: { label: 'Unrecognized data', consequence: 'Continuing leaves it out of the workspace.' },
 };
 
 function describeRecord({ key, rawValue }: DamagedRecord, projects: Workspace['projects']): DamagedItem {

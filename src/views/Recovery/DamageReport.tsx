@@ -1,6 +1,6 @@
-import size from 'lodash/size';
 import { useMemo, type ReactNode } from 'react';
 
+import { AppText } from '../../component/AppText';
 import { Button } from '../../component/Button';
 import { Icon } from '../../component/Icon';
 import { BottomBar } from '../../component/layout/BottomBar';
@@ -19,20 +19,22 @@ type DamageReportProps = { damage: WorkspaceDamage; recovery: Recovery };
 export function DamageReport({ damage, recovery }: DamageReportProps): ReactNode {
   const { runningOperation, retryLoad, confirmQuarantine } = recovery;
   const items = useMemo(() => describeDamage(damage), [damage]);
-  const readableProjects = formatCount(size(damage.validRecords.projects), 'project');
-  const readableTemplates = formatCount(size(damage.validRecords.templates), 'template');
 
   return (
     <Screen
       title="Recovery"
+      actions={
+        <Button
+          label="Retry"
+          icon="refresh"
+          variant="plain"
+          size="small"
+          isBusy={runningOperation === 'retry'}
+          onPress={retryLoad}
+        />
+      }
       footer={
         <BottomBar>
-          <Button
-            label="Retry"
-            variant="secondary"
-            isBusy={runningOperation === 'retry'}
-            onPress={retryLoad}
-          />
           <Button
             label={`Continue without ${formatCount(items.length, 'damaged item')}`}
             isExpanded
@@ -53,13 +55,18 @@ export function DamageReport({ damage, recovery }: DamageReportProps): ReactNode
           />
         )}
         header={
-          <Notice
-            tone="error"
-            title="Part of your workspace is damaged"
-            message={`Maskwork read ${readableProjects} and ${readableTemplates}, but not what is listed below. Nothing has been changed.`}
-          >
-            <FileButtons recovery={recovery} size="small" />
-          </Notice>
+          <>
+            <Notice
+              tone="error"
+              title="Part of your workspace is damaged"
+              message="Nothing has been changed, and everything that isn’t listed below is intact."
+            >
+              <FileButtons recovery={recovery} size="small" />
+            </Notice>
+            <AppText variant="label" color="textMuted">
+              Damaged items
+            </AppText>
+          </>
         }
       />
     </Screen>

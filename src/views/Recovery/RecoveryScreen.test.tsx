@@ -50,7 +50,7 @@ describe('Retry', () => {
     await pressButton('Retry');
 
     expect(queryRecoveryHeading()).toBeNull();
-    expect(screen.getByText('Workspace opened')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'DMA control' })).toBeOnTheScreen();
   });
 });
 
@@ -109,7 +109,7 @@ describe('a damaged workspace', () => {
     await renderRecovery('damaged');
 
     expect(screen.getByText('Version “Rev A” of “DMA control”')).toBeOnTheScreen();
-    expect(screen.getByText('It is removed from Versions.')).toBeOnTheScreen();
+    expect(screen.getByText('Continuing removes it from Versions.')).toBeOnTheScreen();
   });
 
   test('is not written to when the confirmation is cancelled', async () => {

@@ -59,7 +59,6 @@ export function useRecovery({ services, failure, reloadWorkspace }: RecoveryProp
     runOperation('retry', async () => {
       const { status } = await reloadWorkspace();
       if (status !== 'opened') throw new Error(`reloadWorkspace returned status ${status}`);
-      showToast({ message: 'Workspace opened' });
     });
   }
 
@@ -90,7 +89,7 @@ export function useRecovery({ services, failure, reloadWorkspace }: RecoveryProp
       if (!pickedFile) return;
       const isExportRequested = await overlay.confirmAction({
         title: 'Import paused',
-        message: `${pickedFile.name} can’t be imported until the workspace opens. Nothing was written. ${IMPORT_REMEDIES[failure.status]}`,
+        message: `${pickedFile.name} can’t be imported until the workspace opens. Nothing was written.\n\n${IMPORT_REMEDIES[failure.status]}`,
         confirmLabel: 'Export raw data',
       });
       if (isExportRequested) showExportMenu();
