@@ -6,9 +6,10 @@ import { pressButton, renderApp } from '../support/renderApp';
 test('check 9: the exported C header has MODE_SHIFT 4 and MODE_MASK 0x70 and is listed in Saved Files', async () => {
   const { services } = await renderApp({
     workspace: buildWorkspace({ bundles: [buildProjectBundle({ fields: ['MODE[6:4]'] })] }),
-    routes: [{ name: 'Export', params: { projectId: 'project-1' } }],
   });
 
+  await pressButton('Control');
+  await pressButton('Export');
   await pressButton('Save to Saved Files');
   await pressButton('View');
 

@@ -11,7 +11,7 @@ const FORBIDDEN_CHARACTER_PATTERN = /[/\\:*?"<>|\p{Cc}\p{Cs}\p{Bidi_Control}]/gu
 /** Windows cannot create these files, whatever their extension. */
 const DEVICE_NAME_PATTERN = /^(?:con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
 
-export function splitFileName(name: string): { stem: string; extension: string } {
+function splitFileName(name: string): { stem: string; extension: string } {
   const extension = EXTENSION_PATTERN.exec(name)?.[0] ?? '';
   return { stem: name.slice(0, name.length - extension.length), extension };
 }

@@ -1,6 +1,6 @@
-import { diagnoseLayout } from '../../layout/diagnostics/diagnoseLayout';
 import type { Diagnostic } from '../../layout/diagnostics/diagnostic';
 import type { Layout } from '../../model/register';
+import { listDiagnostics } from '../listDiagnostics';
 
 /** Whether `diagnostic` would make generated code wrong. Overlapping fields are valid aliases of their bits. */
 export function isBlockingError({ severity, kind }: Diagnostic): boolean {
@@ -9,7 +9,7 @@ export function isBlockingError({ severity, kind }: Diagnostic): boolean {
 
 /** Throws if `layout` has a blocking error. Otherwise returns one sentence per overlap, for a comment. */
 export function validateCodeLayout(layout: Layout): string[] {
-  const diagnostics = diagnoseLayout(layout);
+  const diagnostics = listDiagnostics(layout);
   const blockingError = diagnostics.find(isBlockingError);
   if (blockingError) {
     throw new Error(`layout must have no ${blockingError.kind} error, received: ${blockingError.message}`);

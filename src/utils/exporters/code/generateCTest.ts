@@ -27,7 +27,11 @@ const FAIL_MACRO_LINES = [
   '    } while (0)',
 ];
 
-function formatCheck({ symbolPrefix, width }: Register, rawValue: string, row: ReferenceRow): string {
+function formatCheck(
+  { symbolPrefix, width }: Register,
+  { rawValue, expected }: ReferenceInput,
+  row: ReferenceRow,
+): string {
   if (row.actual === null) return `FAIL("${row.fieldName}: ${describeMissingValue(row)}");`;
   const { field } = row;
   const suffix = C_LITERAL_SUFFIXES[width];
@@ -35,14 +39,14 @@ function formatCheck({ symbolPrefix, width }: Register, rawValue: string, row: R
   const expression = isReserved(field)
     ? `((${rawValue}${suffix} & ${formatHex(getFieldMask(field))}${suffix}) >> ${field.lsb})`
     : `${symbolPrefix}_${field.name}_GET(${rawValue}${suffix})`;
-  return `CHECK(${expression} == ${formatHex(row.expected)}${suffix});`;
+  return `CHECK(${expression} == ${expected[row.fieldName]}${suffix});`;
 }
 
 function formatReference(register: Register, reference: ReferenceInput): string[] {
   const { rows, overflowMessage } = compareReference(reference, register);
   const statements =
     overflowMessage === null
-      ? rows.map((row) => formatCheck(register, reference.rawValue, row))
+      ? rows.map((row) => formatCheck(register, reference, row))
       : [`FAIL("${overflowMessage}");`];
   return [formatCComment([flattenText(reference.name)]), ...statements].map((line) => `    ${line}`);
 }

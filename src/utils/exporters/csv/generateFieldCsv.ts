@@ -1,8 +1,8 @@
-import { diagnoseLayout } from '../../layout/diagnostics/diagnoseLayout';
 import type { Diagnostic } from '../../layout/diagnostics/diagnostic';
 import { sortFields } from '../../layout/sortFields';
 import type { Field } from '../../model/field';
 import type { Register } from '../../model/register';
+import { listDiagnostics } from '../listDiagnostics';
 import { formatMask } from '../text/descriptions';
 import { addByteOrderMark, formatCsvRows } from './csvText';
 import { FIELD_CSV_COLUMN_TITLES, formatChoicesCell, type FieldCsvColumn } from './fieldCsvFormat';
@@ -29,7 +29,7 @@ function createRecord(field: Field, width: number, diagnostics: Diagnostic[]): F
 }
 
 export function generateFieldCsv(register: Register): string {
-  const diagnostics = diagnoseLayout(register);
+  const diagnostics = listDiagnostics(register);
   const records = sortFields(register.fields).map((field) =>
     createRecord(field, register.width, diagnostics),
   );

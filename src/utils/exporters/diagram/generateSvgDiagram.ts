@@ -1,7 +1,7 @@
-import { diagnoseLayout } from '../../layout/diagnostics/diagnoseLayout';
 import { sortFields } from '../../layout/sortFields';
 import type { Register } from '../../model/register';
 import { describeNumberFormat } from '../../numberFormat/describeNumberFormat';
+import { listDiagnostics } from '../listDiagnostics';
 import { describeDiagnostic, describeRegister } from '../text/descriptions';
 import { joinBlocks, wrapText } from '../text/plainText';
 import { escapeXml, XML_DECLARATION } from '../text/xmlText';
@@ -44,7 +44,7 @@ function createNotes(register: Register): Paragraph[] {
   for (const { name, numberFormat } of sortFields(register.fields.filter((field) => field.numberFormat))) {
     if (numberFormat) notes.push(createNote(`${name}: ${describeNumberFormat(numberFormat)}.`));
   }
-  for (const diagnostic of diagnoseLayout(register)) {
+  for (const diagnostic of listDiagnostics(register)) {
     const color = diagnostic.severity === 'error' ? SVG_COLORS.error : SVG_COLORS.muted;
     notes.push(createNote(describeDiagnostic(diagnostic), color));
   }

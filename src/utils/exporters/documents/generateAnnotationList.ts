@@ -1,9 +1,9 @@
 import { formatBitRange } from '../../bits/bitRange';
-import { diagnoseLayout } from '../../layout/diagnostics/diagnoseLayout';
 import { sortFields } from '../../layout/sortFields';
 import type { Field } from '../../model/field';
 import type { Register } from '../../model/register';
 import { describeNumberFormat } from '../../numberFormat/describeNumberFormat';
+import { listDiagnostics } from '../listDiagnostics';
 import { escapeCommentLine } from '../code/cSyntax';
 import { describeDiagnostic, describeRegister, describeReset, formatMask } from '../text/descriptions';
 import { alignColumns, flattenText, joinBlocks } from '../text/plainText';
@@ -39,7 +39,7 @@ export function generateAnnotationList(register: Register): string {
   const blocks = [
     [title, register.description].map(flattenText).filter(Boolean),
     alignColumns(rows).map((cells) => cells.join('  ')),
-    diagnoseLayout(register).map(describeDiagnostic).map(flattenText),
+    listDiagnostics(register).map(describeDiagnostic).map(flattenText),
   ];
   return joinBlocks(blocks.map((lines) => lines.map(escapeLine)));
 }

@@ -1,12 +1,12 @@
 import { formatBitRange, type BitRange } from '../../bits/bitRange';
 import { getUnassignedRanges } from '../../layout/coverage';
-import { diagnoseLayout } from '../../layout/diagnostics/diagnoseLayout';
 import { formatFieldLabel } from '../../layout/formatFieldLabel';
 import { sortFields } from '../../layout/sortFields';
 import { ACCESS_KINDS, ACCESS_LABELS } from '../../model/access';
 import type { Field } from '../../model/field';
 import type { Register } from '../../model/register';
 import { describeNumberFormat } from '../../numberFormat/describeNumberFormat';
+import { listDiagnostics } from '../listDiagnostics';
 import { drawTextDiagram } from '../diagram/drawTextDiagram';
 import type { ExportSource } from '../exportSource';
 import { describeDiagnostic, describeRegister, describeReset, formatMask } from '../text/descriptions';
@@ -44,10 +44,11 @@ function formatChoices(field: Field): string[][] {
   return [formatHeading(3, formatCodeSpan(formatFieldLabel(field))), formatTable(['Value', 'Meaning'], rows)];
 }
 
-function formatDiagnostics(register: Register): string[] {
-  const diagnostics = diagnoseLayout(register);
-  if (diagnostics.length === 0) return ['No errors or warnings.'];
-  return diagnostics.map((diagnostic) => `- ${escapeMarkdown(describeDiagnostic(diagnostic))}`);
+export function formatDiagnosticsSection(register: Register): string[][] {
+  const items = listDiagnostics(register).map(
+    (diagnostic) => `- ${escapeMarkdown(describeDiagnostic(diagnostic))}`,
+  );
+  return [formatHeading(2, 'Diagnostics'), items.length > 0 ? items : ['No errors or warnings.']];
 }
 
 /** The opening of every Markdown document: its title and the register that it is about. */
@@ -72,8 +73,7 @@ export function formatSpecificationSections(register: Register): string[][] {
     formatLegend(register),
     fieldsWithChoices.length > 0 ? formatHeading(2, 'Choices') : [],
     ...fieldsWithChoices.flatMap(formatChoices),
-    formatHeading(2, 'Diagnostics'),
-    formatDiagnostics(register),
+    ...formatDiagnosticsSection(register),
   ];
 }
 

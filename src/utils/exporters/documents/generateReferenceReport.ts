@@ -13,7 +13,7 @@ import { formatCount } from '../../text/formatCount';
 import type { ExportSource } from '../exportSource';
 import { escapeMarkdown, formatCodeSpan, formatHeading, formatTable } from '../text/markdownText';
 import { joinBlocks } from '../text/plainText';
-import { formatIntroduction } from './generateMarkdownSpecification';
+import { formatDiagnosticsSection, formatIntroduction } from './generateMarkdownSpecification';
 
 export type CheckedReference = ReferenceComparison & { reference: ReferenceInput };
 
@@ -52,30 +52,58 @@ export function formatReferenceSummary(checkedReferences: CheckedReference[], wi
   return formatTable(['Reference', 'Raw value', 'Result'], rows);
 }
 
+/** Formats each distinct row once, in one table, so the tables of all references have the same columns. */
+function formatDetailTables(checkedReferences: CheckedReference[]): string[][] {
+  const distinctRows: string[][] = [];
+  const rowIndexesByKey = new Map<string, number>();
+  const rowIndexLists = checkedReferences.map(({ reference, rows }) =>
+    rows.map((row) => {
+      const key =
+        row.outcome === 'match'
+          ? `${row.fieldName}=${reference.expected[row.fieldName]}`
+          : createDetailRow(row).join();
+      let rowIndex = rowIndexesByKey.get(key);
+      if (rowIndex === undefined) {
+        rowIndex = distinctRows.push(createDetailRow(row)) - 1;
+        rowIndexesByKey.set(key, rowIndex);
+      }
+      return rowIndex;
+    }),
+  );
+  const rowLines = formatTable(DETAIL_COLUMN_TITLES, distinctRows);
+  const titleLines = rowLines.splice(0, 2);
+  return rowIndexLists.map((rowIndexes) =>
+    titleLines.concat(rowIndexes.map((index) => rowLines[index] ?? '')),
+  );
+}
+
 export function formatReferenceDetails(checkedReferences: CheckedReference[], width: number): string[][] {
-  return checkedReferences.flatMap(({ reference, status, rows, overflowMessage }) => [
+  const tables = formatDetailTables(checkedReferences);
+  return checkedReferences.flatMap(({ reference, status, rows, overflowMessage }, index) => [
     formatHeading(3, escapeMarkdown(reference.name)),
     [`Raw value: ${formatRawValue(reference, width)}. Result: ${formatResult(status === 'pass')}.`],
-    rows.length > 0
-      ? formatTable(DETAIL_COLUMN_TITLES, rows.map(createDetailRow))
-      : [overflowMessage ?? 'It has no expected values.'],
+    rows.length > 0 ? (tables[index] ?? []) : [overflowMessage ?? 'It has no expected values.'],
   ]);
 }
 
-export function generateReferenceReport(source: ExportSource): string {
-  const { register, references } = source;
-  const introduction = formatIntroduction(source, ': reference report');
-  if (references.length === 0) return joinBlocks([...introduction, ['The project has no saved references.']]);
-
+function formatResultSections({ register, references }: ExportSource): string[][] {
+  if (references.length === 0) return [['The project has no saved references.']];
   const checkedReferences = checkReferences(references, register);
   const passCount = checkedReferences.filter(({ status }) => status === 'pass').length;
   const failCount = references.length - passCount;
-  return joinBlocks([
-    ...introduction,
+  return [
     formatHeading(2, 'Summary'),
     [`${formatCount(references.length, 'reference')} checked: ${passCount} passed, ${failCount} failed.`],
     formatReferenceSummary(checkedReferences, register.width),
     formatHeading(2, 'Details'),
     ...formatReferenceDetails(checkedReferences, register.width),
+  ];
+}
+
+export function generateReferenceReport(source: ExportSource): string {
+  return joinBlocks([
+    ...formatIntroduction(source, ': reference report'),
+    ...formatResultSections(source),
+    ...formatDiagnosticsSection(source.register),
   ]);
 }

@@ -1,17 +1,11 @@
 import { isValidRange, type BitRange } from '../../bits/bitRange';
 import { getFieldMask, getMaxValue } from '../../bits/fieldMath';
-import { formatHex } from '../../bits/formatValue';
+import { formatAddress, formatHex } from '../../bits/formatValue';
 import type { Diagnostic } from '../../layout/diagnostics/diagnostic';
 import { getRegisterReset } from '../../layout/resetValue';
 import type { Layout, Register } from '../../model/register';
 
 // Wording that several formats share. Every result is unescaped text.
-
-/** Pads an address to whole bytes: "0x0F", "0x40020008". */
-function formatAddress(address: string): string {
-  const digitCount = address.length - '0x'.length;
-  return formatHex(BigInt(address), Math.ceil(digitCount / 2) * 8);
-}
 
 /** "32-bit register of DMA1 at 0x40020008" */
 export function describeRegister({ width, groupName, address }: Register): string {
