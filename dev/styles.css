@@ -56,3 +56,9 @@ body,
 input[type='checkbox'] + div {
   background-color: transparent;
 }
+
+/* A covered screen keeps its size on a phone. With `display: none`, its FlashList would mount every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
