@@ -1,0 +1,100 @@
+import { getFieldMask } from '../../bits/fieldMath';
+import type { Task } from '../../tasks/runTask';
+import { scaleProgress, visitItems } from '../../tasks/taskSteps';
+import type { RawAdjustment } from '../rawRegister';
+import { quoteText } from '../shortenText';
+import type { NumberColumn } from './numberColumns';
+import { parseCaption, type Caption } from './parseCaption';
+import { readRowPosition, type RowPosition } from './rowPosition';
+import { getPositionText, type TableRow, type TableSection } from './tableSections';
+
+export type FieldRow = { row: TableRow; position: RowPosition };
+
+/** The rows of one register. `firstRow` has its name and address, if the table has such columns. */
+export type TableRegister = {
+  caption: Caption;
+  firstRow: TableRow;
+  fieldRows: FieldRow[];
+  adjustments: RawAdjustment[];
+};
+
+/** A row that describes a whole register, above the rows of its fields. */
+export function isRegisterRow({ cells }: TableRow): boolean {
+  return (
+    getPositionText(cells) === undefined &&
+    (cells.register === undefined ? cells.address !== undefined : cells.name === undefined)
+  );
+}
+
+/** A register's cells are often filled in only on its first row, so `null` means the previous register. */
+function getRegisterKey({ cells }: TableRow): string | null {
+  const identifier = cells.register ?? cells.address;
+  return identifier === undefined ? null : `${cells.groupName ?? ''}\n${identifier}`;
+}
+
+/** Groups rows by their register column, or else by the captions between tables. */
+export function* groupRows(
+  sections: readonly TableSection[],
+  maskColumn: NumberColumn,
+): Task<TableRegister[]> {
+  const registers: TableRegister[] = [];
+  const registersByKey = new Map<string, TableRegister>();
+  let register: TableRegister | undefined;
+  let assignedMask = 0n;
+
+  /** A table continues after a page break, unless its caption names another register or its bits repeat. */
+  function continuesRegister(caption: Caption, { rows }: TableSection): boolean {
+    if (caption.name !== undefined && caption.name !== register?.caption.name) return false;
+    if (caption.title !== undefined && register?.caption.title !== undefined) return false;
+    return rows.every((row) => {
+      const position = readRowPosition({ ...row, adjustmentMessages: [] }, maskColumn);
+      return 'skipReason' in position || (getFieldMask(position) & assignedMask) === 0n;
+    });
+  }
+
+  function findRegister(row: TableRow, caption: Caption): TableRegister {
+    row.cells.groupName ??= register?.firstRow.cells.groupName;
+    const key = getRegisterKey(row);
+    const existingRegister = key === null ? register : registersByKey.get(key);
+    if (existingRegister) return existingRegister;
+
+    const newRegister = {
+      caption: key === null ? caption : {},
+      firstRow: row,
+      fieldRows: [],
+      adjustments: [],
+    };
+    if (key !== null) registersByKey.set(key, newRegister);
+    registers.push(newRegister);
+    assignedMask = 0n;
+    return newRegister;
+  }
+
+  function addRow(row: TableRow, caption: Caption): void {
+    register = findRegister(row, caption);
+    if (row === register.firstRow && isRegisterRow(row)) return;
+    const position = readRowPosition(row, maskColumn);
+    if ('skipReason' in position) {
+      const message = `Row ${row.rowNumber} skipped: ${position.skipReason}.`;
+      register.adjustments.push({ fieldName: row.cells.name ?? '', message });
+    } else {
+      register.fieldRows.push({ row, position });
+      assignedMask |= getFieldMask(position);
+    }
+  }
+
+  for (const [index, section] of sections.entries()) {
+    const caption = parseCaption(section.captionLines);
+    if (register && section.rows.length > 0 && !continuesRegister(caption, section)) register = undefined;
+    for (const { rowNumber, text } of section.isTableStart ? [] : section.captionLines) {
+      register?.adjustments.push({
+        fieldName: null,
+        message: `Row ${rowNumber} skipped: ${quoteText(text)} isn’t a field.`,
+      });
+    }
+    const task = visitItems(section.rows, (row) => addRow(row, caption));
+    yield* scaleProgress(task, index / sections.length, (index + 1) / sections.length);
+    yield (index + 1) / sections.length;
+  }
+  return registers;
+}

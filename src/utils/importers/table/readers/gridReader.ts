@@ -1,0 +1,110 @@
+import { removeFormulaGuard } from '../../../exporters/csv/csvText';
+import { quoteText } from '../../shortenText';
+import { parseBitsCell } from '../parseBitsCell';
+import { parseTableHeader, type Column, type TableHeader } from '../tableColumns';
+import {
+  appendCellLine,
+  appendRow,
+  getPositionText,
+  openSection,
+  type TableCells,
+  type TableRow,
+  type TableSection,
+} from '../tableSections';
+import { splitCombinedCells } from './combinedCells';
+import type { VisitCells } from './readCsvRows';
+
+/** In the app's own field CSV, spaces at the ends of these cells are part of the user's text. */
+const VERBATIM_COLUMNS: readonly Column[] = ['description', 'choices', 'unit'];
+
+function hasText(cell: string): boolean {
+  return cell.trim() !== '';
+}
+
+function createRow(rawCells: string[], rowNumber: number, header: TableHeader, delimiter: string): TableRow {
+  const { columns } = header;
+  const row: TableRow = { rowNumber, cells: {}, header, adjustmentMessages: [] };
+  const isFieldCsv = columns.includes('diagnostics');
+  columns.forEach((column, index) => {
+    if (column === null) return;
+    const rawCell = rawCells[index] ?? '';
+    const text =
+      isFieldCsv && VERBATIM_COLUMNS.includes(column)
+        ? rawCell
+        : rawCell
+            .trim()
+            .replace(/\u00A0|\r(?!\n)/g, ' ')
+            .replace(/\r/g, '');
+    if (text !== '') row.cells[column] = removeFormulaGuard(text);
+  });
+
+  const extraText = rawCells.slice(columns.length).filter(hasText).join(delimiter).trimEnd();
+  if (extraText !== '' && columns.at(-1) === 'description') {
+    row.cells.description = `${row.cells.description ?? ''}${delimiter}${extraText}`;
+  } else if (extraText !== '') {
+    row.adjustmentMessages.push(
+      `Row ${rowNumber} has more cells than the table has columns. ${quoteText(extraText)} is skipped.`,
+    );
+  }
+  return row;
+}
+
+/** A row without bits or a name continues the row above, with more description or with one choice. */
+function continueRow(previousRow: TableRow, { description, choices }: TableCells): void {
+  if (choices !== undefined && description !== undefined && /^\w+$/.test(choices)) {
+    appendCellLine(previousRow, 'choices', `${choices} = ${description}`);
+    return;
+  }
+  if (choices !== undefined) appendCellLine(previousRow, 'choices', choices);
+  if (description !== undefined) appendCellLine(previousRow, 'description', description);
+}
+
+/** Returns a function that takes the cells of each row in turn, and appends the result to `sections`. */
+export function createGridReader(sections: TableSection[], delimiter: string): VisitCells {
+  let header: TableHeader | null = null;
+
+  function addCaptionLine(rawCells: string[], rowNumber: number): void {
+    const section = openSection(sections);
+    section.captionLines.push({ rowNumber, text: rawCells.filter(hasText).join(' ').trim() });
+    section.isTableStart ||= header === null;
+  }
+
+  function addRow(row: TableRow): void {
+    splitCombinedCells(row.cells, row.header);
+    appendRow(sections, row);
+  }
+
+  /** Handles a row that does not start a field in the usual way. */
+  function addOtherRow(rawCells: string[], row: TableRow): void {
+    const { cells } = row;
+    const previousRow = sections.at(-1)?.rows.at(-1);
+    const isContinuation = Object.keys(cells).every(
+      (column) => column === 'description' || column === 'choices',
+    );
+    const isLoneText =
+      rawCells.filter(hasText).length === 1 &&
+      cells.register === undefined &&
+      !parseBitsCell(cells.bits ?? '');
+    if (previousRow && isContinuation) continueRow(previousRow, cells);
+    else if (isLoneText) addCaptionLine(rawCells, row.rowNumber);
+    else addRow(row);
+  }
+
+  return (rawCells, rowNumber) => {
+    if (!rawCells.some(hasText)) return;
+    // In Markdown, a line without a separator ends the table.
+    if (delimiter === '|' && rawCells.length === 1) header = null;
+    const row = header && createRow(rawCells, rowNumber, header, delimiter);
+    if (row?.cells.name !== undefined && /\d/.test(getPositionText(row.cells) ?? '')) return addRow(row);
+
+    const newHeader = parseTableHeader(rawCells);
+    if (newHeader) {
+      header = newHeader;
+      openSection(sections).isTableStart = true;
+    } else if (row) {
+      addOtherRow(rawCells, row);
+    } else {
+      addCaptionLine(rawCells, rowNumber);
+    }
+  };
+}

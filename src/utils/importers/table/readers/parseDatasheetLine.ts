@@ -1,0 +1,108 @@
+import { createBitRange, type BitRange } from '../../../bits/bitRange';
+import { MAX_REGISTER_WIDTH } from '../../../model/limits';
+import { parseBitsCell } from '../parseBitsCell';
+import { isColumnTitle, parseTableHeader, type TableHeader } from '../tableColumns';
+import type { TableCells } from '../tableSections';
+import { matchCell } from './matchCell';
+
+/**
+ * A line that may start a row. A wrapped description can look the same, so `evidence` ranks it:
+ * - `cells`: it has an access cell, or the word "Bit" and an identifier.
+ * - `identifier`: its name is written like one.
+ * - `word`: its name is an ordinary word.
+ */
+export type RowStart = { cells: TableCells; bitRange: BitRange; evidence: 'cells' | 'identifier' | 'word' };
+
+/** The columns of rows that were copied without their titles. Access and reset are optional. */
+export const DEFAULT_HEADER: TableHeader = {
+  columns: ['bits', 'name', 'access', 'resetValue', 'access', 'description'],
+  ignoredTitles: [],
+  radixes: {},
+};
+
+const MAX_HEADER_LENGTH = 150;
+const MAX_TITLE_WORD_COUNT = 3;
+
+const LEADING_TITLES_PATTERN = /^bits? (?:field(?! name)|name|desc)(?!.* bits?\b)/i;
+const IDENTIFIER_PATTERN = /^.+[A-Z\d_]|^[A-Z]$/;
+const RESERVED_PATTERN = /^(?:res|reserved|unused|unimplemented|not used)\b/i;
+/** "0: Off" or "1 = On". */
+const CHOICE_PATTERN = /^\d+ ?(?:=|:(?!\d| \d+ [A-Z]{2}))/;
+
+/** `line` has single spaces. Takes the longest known title at each position. */
+export function parseDatasheetHeader(line: string): TableHeader | null {
+  if (line.length > MAX_HEADER_LENGTH) return null;
+  const words = line.split(/ (?![(#])/);
+  const titles: string[] = [];
+  while (words.length > 0) {
+    // Each of the first words of "Bit Field Description" and "Bit Name Type" is a title of its own.
+    let wordCount = titles.length < 2 && LEADING_TITLES_PATTERN.test(line) ? 1 : MAX_TITLE_WORD_COUNT;
+    while (wordCount > 0 && !isColumnTitle(words.slice(0, wordCount).join(' '))) wordCount--;
+    if (wordCount === 0) return null;
+    titles.push(words.splice(0, wordCount).join(' '));
+  }
+  return parseTableHeader(titles);
+}
+
+function getEvidence({ bits = '', name = '', access, description }: TableCells): RowStart['evidence'] {
+  const hasIdentifier = /\w/.test(name)
+    ? IDENTIFIER_PATTERN.test(name) || RESERVED_PATTERN.test(name)
+    : RESERVED_PATTERN.test(description ?? '');
+  if ((access !== undefined && /\w/.test(access)) || (hasIdentifier && /bit/i.test(bits))) return 'cells';
+  return hasIdentifier ? 'identifier' : 'word';
+}
+
+/** Reads the cells that come before the description. The rest of `line` is the description. */
+export function parseRowStart(line: string, header: TableHeader): RowStart | null {
+  if (CHOICE_PATTERN.test(line)) return null;
+  const cells: TableCells = {};
+  let rest = line;
+  for (const column of header.columns) {
+    if (column === 'description') break;
+    if (column === null || cells[column] !== undefined) continue;
+    const cell = matchCell(rest, column, header !== DEFAULT_HEADER || /\w/.test(cells.access ?? ''));
+    if (cell === undefined) {
+      if (column === 'bits' || column === 'lsb') return null;
+      continue;
+    }
+    cells[column] = cell.replace(/^• ?/, '');
+    // "Bit 7 – EN: Enable" has punctuation between its cells.
+    rest = rest
+      .slice(cell.length)
+      .replace(/bit/i.test(cell) && column === 'bits' ? /^(?: [-–—]|:)? ?/ : /^(?: ?:|[,.])? ?/, '');
+  }
+
+  const range = parseBitsCell(cells.bits ?? `${cells.msb ?? cells.lsb}:${cells.lsb}`);
+  if (!range) return null;
+  const bitRange = createBitRange(range.first, range.last);
+  if (rest !== '') cells.description = rest;
+  const evidence = getEvidence(cells);
+  const isPlainNumber =
+    range.first === range.last && cells.name === undefined && header.columns.includes('name');
+  if (evidence !== 'cells' && (isPlainNumber || bitRange.msb >= MAX_REGISTER_WIDTH)) return null;
+
+  return { cells, bitRange, evidence };
+}
+
+/** Moves the cells that follow the description out of the first of its lines that ends with all of them. */
+export function extractTrailingCells(cells: TableCells, { columns }: TableHeader): void {
+  const trailingColumns = columns.slice(columns.indexOf('description') + 1);
+  if (cells.description === undefined || trailingColumns.length === 0 || !columns.includes('description'))
+    return;
+
+  const lines = cells.description.split('\n').map((line) => line.split(' '));
+  const words = lines.find((lineWords) =>
+    trailingColumns.every((column, index) =>
+      matchCell(lineWords.at(index - trailingColumns.length) ?? '', column, true),
+    ),
+  );
+  if (!words) return;
+  words.splice(-trailingColumns.length).forEach((cell, index) => {
+    const column = trailingColumns[index];
+    if (column) cells[column] = cell;
+  });
+  cells.description = lines
+    .map((lineWords) => lineWords.join(' '))
+    .join('\n')
+    .trim();
+}
