@@ -1,3 +1,4 @@
+import { fc } from '../../../test/support/arbitraries';
 import { createFakeServices } from '../../../test/support/fakeServices';
 import {
   buildProjectBundle,
@@ -6,6 +7,7 @@ import {
   buildWorkspace,
 } from '../../../test/support/recordFactories';
 import { seedStorage } from '../../../test/support/testStore';
+import { workspaceArbitrary } from '../../../test/support/workspaceArbitrary';
 import { EMPTY_WORKSPACE } from '../../utils/model/workspace';
 import { openStore } from '../store';
 import { loadWorkspace } from './loadWorkspace';
@@ -29,6 +31,17 @@ test('an empty storage loads as an empty workspace', async () => {
   storage.entries.clear();
 
   expect((await loadWorkspace(storage)).workspace).toEqual(EMPTY_WORKSPACE);
+});
+
+test('any stored workspace loads unchanged', async () => {
+  await fc.assert(
+    fc.asyncProperty(workspaceArbitrary, async (workspace) => {
+      storage.entries.clear();
+      seedStorage(storage, workspace);
+
+      expect((await loadWorkspace(storage)).workspace).toEqual(workspace);
+    }),
+  );
 });
 
 test.each([
