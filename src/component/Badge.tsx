@@ -15,15 +15,16 @@ type BadgeProps = {
   icon?: IconName;
   /** Uses this field's color instead of `tone`. */
   field?: Pick<Field, 'color' | 'access'>;
+  numberOfLines?: number;
 };
 
-export function Badge({ label, tone = 'neutral', icon, field }: BadgeProps): ReactNode {
+export function Badge({ label, tone = 'neutral', icon, field, numberOfLines }: BadgeProps): ReactNode {
   const theme = useTheme();
   const color = field ? getFieldColor(theme, field) : theme.colors[TONE_COLORS[tone]];
   return (
     <View style={[styles.badge, { backgroundColor: getTintColor(theme, color) }]}>
       {icon && <Icon name={icon} size={13} style={{ color }} />}
-      <AppText variant="smallStrong" style={[styles.label, { color }]}>
+      <AppText variant="smallStrong" numberOfLines={numberOfLines} style={[styles.label, { color }]}>
         {label}
       </AppText>
     </View>

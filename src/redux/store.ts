@@ -9,6 +9,7 @@ import { persistenceReducer } from './persistence/persistenceSlice';
 import { retrySave } from './persistence/saveThunks';
 import { retryFailedSaves, saveOnAppStateChange } from './persistence/saveTriggers';
 import { createStorageEngine } from './persistence/storageEngine';
+import { INITIAL_TRACE_STATE, traceReducer } from './trace/traceSlice';
 import type { AppStore, RootState, ThunkContext } from './types';
 import { workspaceReducer } from './workspaceReducer';
 
@@ -18,6 +19,7 @@ const rootReducer = combineReducers({
   workspace: workspaceReducer,
   history: historyReducer,
   persistence: persistenceReducer,
+  trace: traceReducer,
 });
 
 function createAppStore(services: Services, loaded: LoadedWorkspace): AppStore {
@@ -25,6 +27,7 @@ function createAppStore(services: Services, loaded: LoadedWorkspace): AppStore {
   const initialState: RootState = {
     workspace,
     history: {},
+    trace: INITIAL_TRACE_STATE,
     persistence: { savedWorkspace: workspace, pendingSave: null, quarantinedRecordCount },
   };
   const engine = createStorageEngine(services.storage, loaded, () => void store.dispatch(retrySave()));

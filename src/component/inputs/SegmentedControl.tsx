@@ -16,7 +16,8 @@ export type Segment<Value> = {
 type SegmentedControlProps<Value> = {
   accessibilityLabel: string;
   segments: readonly Segment<Value>[];
-  value: Value;
+  /** `null` selects no segment. */
+  value: Value | null;
   onChange: (value: Value) => void;
   /** `tab` switches the content below the control, and `radio` sets a value. */
   segmentRole?: 'tab' | 'radio';

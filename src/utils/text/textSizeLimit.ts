@@ -8,7 +8,11 @@ const MAX_BYTES_PER_CODE_UNIT = 3;
 export function assertWithinTextLimit(text: string, subject: string): void {
   if (text.length * MAX_BYTES_PER_CODE_UNIT <= MAX_TEXT_SIZE_BYTES) return;
   if (text.length <= MAX_TEXT_SIZE_BYTES && getUtf8SizeBytes(text) <= MAX_TEXT_SIZE_BYTES) return;
-  throw new UserFacingError(
+  throw createTextLimitError(subject);
+}
+
+export function createTextLimitError(subject: string): UserFacingError {
+  return new UserFacingError(
     `text must have at most ${MAX_TEXT_SIZE_BYTES} bytes`,
     `This ${subject} is larger than the ${formatByteSize(MAX_TEXT_SIZE_BYTES)} limit. Split it into smaller parts.`,
   );

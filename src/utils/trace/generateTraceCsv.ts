@@ -1,3 +1,5 @@
+import range from 'lodash/range';
+
 import { getFieldWidth } from '../bits/bitRange';
 import { extractFieldValue } from '../bits/fieldMath';
 import { formatHex } from '../bits/formatValue';
@@ -79,24 +81,27 @@ function createColumns({ trace, layout, anomalyRules, anomalyIndexes }: TraceAna
   ];
 }
 
-/** `rows` are the indexes of the samples to export. */
-export function* generateTraceCsv(analysis: TraceAnalysis, rows: Uint32Array): Task<string> {
+/** `rows` are the indexes of the samples to export, or `null` for all of them. */
+export function* generateTraceCsv(analysis: TraceAnalysis, rows: Uint32Array | null): Task<string> {
   const columns = createColumns(analysis);
+  const rowCount = rows?.length ?? analysis.trace.sampleCount;
   const rowsPerStep = Math.ceil(CELLS_PER_STEP / columns.length);
   const chunks = [formatCsvRows([columns.map(({ title }) => title)])];
   let csvLength = 0;
-  for (let rowIndex = 0; rowIndex < rows.length; rowIndex += rowsPerStep) {
-    const sampleIndexes = Array.from(rows.subarray(rowIndex, rowIndex + rowsPerStep));
+  for (let rowIndex = 0; rowIndex < rowCount; rowIndex += rowsPerStep) {
+    const sampleIndexes = range(rowIndex, Math.min(rowIndex + rowsPerStep, rowCount)).map(
+      (index) => rows?.[index] ?? index,
+    );
     const chunk = formatCsvRows(sampleIndexes.map((index) => columns.map(({ getCell }) => getCell(index))));
     chunks.push(chunk);
     csvLength += chunk.length;
     if (csvLength > MAX_CSV_LENGTH) {
       throw new UserFacingError(
-        `csvLength must be at most ${MAX_CSV_LENGTH}, exceeded at row ${rowIndex} of ${rows.length}`,
+        `csvLength must be at most ${MAX_CSV_LENGTH}, exceeded at row ${rowIndex} of ${rowCount}`,
         `The CSV would be larger than ${formatByteSize(MAX_CSV_LENGTH)}. List only changes, or add a filter, and export that list.`,
       );
     }
-    yield rowIndex / rows.length;
+    yield rowIndex / rowCount;
   }
   return addByteOrderMark(chunks.join(''));
 }

@@ -8,13 +8,13 @@ export type Samples = { lowWords: Uint32Array; highWords: Uint32Array };
 export type LinePositions = { lineNumbers: Uint32Array; lineOffsets: Uint32Array };
 
 export const SKIP_REASONS = [
-  'no_value',
-  'filtered',
-  'no_prefix',
-  'invalid_number',
   'too_wide',
+  'invalid_number',
+  'no_prefix',
   'incomplete_value',
   'line_too_long',
+  'no_value',
+  'filtered',
 ] as const;
 export type SkipReason = (typeof SKIP_REASONS)[number];
 

@@ -20,6 +20,8 @@ import { ReviewLinksScreen } from '../ReviewEditor/ReviewLinksScreen';
 import { ReviewsScreen } from '../Reviews/ReviewsScreen';
 import { SavedFilePreviewScreen } from '../SavedFiles/SavedFilePreviewScreen';
 import { SavedFilesScreen } from '../SavedFiles/SavedFilesScreen';
+import { SkippedLinesScreen } from '../SkippedLines/SkippedLinesScreen';
+import { TraceScreen } from '../Trace/TraceScreen';
 import { VersionComparisonScreen } from '../VersionComparison/VersionComparisonScreen';
 import { VersionsScreen } from '../Versions/VersionsScreen';
 import { WorkbenchScreen } from '../Workbench/WorkbenchScreen';
@@ -62,6 +64,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
         <Stack.Screen name="TemplatePreview" component={TemplatePreviewScreen} />
         <Stack.Screen name="Backups" component={BackupsScreen} />
+        <Stack.Screen name="SkippedLines" component={SkippedLinesScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="SavedFiles" component={SavedFilesScreen} />
         <Stack.Screen name="SavedFilePreview" component={SavedFilePreviewScreen} />
@@ -77,6 +80,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
 
         <Stack.Group screenOptions={DRAG_SCREEN_OPTIONS}>
           <Stack.Screen name="Workbench" component={WorkbenchScreen} />
+          <Stack.Screen name="Trace" component={TraceScreen} />
         </Stack.Group>
 
         <Stack.Group

@@ -27,6 +27,7 @@ export type RouteParams = {
   ReviewLinks: { projectId: string; reviewId: string };
 
   Trace: { projectId: string };
+  SkippedLines: { projectId: string };
 
   Export: { projectId: string; versionId?: string };
   SavedFiles: undefined;

@@ -3,7 +3,8 @@ import { answerFormat, parseTraceText, readTrace } from '../../../../test/suppor
 import { formatHex } from '../../bits/formatValue';
 import { runTaskSync } from '../../tasks/runTask';
 import { resolveFormat } from './formatOptions';
-import { parseTrace, previewTrace } from './parseTrace';
+import { parseTrace } from './parseTrace';
+import { previewTrace } from './previewTrace';
 import { getLineText } from './sourceLines';
 import { surveyTrace } from './surveyTrace';
 
@@ -43,7 +44,7 @@ test('every non-blank line of arbitrary text gives a sample or is reported', () 
   ];
   const textArbitrary = fc
     .array(fc.constantFrom(...fragments), { size: 'medium' })
-    .map((parts) => parts.join(''));
+    .map((parts) => `0x1\n${parts.join('')}`);
   fc.assert(
     fc.property(textArbitrary, (text) => {
       const lineNumbers = text.split('\n').flatMap((line, index) => (line.trim() === '' ? [] : [index + 1]));
@@ -92,9 +93,9 @@ test('parsing reports rising progress', () => {
   expect(progressValues).toEqual([...progressValues].sort((first, second) => first - second));
 });
 
-test('the preview decodes the first non-blank lines', () => {
-  const text = 'SR=0x1\n\nboot\nSR=0x2';
-  const lines = previewTrace(text, answerFormat(text).format, 16, { startOffset: 0, lineCount: 2 });
+test('the preview starts at the first line with a value', () => {
+  const text = 'banner\nSR=0x1\n\nboot';
+  const lines = previewTrace(text, answerFormat(text), 16);
   expect(lines.map(({ line, values, skipReason }) => [line.text, values, skipReason])).toEqual([
     ['SR=0x1', [1n], null],
     ['boot', [], 'no_value'],

@@ -13,7 +13,7 @@ import {
   type Trace,
 } from '../trace';
 import { Uint32List } from '../Uint32List';
-import { decodeLines, type DecodedLine } from './decodeLines';
+import { decodeLines } from './decodeLines';
 import { iterateLines, type SourceLine } from './sourceLines';
 import type { TraceFormat } from './traceFormat';
 
@@ -75,22 +75,4 @@ export function* parseTrace(text: string, format: TraceFormat, width: number): T
     ...sampleLines.toPositions(),
     skippedLines: mapValues(skippedLines, (lines) => lines.toPositions()),
   };
-}
-
-/** Decodes the first `lineCount` non-blank lines from `startOffset`, exactly as `parseTrace` would. */
-export function previewTrace(
-  text: string,
-  format: TraceFormat,
-  width: number,
-  { startOffset, lineCount }: { startOffset: number; lineCount: number },
-): DecodedLine[] {
-  const linesByOffset = new Map<number, DecodedLine>();
-  let work = 0;
-  for (const decodedLine of decodeLines(iterateLines(text, startOffset), format, width)) {
-    const { line } = decodedLine;
-    if (line.text !== '' && !linesByOffset.has(line.offset)) linesByOffset.set(line.offset, decodedLine);
-    work += line.text.length + WORK_PER_LINE;
-    if (linesByOffset.size === lineCount || work >= WORK_PER_STEP) break;
-  }
-  return [...linesByOffset.values()];
 }

@@ -3,10 +3,11 @@ import uniq from 'lodash/uniq';
 
 import { UserFacingError } from '../../errors/UserFacingError';
 import type { Task } from '../../tasks/runTask';
+import { formatCount } from '../../text/formatCount';
 import { findDumpColumn } from './dumpColumn';
 import { findLogColumns } from './logColumns';
 import { isIntegerToken, isPrefixedToken } from './numberTokens';
-import { collectSurveyLines, type SourceLine } from './sourceLines';
+import { collectSurveyLines, MAX_LINE_LENGTH, type SourceLine } from './sourceLines';
 import { surveyTable } from './tableColumns';
 import type { ColumnMatch, TraceRadix } from './traceFormat';
 
@@ -90,6 +91,13 @@ export function* surveyTrace(text: string, lineFilter = ''): Task<ColumnCandidat
   const dump = yield* findDumpColumn(filteredLines);
   if (dump?.isLikely) matches.unshift(dump.match);
   else if (dump) matches.push(dump.match);
+
+  if (matches.length === 0 && lineFilter === '') {
+    throw new UserFacingError(
+      'text must contain an integer, found none on the surveyed lines',
+      `No register values were found. A log needs hex, decimal or binary numbers, on lines of at most ${formatCount(MAX_LINE_LENGTH, 'character')}.`,
+    );
+  }
 
   const candidates: ColumnCandidate[] = [];
   for (const match of matches) yield candidates.push(profileColumn(match)) / matches.length;

@@ -1,0 +1,85 @@
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+
+import type { TraceSource } from '../../../redux/trace/traceThunks';
+import { runTask, type TaskOptions } from '../../../utils/tasks/runTask';
+import { isUnambiguous, resolveFormat, type FormatAnswers } from '../../../utils/trace/reader/formatOptions';
+import { surveyTrace } from '../../../utils/trace/reader/surveyTrace';
+import { useHardwareBack } from '../../shared/useHardwareBack';
+import { useTaskState } from '../../shared/useTaskState';
+import { FailureView } from '../FailureView';
+import { ProgressView } from '../ProgressView';
+import { useLatestResult } from '../useLatestResult';
+import { FormatView } from './FormatView';
+import { ReadingView } from './ReadingView';
+
+/** `previousAnswers` is set when the user changes the format of a loaded trace. */
+export type PendingTrace = { source: TraceSource; previousAnswers: FormatAnswers | null };
+
+type TraceLoaderProps = PendingTrace & { projectId: string; width: number; onClose: () => void };
+
+/** Surveys the log, asks about its format unless it has only one reading, then reads it. */
+export function TraceLoader({
+  projectId,
+  width,
+  source,
+  previousAnswers,
+  onClose,
+}: TraceLoaderProps): ReactNode {
+  const [answers, setAnswers] = useState(previousAnswers ?? { lineFilter: '' });
+  const [step, setStep] = useState<'undecided' | 'asking' | 'reading'>(
+    previousAnswers ? 'asking' : 'undecided',
+  );
+  const { lineFilter } = answers;
+  const survey = useTaskState(
+    useCallback(
+      (options: TaskOptions) => runTask(surveyTrace(source.text, lineFilter), options),
+      [source, lineFilter],
+    ),
+  );
+  const candidates = useLatestResult(survey);
+  const selection = useMemo(
+    () => resolveFormat(candidates ?? [], answers, width),
+    [candidates, answers, width],
+  );
+  useHardwareBack(true, onClose);
+
+  if (survey.status === 'failed') {
+    return (
+      <FailureView
+        sourceName={source.name}
+        error={survey.error}
+        actionLabel="Try another log"
+        onAction={onClose}
+      />
+    );
+  }
+  if (!candidates)
+    return <ProgressView sourceName={source.name} label="Reading the log" progress={0} onCancel={onClose} />;
+  if (step === 'undecided') setStep(isUnambiguous(candidates) ? 'reading' : 'asking');
+
+  if (step === 'reading' && selection?.format) {
+    return (
+      <ReadingView
+        projectId={projectId}
+        source={source}
+        answers={answers}
+        format={selection.format}
+        onChangeFormat={() => setStep('asking')}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <FormatView
+      source={source}
+      width={width}
+      candidates={candidates}
+      selection={selection}
+      answers={answers}
+      isSurveying={survey.status === 'running'}
+      onAnswersChange={setAnswers}
+      onConfirm={() => setStep('reading')}
+      onCancel={onClose}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import truncate from 'lodash/truncate';
+import { Fragment, memo, type ReactNode } from 'react';
+import Svg, { Path, Rect, Text } from 'react-native-svg';
+
+import { getFieldColor } from '../../../component/theme/colors';
+import { useTheme } from '../../../component/theme/ThemeProvider';
+import { MONO_CHARACTER_WIDTH_EM, TEXT_VARIANTS } from '../../../component/theme/typography';
+import { extractFieldValue } from '../../../utils/bits/fieldMath';
+import { findChoice } from '../../../utils/layout/decodeField';
+import type { Lane } from '../../../utils/trace/lanes/lane';
+import { segmentLane, type LaneFrame, type Segment } from '../../../utils/trace/lanes/laneShapes';
+import { getSampleValue, type Trace } from '../../../utils/trace/trace';
+import { formatTracedValue } from '../../../utils/trace/tracedFields';
+
+const { fontFamily, fontSize } = TEXT_VARIANTS.monoTinyStrong;
+const SEGMENT_GAP = 2;
+const MIN_LABELLED_WIDTH = 12;
+const MIN_BAR_WIDTH = 1.5;
+const FILL_OPACITY = 0.15;
+
+function isLabelled({ left, right, isMixed }: Segment): boolean {
+  return !isMixed && right - left >= MIN_LABELLED_WIDTH;
+}
+
+/** Runs too narrow for a label are solid bars, all in one path, so a one-sample state stands out. */
+export const ChoiceSegments = memo(function ChoiceSegments(
+  props: LaneFrame & { trace: Trace; lane: Lane },
+): ReactNode {
+  const { trace, lane, width, height } = props;
+  const theme = useTheme();
+  const fieldColor = getFieldColor(theme, lane.field);
+  const segments = segmentLane(lane, props);
+  const bars = segments
+    .filter((segment) => !isLabelled(segment))
+    .map(({ left, right }) => {
+      const barWidth = Math.max(MIN_BAR_WIDTH, Math.round(right - left) - 1);
+      return `M${Math.min(Math.round(left), width - barWidth)} 0h${barWidth}v${height}h${-barWidth}z`;
+    });
+
+  return (
+    <Svg width={width} height={height}>
+      {segments.filter(isLabelled).map(({ left, right, sampleIndex }, index) => {
+        const fieldValue = extractFieldValue(getSampleValue(trace, sampleIndex), lane.field);
+        const isDefined = findChoice(lane.field, fieldValue) !== undefined;
+        const color = isDefined ? fieldColor : theme.colors.warning;
+        const label = formatTracedValue(lane.field, fieldValue) + (isDefined ? '' : '?');
+        const maxLength = Math.floor((right - left - 2 * SEGMENT_GAP) / (fontSize * MONO_CHARACTER_WIDTH_EM));
+        return (
+          <Fragment key={index}>
+            <Rect
+              x={left + SEGMENT_GAP / 2}
+              width={right - left - SEGMENT_GAP}
+              height={height}
+              rx={5}
+              fill={color}
+              fillOpacity={FILL_OPACITY}
+            />
+            <Text
+              x={(left + right) / 2}
+              y={height / 2 + 4}
+              textAnchor="middle"
+              fontFamily={fontFamily}
+              fontSize={fontSize}
+              fill={color}
+            >
+              {truncate(label, { length: maxLength, omission: '…' })}
+            </Text>
+          </Fragment>
+        );
+      })}
+      <Path d={bars.join('')} fill={fieldColor} />
+    </Svg>
+  );
+});

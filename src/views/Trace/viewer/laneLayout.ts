@@ -1,0 +1,33 @@
+import sortBy from 'lodash/sortBy';
+
+import type { Field } from '../../../utils/model/field';
+import type { TraceAnalysis } from '../../../utils/trace/analyzeTrace';
+import type { Lane, LaneKind } from '../../../utils/trace/lanes/lane';
+
+/** `lane` is `null` for the row of anomaly markers. */
+export type LaneSlot = { lane: Lane | null; top: number; bottom: number };
+
+export const LANE_TITLE_HEIGHT = 18;
+const LANE_GAP = 6;
+
+export const GRAPH_HEIGHTS: Record<LaneKind | 'markers', number> = {
+  number: 50,
+  choice: 24,
+  flag: 18,
+  constant: 0,
+  markers: 10,
+};
+
+/** Stacks the anomaly markers, the lane of `filteredField`, then the other lanes. */
+export function layOutLanes(
+  { lanes, anomalyIndexes }: TraceAnalysis,
+  filteredField: Field | undefined,
+): LaneSlot[] {
+  const orderedLanes = sortBy(lanes, ({ field }) => field.id !== filteredField?.id);
+  let bottom = 0;
+  return (anomalyIndexes.length > 0 ? [null, ...orderedLanes] : orderedLanes).map((lane) => {
+    const top = bottom;
+    bottom += LANE_TITLE_HEIGHT + GRAPH_HEIGHTS[lane?.kind ?? 'markers'] + LANE_GAP;
+    return { lane, top, bottom };
+  });
+}

@@ -1,0 +1,89 @@
+import {
+  generateNoiseLog,
+  generateSensorLog,
+  generateXxdDump,
+  MIXED_SERIAL_LOG,
+} from '../../../dev/samples/sampleTraces';
+import { test } from '../support/fixtures';
+import { openTraceScreen, pickLog } from '../support/openTrace';
+
+test('trace of a sensor', { tag: '@main' }, async ({ app, captureScreen }) => {
+  await openTraceScreen(app, 'Thermal status');
+  await captureScreen('trace-source');
+  await pickLog(app, generateSensorLog(2_048, 1_424));
+  await app.tap('Next change');
+  await captureScreen('trace-lanes');
+});
+
+test('trace sheets', async ({ app, captureScreen }) => {
+  await openTraceScreen(app, 'Thermal status');
+  await pickLog(app, generateSensorLog(2_048, 1_424));
+  await app.tap('Filter');
+  await app.tap('Field, TEMP');
+  await app.tap('OVF', 'radio');
+  await captureScreen('trace-filter');
+  await app.tap('Apply filter');
+  await app.tap('Next change');
+  await captureScreen('trace-filtered');
+  await app.tap(/^Line 1424/);
+  await captureScreen('trace-sample');
+  await app.tap('Close');
+  await app.tap('Export CSV');
+  await captureScreen('trace-export');
+  await app.tap('Close');
+  await app.tap('Filter');
+  await app.tap('Greater than', 'radio');
+  await app.tap('Choose value');
+  await app.tap('Set', 'radio');
+  await captureScreen('trace-no-match');
+});
+
+test('trace of a mixed serial log', { tag: '@main' }, async ({ app, captureScreen }) => {
+  await openTraceScreen(app, 'Thermal status');
+  await pickLog(app, MIXED_SERIAL_LOG);
+  await captureScreen('trace-format');
+  await app.tap('Decode');
+  await app.tap('Next change');
+  await captureScreen('trace-short');
+  await app.tap(/lines skipped/);
+  await captureScreen('trace-skipped');
+});
+
+test('trace questions and failures', async ({ app, captureScreen }) => {
+  await openTraceScreen(app, 'DMA control');
+  await pickLog(app, generateXxdDump(8));
+  await captureScreen('trace-format-dump');
+  await app.tap('Byte order, Choose');
+  await captureScreen('trace-byte-order');
+  await app.tap('Little-endian bytes', 'radio');
+  await captureScreen('trace-format-dump-answered');
+  await app.tap('Close');
+  await pickLog(app, '1984\n1009\n1010');
+  await captureScreen('trace-format-radix');
+  await app.tap('Close');
+  await pickLog(app, 'No numbers here.');
+  await captureScreen('trace-failure');
+});
+
+test('trace in progress', async ({ app, page, cdpSession, captureScreen }) => {
+  await openTraceScreen(app, 'Thermal status');
+  await pickLog(app, '0x1D84\n'.repeat(1_000_000));
+  await page.getByRole('progressbar').waitFor();
+  await cdpSession.send('Emulation.setCPUThrottlingRate', { rate: 6 });
+  await captureScreen('trace-progress');
+});
+
+for (const [stateName, projectName, query, width] of [
+  ['trace-anomalies', 'DMA control', 'sample', 32],
+  ['trace-64-flags', '64 flags', 'sample=large', 64],
+  ['trace-widest-field', 'Widest field', 'sample=large', 64],
+  ['trace-long-names', /^Longest names/, 'sample=large', 32],
+]) {
+  test(stateName, { tag: '@main' }, async ({ app, captureScreen }) => {
+    await openTraceScreen(app, projectName, query);
+    await pickLog(app, generateNoiseLog(40, width));
+    await app.tap('Zoom in');
+    await app.tap('Next change');
+    await captureScreen(stateName);
+  });
+}
