@@ -21,7 +21,7 @@ export type BackupRequest = {
   exportedFileCount: number;
 };
 
-export type BackupOptions = TaskOptions & { onFileExported?: (exportedFileCount: number) => void };
+type BackupOptions = TaskOptions & { onFileExported?: (exportedFileCount: number) => void };
 
 function deliverFile(file: GeneratedFile, destination: BackupDestination): AppThunk<Promise<TransferStatus>> {
   return async (dispatch) => {

@@ -1,6 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { ImportJob } from '../../utils/model/importJob';
 import { EMPTY_WORKSPACE } from '../../utils/model/workspace';
 import { itemsImported } from '../workspaceActions';
 
@@ -8,10 +7,9 @@ const importJobsSlice = createSlice({
   name: 'importJobs',
   initialState: EMPTY_WORKSPACE.importJobs,
   reducers: {
-    /** `importJob` is the job as it was before the failed commit. With no item, there is nothing to resume. */
-    importJobFailed(importJobs, { payload: { importJob } }: PayloadAction<{ importJob: ImportJob }>) {
-      if (importJob.itemKeys.length === 0) delete importJobs[importJob.id];
-      else importJobs[importJob.id] = { ...importJob, state: 'failed' };
+    importJobFailed(importJobs, { payload }: PayloadAction<{ jobId: string }>) {
+      const importJob = importJobs[payload.jobId];
+      if (importJob) importJob.state = 'failed';
     },
   },
   extraReducers: (builder) => {

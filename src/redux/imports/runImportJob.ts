@@ -17,25 +17,23 @@ import { importJobFailed } from './importJobsSlice';
  */
 const MAX_COMMIT_COUNT = 100;
 
-export type ImportJobOptions = Pick<TaskOptions, 'signal'> & {
+type ImportJobOptions = Pick<TaskOptions, 'signal'> & {
   /** Every item of `plannedItems` that has a `createdId` is in storage. */
   onProgress?: (plannedItems: PlannedItem[]) => void;
 };
 
-/** Saves `copies` together with `nextJob`. If the write fails, removes them from the state and rejects. */
-function commitItems(
-  { bundles, templates }: ItemCopies,
-  previousJob: ImportJob,
-  nextJob: ImportJob,
-): AppThunk<Promise<void>> {
+/** Saves the copies together with `importJob`. If the write fails, removes them from the state and rejects. */
+function commitItems({ bundles, templates }: ItemCopies, importJob: ImportJob): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    dispatch(itemsImported({ bundles, templates, importJob: nextJob }));
+    dispatch(itemsImported({ bundles, templates, importJob }));
     try {
       await dispatch(saveWorkspace());
     } catch (error) {
+      // An autosave can store the state after any of these actions, so the job is marked unfinished first.
+      // It keeps the keys of the removed copies, which `planImport` ignores.
+      dispatch(importJobFailed({ jobId: importJob.id }));
       dispatch(projectsDeleted({ projectIds: bundles.map(({ project }) => project.id) }));
       for (const template of templates) dispatch(templateDeleted({ templateId: template.id }));
-      dispatch(importJobFailed({ importJob: previousJob }));
       throw error;
     }
   };
@@ -70,15 +68,14 @@ export function runImportJob(
       if (signal?.aborted) return 'cancelled';
       const batchItems = batch.map(([, plannedItem]) => plannedItem);
       const copies = copyImportItems(batchItems, templateIds);
-      const nextJob: ImportJob = {
+      importJob = {
         ...importJob,
         state: batchIndex === batches.length - 1 ? 'saved' : 'saving',
         itemKeys: importJob.itemKeys.concat(batchItems.map(({ item }) => item.key)),
         createdIds: importJob.createdIds.concat(copies.createdIds),
       };
-      await dispatch(commitItems(copies, importJob, nextJob));
+      await dispatch(commitItems(copies, importJob));
 
-      importJob = nextJob;
       batch.forEach(([itemIndex, plannedItem], offset) => {
         plannedItems[itemIndex] = { ...plannedItem, createdId: copies.createdIds[offset] ?? null };
       });

@@ -148,6 +148,7 @@ describe('a bad file', () => {
   test.each([
     ['project.width', 24, '“width” has an invalid value'],
     ['project.createdAt', undefined, '“createdAt” is missing'],
+    ['project.updatedAt', '2027-01-04T09:00:00+01', '“updatedAt” has an invalid value'],
     ['project.description', 'x'.repeat(501), '“description” is over the limit of 500 characters'],
     ['project.currentValue', '0x100', 'the value 0x100 is wider than 8 bits'],
     ['fields', Array(129).fill(bundle.fields[0]), '“fields” is over the limit of 128 entries'],
@@ -173,6 +174,12 @@ describe('a bad file', () => {
   test('names an invalid template', () => {
     expect(getErrorMessage(editBackup('templates[0].currentValue', '0x10000'))).toBe(
       'In template “House GPIO”, the value 0x10000 is wider than 16 bits. Correct the file, or export a new backup.',
+    );
+  });
+
+  test('names an item that is listed twice', () => {
+    expect(getErrorMessage(editBackup('projects[1]', bundle))).toBe(
+      'In project “DMA control”, the id is the same as that of another item. Correct the file, or export a new backup.',
     );
   });
 

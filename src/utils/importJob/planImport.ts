@@ -10,7 +10,7 @@ import { MAX_IMPORT_ITEM_COUNT, type ImportItem, type ImportSource } from './imp
 /** `name` is the name of the copy. `createdId` is its id, or `null` until the item is imported. */
 export type PlannedItem = { item: ImportItem; name: string; createdId: string | null };
 
-export type ImportPlan = { importJob: ImportJob; plannedItems: PlannedItem[] };
+type ImportPlan = { importJob: ImportJob; plannedItems: PlannedItem[] };
 
 /** Bounds the job of a file that is imported again and again with other selections, never to the end. */
 const MAX_UNSELECTED_KEY_COUNT = MAX_IMPORT_ITEM_COUNT / 2;

@@ -1,7 +1,7 @@
 import { isTemplate } from '../model/layoutOwner';
 import type { LibraryEntry } from './libraryEntries';
 
-function getSearchTerms(query: string): string[] {
+export function getSearchTerms(query: string): string[] {
   return query.toUpperCase().match(/\S+/g) ?? [];
 }
 

@@ -19,6 +19,7 @@ import {
   type BackupItem,
 } from '../../utils/backup/backupItem';
 import { getBackupSizeBytes } from '../../utils/backup/splitBackup';
+import { getSearchTerms } from '../../utils/library/searchEntries';
 import { formatByteSize } from '../../utils/text/byteSize';
 import { formatInteger } from '../../utils/text/formatCount';
 import { DamagedRecordsNotice } from './DamagedRecordsNotice';
@@ -63,14 +64,17 @@ type BackupListProps = {
 
 export function BackupList({ selection, exportNotice, ref }: BackupListProps): ReactNode {
   const [searchText, setSearchText] = useState('');
-  const query = searchText.trim().toLowerCase();
-  const matches = selection.items.filter((item) => getItemRecord(item).name.toLowerCase().includes(query));
+  const searchTerms = getSearchTerms(searchText);
+  const isSearching = searchTerms.length > 0;
+  const matches = selection.items.filter((item) =>
+    searchTerms.every((term) => getItemRecord(item).name.toUpperCase().includes(term)),
+  );
 
   const header = (
     <>
       {exportNotice}
       <DamagedRecordsNotice />
-      {!exportNotice && query === '' && (
+      {!exportNotice && !isSearching && (
         <Notice
           title="Not in your phone’s cloud backup"
           message="Maskwork stores your work only on this phone. Export a backup and keep it somewhere else."
@@ -79,7 +83,7 @@ export function BackupList({ selection, exportNotice, ref }: BackupListProps): R
       {matches.length > 0 ? (
         <RowGroup>
           <CheckboxRow
-            title={query === '' ? 'Select all' : 'Select all matches'}
+            title={isSearching ? 'Select all matches' : 'Select all'}
             subtitle={describeSelection(selection)}
             isChecked={matches.every(selection.isSelected)}
             onChange={(isChecked) => selection.setSelected(matches, isChecked)}

@@ -26,7 +26,7 @@ export function DamagedRecordsNotice(): ReactNode {
   return (
     <Notice
       tone="warning"
-      title={`${formatCount(recordCount, 'damaged record')} set aside`}
+      title={`${formatCount(recordCount, 'damaged item')} set aside`}
       message="Backups leave out what couldn’t be read. Its raw data is still on this phone."
     >
       <Button label="Export raw data" size="small" variant="secondary" onPress={exportRecords} />

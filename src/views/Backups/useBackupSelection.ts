@@ -1,11 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 
 import { selectBackupItems } from '../../redux/backups/backupSelectors';
-import { useAppSelector } from '../../redux/hooks';
 import { getItemRecord, type BackupItem } from '../../utils/backup/backupItem';
 import { measureBackupItems, type SizedItem } from '../../utils/backup/serializeBackup';
 import { runTask, type TaskOptions } from '../../utils/tasks/runTask';
+import { useFocusedSelector } from '../shared/useFocusedSelector';
 import { useTaskState } from '../shared/useTaskState';
 
 export type BackupSelection = {
@@ -21,8 +20,7 @@ export type BackupSelection = {
 /** Every item starts selected, so a complete backup is the default. */
 export function useBackupSelection(): BackupSelection {
   // An import above this screen changes the items with every commit. They are measured once, on return.
-  const isFocused = useIsFocused();
-  const items = useAppSelector(selectBackupItems, (previous, current) => !isFocused || previous === current);
+  const items = useFocusedSelector(selectBackupItems);
   const measurement = useTaskState(
     useCallback((options: TaskOptions) => runTask(measureBackupItems(items), options), [items]),
   );

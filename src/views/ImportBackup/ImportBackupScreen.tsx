@@ -13,13 +13,12 @@ import type { TaskOptions } from '../../utils/tasks/runTask';
 import { ImportJobView } from '../ImportJob/ImportJobView';
 import type { RouteProps } from '../navigation/routes';
 import { AppScreen } from '../shared/AppScreen';
+import { READ_FAILURE_MESSAGE } from '../shared/usePickFile';
 import { useTaskState } from '../shared/useTaskState';
 import { BackupSummary } from './BackupSummary';
 import { usePickBackup } from './usePickBackup';
 
 const TITLE = 'Import backup';
-const READ_FAILURE_MESSAGE =
-  'The file couldn’t be read. If it’s on a cloud drive, download it to this phone first.';
 
 export function ImportBackupScreen({ navigation, route: { params } }: RouteProps<'ImportBackup'>): ReactNode {
   const dispatch = useAppDispatch();

@@ -10,7 +10,7 @@ import { planImport, type PlannedItem } from '../../utils/importJob/planImport';
 export type ImportState =
   { status: 'previewing' | 'saving' | 'cancelled' | 'completed' } | { status: 'failed'; message: string };
 
-export type ImportJobControls = {
+type ImportJobControls = {
   state: ImportState;
   plannedItems: PlannedItem[];
   /** Also retries and resumes. */

@@ -48,6 +48,14 @@ test('backups: empty and large workspaces', async ({ app, page, captureScreen })
   await captureScreen('backups-large');
 });
 
+test('backups: after a recovery', async ({ app, captureScreen }) => {
+  await app.open('workspace=damaged');
+  await app.tap('Continue without 2 damaged items');
+  await app.tap('Continue');
+  await app.tap('Backups');
+  await captureScreen('backups-damaged-items');
+});
+
 test('import backup', { tag: '@main' }, async ({ app, captureScreen }) => {
   await app.pickFile(await exportSampleBackup(app), () => app.tap('Import backup'));
   await captureScreen('import-backup-preview');
