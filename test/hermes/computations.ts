@@ -3,6 +3,7 @@ import times from 'lodash/times';
 import { defineProject } from '../../dev/samples/defineProject';
 import { DMA_CONTROL } from '../../dev/samples/dmaControl';
 import { combineProjectBundles, generateRegister, generateValue } from '../../dev/samples/generateWorkspace';
+import { generateNoiseLog } from '../../dev/samples/sampleTraces';
 import { listBackupItems } from '../../src/utils/backup/backupItem';
 import { parseBackup } from '../../src/utils/backup/parseBackup';
 import { serializeBackup } from '../../src/utils/backup/serializeBackup';
@@ -11,6 +12,7 @@ import { extractFieldValue, insertFieldValue } from '../../src/utils/bits/fieldM
 import { formatDigits, groupDigits } from '../../src/utils/bits/formatValue';
 import { parseValue } from '../../src/utils/bits/parseValue';
 import { EXPORT_KINDS, generateExportFile } from '../../src/utils/exporters/exportFormats';
+import { parseCHeader } from '../../src/utils/importers/cHeader/parseCHeader';
 import { indexSvdDevice } from '../../src/utils/importers/svd/indexSvdDevice';
 import { parseSvdPeripheral } from '../../src/utils/importers/svd/parseSvdPeripheral';
 import { diagnoseLayout } from '../../src/utils/layout/diagnostics/diagnoseLayout';
@@ -19,6 +21,10 @@ import { parseScaledValue } from '../../src/utils/numberFormat/parseScaledValue'
 import { getScaledValue } from '../../src/utils/numberFormat/scaledValue';
 import { RECIPES } from '../../src/utils/recipes/recipes';
 import { runTaskSync } from '../../src/utils/tasks/runTask';
+import { analyzeTrace } from '../../src/utils/trace/analyzeTrace';
+import { generateTraceCsv } from '../../src/utils/trace/generateTraceCsv';
+import { parseTrace } from '../../src/utils/trace/reader/parseTrace';
+import { surveyTrace } from '../../src/utils/trace/reader/surveyTrace';
 
 const EDITED_AT = new Date('2027-01-09T12:00:00Z');
 const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
@@ -83,6 +89,13 @@ function roundTripBackup() {
   return runTaskSync(parseBackup('backup.json', text));
 }
 
+function* convertTraceToCsv(text) {
+  const [{ column }] = yield* surveyTrace(text);
+  const trace = yield* parseTrace(text, { column, radix: 'prefixed', packing: null, lineFilter: '' }, 64);
+  const analysis = yield* analyzeTrace(trace, generateRegister({ width: 64, fieldCount: 5 }));
+  return yield* generateTraceCsv(analysis, Uint32Array.from(times(trace.sampleCount)));
+}
+
 const COMPUTATIONS = {
   'field extraction': () => VALUES.map((value) => BIT_RANGES.map((range) => extractFieldValue(value, range))),
   'field insertion': () =>
@@ -98,6 +111,8 @@ const COMPUTATIONS = {
   diagnostics: () => diagnoseLayout({ width: 16, fields: RECIPES.flatMap((recipe) => recipe.fields) }),
   ...Object.fromEntries(EXPORT_KINDS.map((kind) => [`${kind} export`, () => exportProjects(kind)])),
   'SVD import': () => exportProjects('svd').map(importSvd),
+  'C header import': () => exportProjects('c_header').map((text) => parseCHeader(text)),
+  'trace decoding': () => runTaskSync(convertTraceToCsv(generateNoiseLog(200, 64))),
   'backup round trip': roundTripBackup,
 };
 
