@@ -27,6 +27,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '*.e2e.ts', use: DEVICES.phone },
+    { name: 'latency', testMatch: '*.latency.ts', use: DEVICES.phone },
     ...Object.entries(DEVICES).map(([deviceName, device]) => ({
       name: `screens-${deviceName}`,
       testMatch: '*.screens.ts',
