@@ -10,6 +10,7 @@ import { useIsReduceMotionEnabled } from '../../component/theme/useIsReduceMotio
 import { BackupsScreen } from '../Backups/BackupsScreen';
 import { ExportScreen } from '../Export/ExportScreen';
 import { ImportBackupScreen } from '../ImportBackup/ImportBackupScreen';
+import { ImportRegistersScreen } from '../ImportRegisters/ImportRegistersScreen';
 import { LibraryScreen } from '../Library/LibraryScreen';
 import { MergeFieldsScreen } from '../Merge/MergeFieldsScreen';
 import { MergeScreen } from '../Merge/MergeScreen';
@@ -65,6 +66,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         <Stack.Screen name="TemplatePreview" component={TemplatePreviewScreen} />
         <Stack.Screen name="Backups" component={BackupsScreen} />
         <Stack.Screen name="SkippedLines" component={SkippedLinesScreen} />
+        <Stack.Screen name="ImportRegisters" component={ImportRegistersScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="SavedFiles" component={SavedFilesScreen} />
         <Stack.Screen name="SavedFilePreview" component={SavedFilePreviewScreen} />

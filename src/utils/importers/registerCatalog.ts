@@ -1,0 +1,64 @@
+import groupBy from 'lodash/groupBy';
+
+import { formatHex } from '../bits/formatValue';
+import { visitItems } from '../tasks/taskSteps';
+import type { Task } from '../tasks/runTask';
+import { formatCount } from '../text/formatCount';
+import type { ImportResult } from './importResult';
+import type { RegisterEntry, RegisterListing } from './registerListing';
+import type { SvdDeviceIndex } from './svd/indexSvdDevice';
+import { listSvdRegisters } from './svd/listSvdRegisters';
+
+/** One peripheral of an SVD file, or all the registers of a header or table. */
+export type CatalogGroup = {
+  name: string;
+  description: string;
+  address: string | null;
+  /** Every call returns the same entries, so an entry's identity can mark it as selected. */
+  listRegisters: () => Task<RegisterListing>;
+};
+
+/** The registers of one source, in the same shape for every format. `summary` reads "42 peripherals". */
+export type RegisterCatalog = { summary: string; groups: CatalogGroup[] };
+
+function memoizeListing(listRegisters: () => Task<RegisterListing>): () => Task<RegisterListing> {
+  let cachedListing: RegisterListing | undefined;
+  return function* () {
+    const listing = cachedListing ?? (yield* listRegisters());
+    // Of two overlapping runs, the first to finish provides the entries.
+    cachedListing ??= listing;
+    return cachedListing;
+  };
+}
+
+export function createSvdCatalog(deviceIndex: SvdDeviceIndex): RegisterCatalog {
+  return {
+    summary: formatCount(deviceIndex.peripherals.length, 'peripheral'),
+    groups: deviceIndex.peripherals.map((peripheral) => ({
+      name: peripheral.name,
+      description: peripheral.description,
+      address: peripheral.baseAddress === null ? null : formatHex(peripheral.baseAddress),
+      listRegisters: memoizeListing(() => listSvdRegisters(deviceIndex, peripheral)),
+    })),
+  };
+}
+
+function* listParsedRegisters({ registers, adjustments }: ImportResult): Task<RegisterListing> {
+  const unclaimedAdjustments = new Map(Object.entries(groupBy(adjustments, ({ registerName }) => registerName)));
+  const entries: RegisterEntry[] = [];
+  yield* visitItems(registers, (register) => {
+    const normalizedRegister = { register, adjustments: unclaimedAdjustments.get(register.name) ?? [] };
+    unclaimedAdjustments.delete(register.name);
+    entries.push({ metadata: register, resolveRegister: () => normalizedRegister });
+  });
+  return { entries, adjustments: [...unclaimedAdjustments.values()].flat() };
+}
+
+/** `formatName`, such as "C header", names the catalog's only group. */
+export function createParsedCatalog(formatName: string, result: ImportResult): RegisterCatalog {
+  const listRegisters = memoizeListing(() => listParsedRegisters(result));
+  return {
+    summary: formatCount(result.registers.length, 'register'),
+    groups: [{ name: formatName, description: '', address: null, listRegisters }],
+  };
+}

@@ -1,0 +1,184 @@
+import { screen } from '@testing-library/react-native';
+
+import { EXAMPLE_SVD_FILE } from '../../../test/support/exampleSvdFile';
+import { advanceTime, enterText, pressButton, pressControl, renderApp } from '../../../test/support/renderApp';
+import { restartTestStore } from '../../../test/support/testStore';
+
+const SEARCH_LABEL = 'Search peripherals and registers';
+
+let services;
+
+beforeEach(async () => {
+  ({ services } = await renderApp({ routes: [{ name: 'ImportRegisters' }] }));
+});
+
+async function chooseFile({ name = EXAMPLE_SVD_FILE.name, text = EXAMPLE_SVD_FILE.text, sizeBytes } = {}) {
+  services.filePicker.queueFile(name, text, sizeBytes);
+  await pressButton('Choose file');
+}
+
+async function openPeripheral(name) {
+  await chooseFile();
+  await pressButton(name);
+}
+
+async function pasteText(text) {
+  services.clipboard.text = text;
+  await pressButton('Paste');
+}
+
+async function readSavedWorkspace() {
+  const { store } = await restartTestStore(services);
+  const { projects, fields } = store.getState().workspace;
+  return { projects: Object.values(projects), fields: Object.values(fields).flat() };
+}
+
+describe('an SVD file', () => {
+  test('imports the registers selected in several peripherals', async () => {
+    await openPeripheral('DMA2');
+    await pressControl('checkbox', 'DMA2_ADDR1');
+    await enterText(SEARCH_LABEL, 'uart1');
+    await pressControl('checkbox', 'UART1_BAUD');
+    await pressButton('Import 2 registers');
+
+    expect((await readSavedWorkspace()).projects).toMatchObject([
+      { name: 'DMA2_ADDR1', groupName: 'DMA2', address: '0x40026414' },
+      { name: 'UART1_BAUD', groupName: 'UART1', address: '0x40011400' },
+    ]);
+  });
+
+  test.each(['chip.xml', 'chip.txt'])('is recognized under the name %s', async (name) => {
+    await chooseFile({ name });
+    expect(screen.getByText(`${name} · 5 peripherals`)).toBeOnTheScreen();
+  });
+
+  test('previews the fields of a register', async () => {
+    await openPeripheral('DMA1');
+    await pressButton('Preview DMA1_CTRL');
+    expect(screen.getByText('[6:4] · RW · reset 0x3 · 4 choices')).toBeOnTheScreen();
+  });
+
+  test('lists the adjustments of the selected registers only', async () => {
+    await openPeripheral('DMA1');
+    await pressButton('Select all in DMA1');
+    await pressControl('checkbox', 'DMA1_STATUS, 1 adjustment');
+    await pressButton('Review 2 adjustments');
+
+    expect(screen.getByText('Access “writeOnce” is approximated as WO.')).toBeOnTheScreen();
+    expect(screen.queryByText('Renamed from “busy”.')).toBeNull();
+  });
+
+  test('keeps the selection when Back returns to the peripherals', async () => {
+    await openPeripheral('DMA1');
+    await pressButton('Select all in DMA1');
+    await pressButton('Back');
+    expect(screen.getByRole('button', { name: 'DMA1, 5 selected' })).toBeOnTheScreen();
+  });
+
+  test('asks before a selection is discarded', async () => {
+    await openPeripheral('DMA1');
+    await pressButton('Select all in DMA1');
+    await pressButton('Back');
+    await pressButton('Back');
+    await pressButton('Keep selecting');
+    expect(screen.getByRole('button', { name: 'Import 5 registers' })).toBeEnabled();
+  });
+
+  test('imports each register once when a failed import is retried', async () => {
+    await openPeripheral('DMA1');
+    await pressButton('Select all in DMA1');
+    services.storage.isWriteFailing = true;
+    await pressButton('Import 5 registers');
+    expect(screen.queryByText('Imported 5 registers')).toBeNull();
+
+    services.storage.isWriteFailing = false;
+    await pressButton('Retry import');
+    expect((await readSavedWorkspace()).projects).toHaveLength(5);
+  });
+
+  test('offers to open a single imported register', async () => {
+    await openPeripheral('UART0');
+    await pressControl('checkbox', 'UART0_BAUD');
+    await pressButton('Import 1 register');
+    await pressButton('Open project');
+    expect(screen.getByRole('heading', { name: 'UART0_BAUD' })).toBeOnTheScreen();
+  });
+});
+
+describe('a header or table', () => {
+  test('with one register starts with it selected', async () => {
+    await pasteText('#define SPI_CR_EN_Msk 0x1\n#define SPI_CR_DIV_Msk 0xF0\n');
+    await pressButton('Import 1 register');
+    expect((await readSavedWorkspace()).projects).toMatchObject([{ name: 'SPI_CR' }]);
+  });
+
+  test('lists in the review what belongs to no register', async () => {
+    await pasteText('#define SPI_CR_EN_Msk 0x1\n#define SPI_CR_DIV_Msk 0xF0\n#define FIFO_DEPTH 12\n');
+    await pressButton('Review');
+    expect(screen.getByText(/FIFO_DEPTH/)).toBeOnTheScreen();
+  });
+
+  test('is imported with the name and the radix that the user gives', async () => {
+    await pasteText('Bits,Name,Reset\n7:0,DIV,10\n');
+    await enterText('Register name', 'Clock');
+    await pressControl('radio', /Hex/);
+    await pressButton('Continue');
+    await pressButton('Import 1 register');
+    expect(await readSavedWorkspace()).toMatchObject({ projects: [{ name: 'Clock' }], fields: [{ resetValue: '0x10' }] });
+  });
+
+  test('does not continue while a question is unanswered', async () => {
+    await pasteText('Bits,Name,Reset\n7:0,DIV,10\n');
+    await pressButton('Continue');
+    expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
+    expect(screen.getByText('Choose one.')).toBeOnTheScreen();
+  });
+
+  test('in a file is named after the file', async () => {
+    await chooseFile({ name: 'CLOCK.csv', text: 'Bits,Name\n7:0,DIV\n' });
+    expect(screen.getByRole('checkbox', { name: /^CLOCK\b/ })).toBeChecked();
+  });
+});
+
+describe('choosing a source', () => {
+  test('stays on the first step when the picker is cancelled', async () => {
+    await pressButton('Choose file');
+    expect(screen.getByRole('heading', { name: 'CMSIS-SVD file' })).toBeOnTheScreen();
+  });
+
+  test('reports an empty clipboard', async () => {
+    await pasteText(' \n');
+    expect(screen.getByText('There’s no text to paste. Copy macros or table rows first.')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['chip.svd', 100_000_001, 'This file is too large. The limit for an SVD file is 100 MB.'],
+    ['chip.h', 25_000_001, 'This file is too large. The limit is 25 MB, or 100 MB for a file named .svd or .xml.'],
+  ])('refuses %s of %i bytes without reading it', async (name, sizeBytes, expectedMessage) => {
+    const readText = jest.spyOn(services.filePicker, 'readText');
+    await chooseFile({ name, sizeBytes });
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    expect(readText).not.toHaveBeenCalled();
+  });
+
+  test('accepts another file after a binary one', async () => {
+    await chooseFile({ name: 'chip.pack', text: 'PK\u0003\u0004\0\0' });
+    expect(screen.getByText(/^This file isn’t UTF-8 text/)).toBeOnTheScreen();
+    await chooseFile();
+    expect(screen.getByRole('button', { name: 'DMA1' })).toBeOnTheScreen();
+  });
+
+  test('reports a file that cannot be read', async () => {
+    services.filePicker.isReadFailing = true;
+    await chooseFile();
+    expect(screen.getByText(/^The file couldn’t be read/)).toBeOnTheScreen();
+  });
+
+  test('ignores a read that finishes after Cancel', async () => {
+    services.filePicker.readText = () => new Promise((resolve) => setTimeout(resolve, 5_000, EXAMPLE_SVD_FILE.text));
+    await chooseFile();
+    await pressButton('Cancel');
+    await advanceTime(5_000);
+    expect(screen.getByRole('heading', { name: 'CMSIS-SVD file' })).toBeOnTheScreen();
+  });
+});

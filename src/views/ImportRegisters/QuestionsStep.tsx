@@ -1,0 +1,87 @@
+import { useState, type ReactNode } from 'react';
+
+import { AppText } from '../../component/AppText';
+import { Button } from '../../component/Button';
+import { Icon } from '../../component/Icon';
+import { InlineError } from '../../component/inputs/InlineError';
+import { TextField } from '../../component/inputs/TextField';
+import { BottomBar } from '../../component/layout/BottomBar';
+import { RowGroup } from '../../component/layout/Card';
+import { ListRow } from '../../component/layout/ListRow';
+import { ScrollContent } from '../../component/layout/ScrollContent';
+import { Section } from '../../component/layout/Section';
+import type { ParsedSource, SourceOptions } from '../../utils/importers/parseRegisterSource';
+import { MAX_NAME_LENGTH } from '../../utils/model/limits';
+import { parseName } from '../../utils/text/names';
+import { StepScreen } from './StepScreen';
+
+type QuestionsStepProps = Omit<ParsedSource, 'catalog'> & {
+  sourceName: string;
+  /** The answers from earlier rounds. */
+  options: SourceOptions;
+  onSubmit: (options: SourceOptions) => void;
+  onBack: () => void;
+};
+
+/** Asks what a table leaves open. No answer is preselected, because a wrong default gives wrong bits. */
+export function QuestionsStep({ sourceName, questions, isNameNeeded, options, onSubmit, onBack }: QuestionsStepProps): ReactNode {
+  const [nameText, setNameText] = useState('');
+  const [answers, setAnswers] = useState(options.answers ?? {});
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const name = parseName(nameText);
+
+  function handleContinue(): void {
+    setIsSubmitted(true);
+    if (questions.some(({ id }) => answers[id] === undefined)) return;
+    if (name.status === 'valid') onSubmit({ answers, defaultRegisterName: name.value });
+    else if (!isNameNeeded) onSubmit({ ...options, answers });
+  }
+
+  return (
+    <StepScreen
+      subtitle={sourceName}
+      onBack={onBack}
+      footer={
+        <BottomBar>
+          <Button label="Continue" isExpanded onPress={handleContinue} />
+        </BottomBar>
+      }
+    >
+      <ScrollContent>
+        {isNameNeeded && (
+          <TextField
+            label="Register name"
+            hint="The table doesn’t name its register."
+            placeholder="UART_CTRL"
+            value={nameText}
+            onChangeText={setNameText}
+            maxLength={MAX_NAME_LENGTH}
+            error={isSubmitted && name.status === 'invalid' ? name.message : null}
+            autoFocus={questions.length === 0}
+            hasCounter
+            isCode
+          />
+        )}
+        {questions.map(({ id, title, message, options: answerOptions }) => (
+          <Section key={id} title={title}>
+            <AppText>{message}</AppText>
+            <RowGroup role="radiogroup" aria-label={title}>
+              {answerOptions.map(({ value, label, detail }) => (
+                <ListRow
+                  key={value}
+                  role="radio"
+                  aria-checked={answers[id] === value}
+                  title={label}
+                  subtitle={detail}
+                  leading={<Icon name={answers[id] === value ? 'radiobox-marked' : 'radiobox-blank'} />}
+                  onPress={() => setAnswers({ ...answers, [id]: value })}
+                />
+              ))}
+            </RowGroup>
+            <InlineError message={isSubmitted && answers[id] === undefined ? 'Choose one.' : null} />
+          </Section>
+        ))}
+      </ScrollContent>
+    </StepScreen>
+  );
+}

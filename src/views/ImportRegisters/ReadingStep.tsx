@@ -1,0 +1,53 @@
+import { useCallback, type ReactNode } from 'react';
+
+import { EmptyState } from '../../component/EmptyState';
+import { useAppDispatch } from '../../redux/hooks';
+import { readRegisterSource, type RegisterSource } from '../../redux/imports/readRegisterSource';
+import { getUserMessage } from '../../utils/errors/UserFacingError';
+import type { SourceOptions } from '../../utils/importers/parseRegisterSource';
+import type { TaskOptions } from '../../utils/tasks/runTask';
+import { READ_FAILURE_MESSAGE } from '../shared/usePickFile';
+import { useTaskState } from '../shared/useTaskState';
+import { BrowseStep } from './BrowseStep';
+import { QuestionsStep } from './QuestionsStep';
+import { SourceButtons, type SourceButtonsProps } from './SourceButtons';
+import { ProgressStep, StepScreen } from './StepScreen';
+
+type ReadingStepProps = SourceButtonsProps & {
+  source: RegisterSource;
+  options: SourceOptions;
+  onChangeOptions: (options: SourceOptions) => void;
+  onBack: () => void;
+};
+
+/** Parses `source` with `options`, then shows the step that the result calls for. */
+export function ReadingStep({ source, options, onSelectSource, onChangeOptions, onBack }: ReadingStepProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const reading = useTaskState(
+    useCallback((taskOptions: TaskOptions) => dispatch(readRegisterSource(source, options, taskOptions)), [dispatch, source, options]),
+  );
+
+  if (reading.status === 'running') {
+    return <ProgressStep sourceName={source.name} label="Reading" progress={reading.progress} onCancel={onBack} />;
+  }
+  if (reading.status === 'failed') {
+    return (
+      <StepScreen subtitle={source.name} onBack={onBack} footer={<SourceButtons onSelectSource={onSelectSource} />}>
+        <EmptyState icon="file-alert-outline" title="Can’t import this" message={getUserMessage(reading.error, READ_FAILURE_MESSAGE)} />
+      </StepScreen>
+    );
+  }
+
+  const { catalog, questions, isNameNeeded } = reading.result;
+  if (questions.length === 0 && !isNameNeeded) return <BrowseStep sourceName={source.name} catalog={catalog} onBack={onBack} />;
+  return (
+    <QuestionsStep
+      sourceName={source.name}
+      questions={questions}
+      isNameNeeded={isNameNeeded}
+      options={options}
+      onSubmit={onChangeOptions}
+      onBack={onBack}
+    />
+  );
+}
