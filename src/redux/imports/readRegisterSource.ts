@@ -1,5 +1,10 @@
 import type { PickedFile } from '../../api/filePicker';
-import { assertSourceFileSize, parseRegisterSource, type ParsedSource, type SourceOptions } from '../../utils/importers/parseRegisterSource';
+import {
+  assertSourceFileSize,
+  parseRegisterSource,
+  type ParsedSource,
+  type SourceOptions,
+} from '../../utils/importers/parseRegisterSource';
 import { runTask, type TaskOptions, type TaskOutcome } from '../../utils/tasks/runTask';
 import type { AppThunk } from '../types';
 

@@ -4,11 +4,10 @@ import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH, MAX_SYMBOL_PREFIX_LENGTH } fro
 import { SYMBOL_PREFIX_PATTERN, type Layout, type Register } from '../model/register';
 import { deriveSymbolPrefix } from '../model/symbolPrefix';
 import { createUniqueName } from '../text/names';
-import { truncateText } from '../text/truncateText';
-import type { Adjustment, ImportResult } from './importResult';
+import type { Adjustment } from './importResult';
 import { normalizeLayout } from './normalizeLayout';
 import type { RawAdjustment, RawMetadata, RawRegister, ReportAdjustment } from './rawRegister';
-import { quoteText, shortenText } from './shortenText';
+import { ellipsizeMiddle, quoteText, shortenText } from './shortenText';
 
 const ADDRESS_BIT_COUNT = 64;
 const FALLBACK_REGISTER_NAME = 'Register';
@@ -37,7 +36,7 @@ export function normalizeMetadata(
 ): NamedMetadata {
   const report: ReportAdjustment = (message) => adjustments.push({ fieldName: null, message });
   const fullName = rawMetadata.name.trim() || FALLBACK_REGISTER_NAME;
-  const name = createUniqueName(truncateText(fullName, MAX_NAME_LENGTH), usedNames, 'alt');
+  const name = createUniqueName(ellipsizeMiddle(fullName, MAX_NAME_LENGTH), usedNames, 'alt');
   if (name !== fullName) report(`Renamed from ${quoteText(fullName)}.`);
   return {
     name,
@@ -74,22 +73,4 @@ export function normalizeRegister(
   const metadata = normalizeMetadata(rawRegister, usedNames, adjustments);
   const layout = normalizeLayout(rawRegister, adjustments);
   return assembleRegister(metadata, layout, adjustments);
-}
-
-export function createImportResult(normalizedRegisters: readonly NormalizedRegister[]): ImportResult {
-  return {
-    registers: normalizedRegisters.map(({ register }) => register),
-    adjustments: normalizedRegisters.flatMap(({ adjustments }) => adjustments),
-  };
-}
-
-/** Register names in the result are unique, so `Adjustment.registerName` identifies one register. */
-export function normalizeRegisters(rawRegisters: readonly RawRegister[]): ImportResult {
-  const usedNames = new Set<string>();
-  const normalizedRegisters = rawRegisters.map((rawRegister) => {
-    const normalizedRegister = normalizeRegister(rawRegister, usedNames);
-    usedNames.add(normalizedRegister.register.name);
-    return normalizedRegister;
-  });
-  return createImportResult(normalizedRegisters);
 }

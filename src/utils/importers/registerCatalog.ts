@@ -44,7 +44,9 @@ export function createSvdCatalog(deviceIndex: SvdDeviceIndex): RegisterCatalog {
 }
 
 function* listParsedRegisters({ registers, adjustments }: ImportResult): Task<RegisterListing> {
-  const unclaimedAdjustments = new Map(Object.entries(groupBy(adjustments, ({ registerName }) => registerName)));
+  const unclaimedAdjustments = new Map(
+    Object.entries(groupBy(adjustments, ({ registerName }) => registerName)),
+  );
   const entries: RegisterEntry[] = [];
   yield* visitItems(registers, (register) => {
     const normalizedRegister = { register, adjustments: unclaimedAdjustments.get(register.name) ?? [] };

@@ -7,7 +7,11 @@ import { ListRow } from '../../component/layout/ListRow';
 import { formatCount } from '../../utils/text/formatCount';
 import type { ReviewProps } from './ReviewList';
 
-export function AdjustmentsCard({ registers, otherAdjustments, onPress }: ReviewProps & { onPress: () => void }): ReactNode {
+export function AdjustmentsCard({
+  registers,
+  otherAdjustments,
+  onPress,
+}: ReviewProps & { onPress: () => void }): ReactNode {
   const adjustmentCount = sumBy(registers, ({ adjustments }) => adjustments.length) + otherAdjustments.length;
   if (adjustmentCount === 0) return null;
 

@@ -61,11 +61,21 @@ export function BrowseStep({ sourceName, catalog: { summary, groups }, onBack }:
   }
 
   if (importedRegisters) {
-    return <ImportStep sourceName={sourceName} registers={importedRegisters} onBack={() => setImportedRegisters(null)} />;
+    return (
+      <ImportStep
+        sourceName={sourceName}
+        registers={importedRegisters}
+        onBack={() => setImportedRegisters(null)}
+      />
+    );
   }
 
   const reviewProps = { registers: selectedRegisters, otherAdjustments };
-  const listProps = { selection, onOpenGroup: handleOpenGroup, footer: <AdjustmentsCard {...reviewProps} onPress={startReview} /> };
+  const listProps = {
+    selection,
+    onOpenGroup: handleOpenGroup,
+    footer: <AdjustmentsCard {...reviewProps} onPress={startReview} />,
+  };
   return (
     <StepScreen
       title={isReviewing ? 'Review import' : undefined}
@@ -81,7 +91,11 @@ export function BrowseStep({ sourceName, catalog: { summary, groups }, onBack }:
     >
       <Layer isVisible={!isReviewing}>
         <FixedContent>
-          <SearchField label={hasGroupList ? 'Search peripherals and registers' : 'Search registers'} value={query} onChangeText={setQuery} />
+          <SearchField
+            label={hasGroupList ? 'Search peripherals and registers' : 'Search registers'}
+            value={query}
+            onChangeText={setQuery}
+          />
         </FixedContent>
         <View style={styles.content}>
           {hasGroupList && (

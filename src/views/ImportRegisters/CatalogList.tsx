@@ -33,28 +33,57 @@ function createSectionRows(section: CatalogSection): Row[] {
   const groupName = section.group.name;
   return [
     { kind: 'heading', key: `${groupName}/`, section },
-    ...section.entries.map((entry): Row => ({ kind: 'register', key: `${groupName}/${entry.metadata.name}`, entry, groupName })),
+    ...section.entries.map((entry): Row => ({
+      kind: 'register',
+      key: `${groupName}/${entry.metadata.name}`,
+      entry,
+      groupName,
+    })),
   ];
 }
 
 /** Lists `groups` as rows that open, then the registers of each section as checkboxes. */
-export function CatalogList({ groups, sections, contentKey, selection, footer, onOpenGroup }: CatalogListProps): ReactNode {
+export function CatalogList({
+  groups,
+  sections,
+  contentKey,
+  selection,
+  footer,
+  onOpenGroup,
+}: CatalogListProps): ReactNode {
   const { registersByEntry, selectEntries, deselectEntries } = selection;
   const listRef = useRef<FlashListRef<Row>>(null);
   useEffect(() => listRef.current?.scrollToTop(), [contentKey]);
 
-  const rows = groups.map((group): Row => ({ kind: 'group', key: group.name, group })).concat(sections.flatMap(createSectionRows));
-  const selectedCounts = new Map(Object.entries(countBy([...registersByEntry.keys()], ({ metadata }) => metadata.groupName)));
+  const rows = groups
+    .map((group): Row => ({ kind: 'group', key: group.name, group }))
+    .concat(sections.flatMap(createSectionRows));
+  const selectedCounts = new Map(
+    Object.entries(countBy([...registersByEntry.keys()], ({ metadata }) => metadata.groupName)),
+  );
 
   function renderRow(row: Row): ReactNode {
     switch (row.kind) {
       case 'group':
-        return <GroupRow group={row.group} selectedCount={selectedCounts.get(row.group.name) ?? 0} onOpen={onOpenGroup} />;
+        return (
+          <GroupRow
+            group={row.group}
+            selectedCount={selectedCounts.get(row.group.name) ?? 0}
+            onOpen={onOpenGroup}
+          />
+        );
       case 'heading':
         return <SectionHeading section={row.section} selection={selection} />;
       case 'register': {
         const isSelected = registersByEntry.has(row.entry);
-        return <RegisterRow entry={row.entry} groupName={row.groupName} isSelected={isSelected} onToggle={isSelected ? deselectEntries : selectEntries} />;
+        return (
+          <RegisterRow
+            entry={row.entry}
+            groupName={row.groupName}
+            isSelected={isSelected}
+            onToggle={isSelected ? deselectEntries : selectEntries}
+          />
+        );
       }
     }
   }

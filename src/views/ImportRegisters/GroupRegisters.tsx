@@ -19,8 +19,16 @@ function* listGroup(group?: CatalogGroup, selectSoleEntry?: SelectEntries): Task
 }
 
 /** Lists the registers of `group`, and calls `selectSoleEntry` if there is exactly one. */
-export function useGroupListing(group?: CatalogGroup, selectSoleEntry?: SelectEntries): TaskState<RegisterListing> {
-  return useTaskState(useCallback((options: TaskOptions) => runTask(listGroup(group, selectSoleEntry), { signal: options.signal }), [group, selectSoleEntry]));
+export function useGroupListing(
+  group?: CatalogGroup,
+  selectSoleEntry?: SelectEntries,
+): TaskState<RegisterListing> {
+  return useTaskState(
+    useCallback(
+      (options: TaskOptions) => runTask(listGroup(group, selectSoleEntry), { signal: options.signal }),
+      [group, selectSoleEntry],
+    ),
+  );
 }
 
 type GroupRegistersProps = SharedListProps & { group: CatalogGroup; listing: TaskState<RegisterListing> };
@@ -28,7 +36,13 @@ type GroupRegistersProps = SharedListProps & { group: CatalogGroup; listing: Tas
 export function GroupRegisters({ group, listing, ...listProps }: GroupRegistersProps): ReactNode {
   const { colors } = useTheme();
   if (listing.status === 'running') {
-    return <ActivityIndicator aria-label={`Reading ${group.name}`} color={colors.textMuted} style={styles.spinner} />;
+    return (
+      <ActivityIndicator
+        aria-label={`Reading ${group.name}`}
+        color={colors.textMuted}
+        style={styles.spinner}
+      />
+    );
   }
   if (listing.status === 'failed') {
     const message = getUserMessage(listing.error, 'Its part of the file isn’t valid SVD.');

@@ -49,7 +49,9 @@ export function SectionHeading({ section: { group, entries }, selection }: Secti
       {entries.length > 1 && (
         <Touchable
           aria-label={`${actionLabel} in ${group.name}`}
-          onPress={() => (isAllSelected ? selection.deselectEntries(entries) : selection.selectEntries(entries))}
+          onPress={() =>
+            isAllSelected ? selection.deselectEntries(entries) : selection.selectEntries(entries)
+          }
           style={styles.headingAction}
         >
           <AppText variant="label">{actionLabel}</AppText>
@@ -60,8 +62,8 @@ export function SectionHeading({ section: { group, entries }, selection }: Secti
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  fill: { flex: 1, minWidth: 0 },
+  details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 22 },
   heading: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_SIZE },
   headingAction: { alignSelf: 'stretch', justifyContent: 'center', paddingLeft: SPACING.md },
 });

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { EXAMPLE_SVD_FILE } from '../../../test/support/exampleSvdFile';
-import { advanceTime, enterText, pressButton, pressControl, renderApp } from '../../../test/support/renderApp';
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../test/support/renderApp';
 import { restartTestStore } from '../../../test/support/testStore';
 
 const SEARCH_LABEL = 'Search peripherals and registers';
@@ -124,7 +130,10 @@ describe('a header or table', () => {
     await pressControl('radio', /Hex/);
     await pressButton('Continue');
     await pressButton('Import 1 register');
-    expect(await readSavedWorkspace()).toMatchObject({ projects: [{ name: 'Clock' }], fields: [{ resetValue: '0x10' }] });
+    expect(await readSavedWorkspace()).toMatchObject({
+      projects: [{ name: 'Clock' }],
+      fields: [{ resetValue: '0x10' }],
+    });
   });
 
   test('does not continue while a question is unanswered', async () => {
@@ -153,7 +162,11 @@ describe('choosing a source', () => {
 
   test.each([
     ['chip.svd', 100_000_001, 'This file is too large. The limit for an SVD file is 100 MB.'],
-    ['chip.h', 25_000_001, 'This file is too large. The limit is 25 MB, or 100 MB for a file named .svd or .xml.'],
+    [
+      'chip.h',
+      25_000_001,
+      'This file is too large. The limit is 25 MB, or 100 MB for a file named .svd or .xml.',
+    ],
   ])('refuses %s of %i bytes without reading it', async (name, sizeBytes, expectedMessage) => {
     const readText = jest.spyOn(services.filePicker, 'readText');
     await chooseFile({ name, sizeBytes });
@@ -175,7 +188,8 @@ describe('choosing a source', () => {
   });
 
   test('ignores a read that finishes after Cancel', async () => {
-    services.filePicker.readText = () => new Promise((resolve) => setTimeout(resolve, 5_000, EXAMPLE_SVD_FILE.text));
+    services.filePicker.readText = () =>
+      new Promise((resolve) => setTimeout(resolve, 5_000, EXAMPLE_SVD_FILE.text));
     await chooseFile();
     await pressButton('Cancel');
     await advanceTime(5_000);

@@ -16,7 +16,10 @@ type ImportStepProps = { sourceName: string; registers: readonly Register[]; onB
 export function ImportStep({ sourceName, registers, onBack }: ImportStepProps): ReactNode {
   const navigation = useAppNavigation();
   const preparation = useTaskState(
-    useCallback((options: TaskOptions) => runTask(createRegisterImportSource(sourceName, registers), options), [sourceName, registers]),
+    useCallback(
+      (options: TaskOptions) => runTask(createRegisterImportSource(sourceName, registers), options),
+      [sourceName, registers],
+    ),
   );
 
   function openProject(ownerId: string): void {
@@ -26,11 +29,22 @@ export function ImportStep({ sourceName, registers, onBack }: ImportStepProps): 
 
   switch (preparation.status) {
     case 'running':
-      return <ProgressStep sourceName={sourceName} label="Preparing" progress={preparation.progress} onCancel={onBack} />;
+      return (
+        <ProgressStep
+          sourceName={sourceName}
+          label="Preparing"
+          progress={preparation.progress}
+          onCancel={onBack}
+        />
+      );
     case 'failed':
       return (
         <StepScreen subtitle={sourceName} onBack={onBack}>
-          <EmptyState icon="file-alert-outline" title="Nothing was imported" message={getUserMessage(preparation.error, 'Try again with fewer registers.')}>
+          <EmptyState
+            icon="file-alert-outline"
+            title="Nothing was imported"
+            message={getUserMessage(preparation.error, 'Try again with fewer registers.')}
+          >
             <Button label="Change selection" onPress={onBack} />
           </EmptyState>
         </StepScreen>

@@ -24,7 +24,14 @@ type QuestionsStepProps = Omit<ParsedSource, 'catalog'> & {
 };
 
 /** Asks what a table leaves open. No answer is preselected, because a wrong default gives wrong bits. */
-export function QuestionsStep({ sourceName, questions, isNameNeeded, options, onSubmit, onBack }: QuestionsStepProps): ReactNode {
+export function QuestionsStep({
+  sourceName,
+  questions,
+  isNameNeeded,
+  options,
+  onSubmit,
+  onBack,
+}: QuestionsStepProps): ReactNode {
   const [nameText, setNameText] = useState('');
   const [answers, setAnswers] = useState(options.answers ?? {});
   const [isSubmitted, setIsSubmitted] = useState(false);

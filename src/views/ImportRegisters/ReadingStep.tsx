@@ -21,25 +21,45 @@ type ReadingStepProps = SourceButtonsProps & {
 };
 
 /** Parses `source` with `options`, then shows the step that the result calls for. */
-export function ReadingStep({ source, options, onSelectSource, onChangeOptions, onBack }: ReadingStepProps): ReactNode {
+export function ReadingStep({
+  source,
+  options,
+  onSelectSource,
+  onChangeOptions,
+  onBack,
+}: ReadingStepProps): ReactNode {
   const dispatch = useAppDispatch();
   const reading = useTaskState(
-    useCallback((taskOptions: TaskOptions) => dispatch(readRegisterSource(source, options, taskOptions)), [dispatch, source, options]),
+    useCallback(
+      (taskOptions: TaskOptions) => dispatch(readRegisterSource(source, options, taskOptions)),
+      [dispatch, source, options],
+    ),
   );
 
   if (reading.status === 'running') {
-    return <ProgressStep sourceName={source.name} label="Reading" progress={reading.progress} onCancel={onBack} />;
+    return (
+      <ProgressStep sourceName={source.name} label="Reading" progress={reading.progress} onCancel={onBack} />
+    );
   }
   if (reading.status === 'failed') {
     return (
-      <StepScreen subtitle={source.name} onBack={onBack} footer={<SourceButtons onSelectSource={onSelectSource} />}>
-        <EmptyState icon="file-alert-outline" title="Can’t import this" message={getUserMessage(reading.error, READ_FAILURE_MESSAGE)} />
+      <StepScreen
+        subtitle={source.name}
+        onBack={onBack}
+        footer={<SourceButtons onSelectSource={onSelectSource} />}
+      >
+        <EmptyState
+          icon="file-alert-outline"
+          title="Can’t import this"
+          message={getUserMessage(reading.error, READ_FAILURE_MESSAGE)}
+        />
       </StepScreen>
     );
   }
 
   const { catalog, questions, isNameNeeded } = reading.result;
-  if (questions.length === 0 && !isNameNeeded) return <BrowseStep sourceName={source.name} catalog={catalog} onBack={onBack} />;
+  if (questions.length === 0 && !isNameNeeded)
+    return <BrowseStep sourceName={source.name} catalog={catalog} onBack={onBack} />;
   return (
     <QuestionsStep
       sourceName={source.name}

@@ -51,7 +51,12 @@ type RegisterRowProps = {
   onToggle: (entries: RegisterEntry[]) => void;
 };
 
-export const RegisterRow = memo(function RegisterRow({ entry, groupName, isSelected, onToggle }: RegisterRowProps): ReactNode {
+export const RegisterRow = memo(function RegisterRow({
+  entry,
+  groupName,
+  isSelected,
+  onToggle,
+}: RegisterRowProps): ReactNode {
   const { register, adjustments } = useMemo(() => entry.resolveRegister(), [entry]);
   const { name } = register;
   const adjustmentLabel = adjustments.length > 0 && formatCount(adjustments.length, 'adjustment');
@@ -65,12 +70,22 @@ export const RegisterRow = memo(function RegisterRow({ entry, groupName, isSelec
       onChange={() => onToggle([entry])}
       action={<PreviewButton register={register} adjustments={adjustments} />}
     >
-      <LayoutSummary layout={register} badge={adjustmentLabel && <Badge tone="warning" label={adjustmentLabel} />} />
+      <LayoutSummary
+        layout={register}
+        badge={adjustmentLabel && <Badge tone="warning" label={adjustmentLabel} />}
+      />
     </CheckboxRow>
   );
 });
 
 const styles = StyleSheet.create({
   summary: { gap: 6, paddingTop: 6 },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.xs, minHeight: 22 },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+    minHeight: 22,
+  },
 });

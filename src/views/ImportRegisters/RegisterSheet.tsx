@@ -29,7 +29,12 @@ function describeField(field: Field): string {
 export function RegisterSheet({ register, adjustments }: NormalizedRegister): ReactNode {
   const hiddenCount = adjustments.length - MAX_SHOWN_ADJUSTMENT_COUNT;
   return (
-    <Sheet title={register.name} subtitle={[register.address && formatAddress(register.address), describeLayout(register)].filter(Boolean).join(' · ')}>
+    <Sheet
+      title={register.name}
+      subtitle={[register.address && formatAddress(register.address), describeLayout(register)]
+        .filter(Boolean)
+        .join(' · ')}
+    >
       {register.description !== '' && <AppText>{register.description}</AppText>}
       <LayoutStrip layout={register} />
       {register.fields.length === 0 ? (

@@ -13,7 +13,10 @@ import { AdjustmentRow } from './AdjustmentRow';
 import { LayoutSummary, PreviewButton } from './RegisterRow';
 
 /** `otherAdjustments` are about parts of the source that became no register. */
-export type ReviewProps = { registers: readonly NormalizedRegister[]; otherAdjustments: readonly Adjustment[] };
+export type ReviewProps = {
+  registers: readonly NormalizedRegister[];
+  otherAdjustments: readonly Adjustment[];
+};
 
 type Row =
   | { kind: 'register'; normalizedRegister: NormalizedRegister }
@@ -22,7 +25,11 @@ type Row =
   | { kind: 'gap' };
 
 function createCardRows(titleRow: Row, adjustments: readonly Adjustment[]): Row[] {
-  return [titleRow, ...adjustments.map((adjustment): Row => ({ kind: 'adjustment', adjustment })), { kind: 'gap' }];
+  return [
+    titleRow,
+    ...adjustments.map((adjustment): Row => ({ kind: 'adjustment', adjustment })),
+    { kind: 'gap' },
+  ];
 }
 
 function renderRow(row: Row): ReactNode {
@@ -30,8 +37,16 @@ function renderRow(row: Row): ReactNode {
     case 'register': {
       const { register, adjustments } = row.normalizedRegister;
       return (
-        <ListRow isCode title={register.name} titleDetail={register.address && formatAddress(register.address)} action={<PreviewButton {...row.normalizedRegister} />}>
-          <LayoutSummary layout={register} badge={adjustments.length === 0 && <Badge tone="success" icon="check" label="No adjustments" />} />
+        <ListRow
+          isCode
+          title={register.name}
+          titleDetail={register.address && formatAddress(register.address)}
+          action={<PreviewButton {...row.normalizedRegister} />}
+        >
+          <LayoutSummary
+            layout={register}
+            badge={adjustments.length === 0 && <Badge tone="success" icon="check" label="No adjustments" />}
+          />
         </ListRow>
       );
     }

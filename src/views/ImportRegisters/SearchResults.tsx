@@ -14,29 +14,45 @@ import { ProgressCard } from './StepScreen';
 type SearchResultsProps = SharedListProps & { groups: CatalogGroup[]; query: string };
 
 export function SearchResults({ groups, query, ...listProps }: SearchResultsProps): ReactNode {
-  const search = useTaskState(useCallback((options: TaskOptions) => runTask(searchCatalog(groups, query), options), [groups, query]));
+  const search = useTaskState(
+    useCallback((options: TaskOptions) => runTask(searchCatalog(groups, query), options), [groups, query]),
+  );
 
   // The previous result stays on screen while the next search runs, so typing does not flicker.
   const [result, setResult] = useState<SearchResult | null>(null);
   if (search.status === 'completed' && search.result !== result) setResult(search.result);
 
   if (search.status === 'failed') {
-    return <EmptyState icon="file-alert-outline" title="Search failed" message="Clear the search and open a peripheral instead." />;
+    return (
+      <EmptyState
+        icon="file-alert-outline"
+        title="Search failed"
+        message="Clear the search and open a peripheral instead."
+      />
+    );
   }
-  if (!result) return search.status === 'running' && <ProgressCard label="Searching" progress={search.progress} />;
+  if (!result)
+    return search.status === 'running' && <ProgressCard label="Searching" progress={search.progress} />;
 
   const unreadableCount = result.unreadableGroups.length;
   return (
     <>
       {unreadableCount > 0 && (
         <FixedContent>
-          <Notice tone="warning" title={`${formatCount(unreadableCount, 'peripheral')} couldn’t be searched`} />
+          <Notice
+            tone="warning"
+            title={`${formatCount(unreadableCount, 'peripheral')} couldn’t be searched`}
+          />
         </FixedContent>
       )}
       {result.groups.length > 0 || result.sections.length > 0 ? (
         <CatalogList groups={result.groups} sections={result.sections} contentKey={result} {...listProps} />
       ) : (
-        <EmptyState icon="magnify" title="No matches" message="Try part of a name, a word from a description or an address such as 0x4002." />
+        <EmptyState
+          icon="magnify"
+          title="No matches"
+          message="Try part of a name, a word from a description or an address such as 0x4002."
+        />
       )}
     </>
   );

@@ -22,7 +22,11 @@ export function SelectionBar({ selection, onReview, onImport }: SelectionBarProp
     <BottomBar>
       {onReview && registerCount > 0 && <Button label="Review" variant="secondary" onPress={onReview} />}
       <Button
-        label={registerCount === 0 ? 'Select registers to import' : `Import ${formatCount(registerCount, 'register')}`}
+        label={
+          registerCount === 0
+            ? 'Select registers to import'
+            : `Import ${formatCount(registerCount, 'register')}`
+        }
         isDisabled={registerCount === 0}
         isExpanded
         onPress={onImport}

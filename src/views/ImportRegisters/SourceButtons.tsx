@@ -21,7 +21,8 @@ export function SourceButtons({ onSelectSource }: SourceButtonsProps): ReactNode
     dispatch(readClipboardText()).then(
       (text) => {
         if (/\S/.test(text)) onSelectSource({ name: 'Pasted text', text });
-        else showToast({ tone: 'error', message: 'There’s no text to paste. Copy macros or table rows first.' });
+        else
+          showToast({ tone: 'error', message: 'There’s no text to paste. Copy macros or table rows first.' });
       },
       (error: unknown) => showError(error, 'The clipboard couldn’t be read. Try again.'),
     );

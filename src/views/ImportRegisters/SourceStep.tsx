@@ -14,13 +14,13 @@ const FORMATS: { icon: IconName; title: string; description: string; example: st
   {
     icon: 'chip',
     title: 'CMSIS-SVD file',
-    description: 'A whole device, from the vendor’s SDK or pack.',
+    description: 'A whole device, from the vendor’s SDK.',
     example: '<name>MODE</name>\n<bitRange>[6:4]</bitRange>',
   },
   {
     icon: 'pound',
     title: 'C header',
-    description: 'Position and mask macros, BIT() or GENMASK().',
+    description: 'Shift and mask macros, or GENMASK().',
     example: '#define CTRL_MODE_Pos 4\n#define CTRL_MODE_Msk 0x70',
   },
   {

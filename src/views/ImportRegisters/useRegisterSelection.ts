@@ -41,7 +41,8 @@ export function useRegisterSelection(): RegisterSelection {
     const { signal } = abortControllerRef.current;
     void runTask(resolveEntries(entries), { signal, onProgress: setProgress }).then((outcome) => {
       setProgress(null);
-      if (outcome.status === 'completed') setRegistersByEntry((current) => new Map([...current, ...outcome.result]));
+      if (outcome.status === 'completed')
+        setRegistersByEntry((current) => new Map([...current, ...outcome.result]));
     });
   }, []);
 

@@ -50,7 +50,7 @@ function listDefaultChoices(
   return values.map((value) => ({ value: BigInt(value), label }));
 }
 
-/** Kinetis and Renesas files name each value after its digits, `01` for `#01`, and explain it in the description. */
+/** Kinetis files name each value after its digits, `01` for `#01`, and explain it in the description. */
 function isLabelledByDescription({ name, value, description }: SvdProperties): boolean {
   return description !== undefined && (name === undefined || value === `#${name}`);
 }
@@ -80,7 +80,7 @@ function convertValueList(valueList: SvdElement, fieldWidth: number, report: Rep
 
   if (valueList.derivationMessage !== null) report(valueList.derivationMessage);
   if (hasDescriptionLabels)
-    report('Choices that have only digits for a name are labelled with their descriptions.');
+    report('Choices without a descriptive name are labelled with their descriptions.');
   const choices = exactChoices.concat(patternChoices);
   return defaultLabel === null
     ? choices

@@ -33,6 +33,7 @@ function readElement(cursor: XmlCursor, tag: StartTag, parent: SvdElement): SvdE
     if (DEFERRED_TAG_NAMES.has(child.name)) deferredTags.push(child);
   }
   parseProperties(element, tag, propertySource);
+  element.sourceRange = { start: tag.start, end: cursor.offset };
   element.deferredTags = deferredTags;
   return element;
 }

@@ -1,6 +1,5 @@
 import { runTaskSync } from '../../tasks/runTask';
 import type { ImportResult } from '../importResult';
-import { createImportResult } from '../normalizeRegister';
 import type { SvdDeviceIndex } from './indexSvdDevice';
 import { listSvdRegisters } from './listSvdRegisters';
 
@@ -10,8 +9,9 @@ export function parseSvdPeripheral(deviceIndex: SvdDeviceIndex, peripheralName: 
   if (!peripheral) throw new RangeError(`peripheralName ${peripheralName} is not in deviceIndex.peripherals`);
 
   const listing = runTaskSync(listSvdRegisters(deviceIndex, peripheral));
-  const { registers, adjustments } = createImportResult(
-    listing.entries.map((entry) => entry.resolveRegister()),
-  );
-  return { registers, adjustments: listing.adjustments.concat(adjustments) };
+  const resolvedRegisters = listing.entries.map((entry) => entry.resolveRegister());
+  return {
+    registers: resolvedRegisters.map(({ register }) => register),
+    adjustments: [listing, ...resolvedRegisters].flatMap(({ adjustments }) => adjustments),
+  };
 }

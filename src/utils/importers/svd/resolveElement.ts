@@ -44,8 +44,13 @@ function* findInDescendants(
   path: string[],
   chain: DerivationChain,
 ): Task<SvdElement | undefined> {
+  const [name = ''] = path;
+  // Without this check, one missing name would parse the whole file.
+  const { document, sourceRange } = scope;
+  if (sourceRange && !document.text.slice(sourceRange.start, sourceRange.end).includes(name)) return undefined;
+
   yield* loadChildren(scope);
-  const isCandidate = scope.children.some((child) => child.properties.name === path[0]);
+  const isCandidate = scope.children.some((child) => child.properties.name === name);
   let base = isCandidate ? yield* findByPath(scope, path, chain) : undefined;
   for (const child of scope.children) {
     // An inherited child is searched under the element that defines it.
@@ -53,7 +58,6 @@ function* findInDescendants(
       base ??= yield* findInDescendants(child, path, chain);
     }
   }
-  if (scope.tagName === 'register') yield 0;
   return base;
 }
 

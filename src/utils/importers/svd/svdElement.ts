@@ -10,7 +10,7 @@ const PROPERTY_NAMES = [
   ...['bitOffset', 'bitWidth', 'lsb', 'msb', 'bitRange', 'usage', 'value', 'isDefault'],
 ] as const;
 
-export type SvdPropertyName = (typeof PROPERTY_NAMES)[number];
+type SvdPropertyName = (typeof PROPERTY_NAMES)[number];
 
 /** The trimmed text of child elements. An empty child element counts as absent. */
 export type SvdProperties = Partial<Record<SvdPropertyName, string>>;
@@ -23,6 +23,8 @@ export type SvdElement = {
   properties: SvdProperties;
   /** Excludes the grouping elements: a register's children are its fields. */
   children: SvdElement[];
+  /** The offsets of a peripheral, cluster or register in the document. */
+  sourceRange: { start: number; end: number } | null;
   /** Content that `loadChildren` has yet to parse into `children`. */
   deferredTags: readonly StartTag[];
   /** `resolveElement` sets it to `null` once the base is merged in. */
@@ -46,6 +48,7 @@ export function createElement(document: XmlDocument, tagName: string, parent: Sv
     parent,
     properties: {},
     children: [],
+    sourceRange: null,
     deferredTags: NO_TAGS,
     derivedFrom: null,
     derivationMessage: null,

@@ -1,4 +1,9 @@
-import { createDisjointRangesArbitrary, createValueArbitrary, fc, widthArbitrary } from '../../../../test/support/arbitraries';
+import {
+  createDisjointRangesArbitrary,
+  createValueArbitrary,
+  fc,
+  widthArbitrary,
+} from '../../../../test/support/arbitraries';
 import { buildRegister } from '../../../../test/support/layoutFactories';
 import { getFieldWidth } from '../../bits/bitRange';
 import { formatHex } from '../../bits/formatValue';
@@ -9,21 +14,29 @@ import { ACCESS_KINDS } from '../../model/access';
 import { indexSvdDevice } from './indexSvdDevice';
 import { parseSvdPeripheral } from './parseSvdPeripheral';
 
-const textArbitrary = fc.oneof(fc.string({ unit: 'binary', minLength: 1 }), fc.constantFrom('</field>', '<!--', ']]>', '&amp;', '01'));
+const identifierArbitrary = fc.stringMatching(/^[A-Z_][A-Z0-9_]{0,8}$/);
+const textArbitrary = fc.oneof(
+  fc.string({ unit: 'binary', minLength: 1 }),
+  fc.constantFrom('</field>', '<!--', ']]>', '&amp;', '01'),
+);
 
 function createFieldArbitrary(bitRange) {
   const value = createValueArbitrary(getFieldWidth(bitRange)).map((number) => formatHex(number));
   return fc
     .record({
-      name: fc.stringMatching(/^[A-Z_][A-Z0-9_]{0,8}$/),
+      name: identifierArbitrary,
       description: textArbitrary,
       access: fc.constantFrom(...ACCESS_KINDS),
       resetValue: fc.option(value),
-      choices: fc.uniqueArray(fc.record({ value, label: textArbitrary }), { maxLength: 4, selector: (choice) => choice.value }),
+      choices: fc.uniqueArray(fc.record({ value, label: textArbitrary }), {
+        maxLength: 4,
+        selector: (choice) => choice.value,
+      }),
     })
     .map((properties) => {
       // SVD has no reserved access: only its name marks a field as reserved.
-      const name = properties.access === 'RSVD' ? getReservedFieldName(bitRange) : `${properties.name}_${bitRange.lsb}`;
+      const name =
+        properties.access === 'RSVD' ? getReservedFieldName(bitRange) : `${properties.name}_${bitRange.lsb}`;
       return createField({ ...properties, ...bitRange, name });
     });
 }
@@ -31,7 +44,9 @@ function createFieldArbitrary(bitRange) {
 const registerArbitrary = widthArbitrary.chain((width) =>
   fc
     .tuple(
-      createDisjointRangesArbitrary(width).chain((bitRanges) => fc.tuple(...bitRanges.map(createFieldArbitrary))),
+      createDisjointRangesArbitrary(width).chain((bitRanges) =>
+        fc.tuple(...bitRanges.map(createFieldArbitrary)),
+      ),
       fc.record({
         name: textArbitrary,
         groupName: fc.option(textArbitrary),
