@@ -47,7 +47,8 @@ function* findInDescendants(
   const [name = ''] = path;
   // Without this check, one missing name would parse the whole file.
   const { document, sourceRange } = scope;
-  if (sourceRange && !document.text.slice(sourceRange.start, sourceRange.end).includes(name)) return undefined;
+  if (sourceRange && !document.text.slice(sourceRange.start, sourceRange.end).includes(name))
+    return undefined;
 
   yield* loadChildren(scope);
   const isCandidate = scope.children.some((child) => child.properties.name === name);
