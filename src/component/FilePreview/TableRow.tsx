@@ -14,11 +14,16 @@ export const CELL_TEXT_VARIANT = 'caption';
 /** Longer cells wrap. */
 const MAX_COLUMN_LENGTH = 48;
 const CELL_PADDING = SPACING.md;
-/** Capitals of the proportional font are wider than monospace characters. */
-const PROPORTIONAL_WIDTH_FACTOR = 1.2;
+// Average widths in the proportional font, relative to a monospace character.
+const WIDE_CHARACTER_RATIO = 1.2;
+const NARROW_CHARACTER_RATIO = 0.9;
 
 function estimateCellLength(spans: TextSpan[] = []): number {
-  return sumBy(spans, ({ text, style }) => text.length * (style === 'code' ? 1 : PROPORTIONAL_WIDTH_FACTOR));
+  return sumBy(spans, ({ text, style }) => {
+    if (style === 'code') return text.length;
+    const wideCount = text.replace(/[a-z .,:]/g, '').length;
+    return wideCount * WIDE_CHARACTER_RATIO + (text.length - wideCount) * NARROW_CHARACTER_RATIO;
+  });
 }
 
 /** The first of `rows` holds the titles. */

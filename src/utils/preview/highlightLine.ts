@@ -5,12 +5,18 @@ export type CodeTokenType = (typeof TOKEN_TYPES)[number];
 /** `type` is `undefined` for text without highlighting. */
 export type CodeToken = { type: CodeTokenType | undefined; text: string };
 
-const STRING_PATTERN = /""".*|"(?:[^"\\]|\\.)*"/;
+const STRING_PATTERN = /"(?:[^"\\]|\\.)*"/;
+/** Every line of a generated Python module that is not a statement or a comment. */
+const DOCSTRING_LINE_PATTERN = /^(?!\w+ = \d|def |# | {4}return ).+/;
 const NUMBER_PATTERN = /\b(?:0x[\dA-F]+|\d+)U?L*\b/;
 
 /** Returns a pattern with one capture group for each of `TOKEN_TYPES`. */
-function combinePatterns(commentPattern: RegExp, keywordPattern: RegExp): RegExp {
-  const patterns = [commentPattern, keywordPattern, STRING_PATTERN, NUMBER_PATTERN];
+function combinePatterns(
+  commentPattern: RegExp,
+  keywordPattern: RegExp,
+  stringPattern = STRING_PATTERN,
+): RegExp {
+  const patterns = [commentPattern, keywordPattern, stringPattern, NUMBER_PATTERN];
   return new RegExp(patterns.map(({ source }) => `(${source})`).join('|'), 'g');
 }
 
@@ -20,7 +26,7 @@ const PATTERNS_BY_EXTENSION: Record<string, RegExp> = {
   '.h': C_PATTERN,
   '.c': C_PATTERN,
   '.rs': combinePatterns(/\/\/.*/, /^#.*|\b(?:as|const|fn|pub)\b/),
-  '.py': combinePatterns(/#.*/, /^def\b|^ +return\b/),
+  '.py': combinePatterns(/#.*/, /^def\b|^ +return\b/, DOCSTRING_LINE_PATTERN),
   '.svd': combinePatterns(/<!--.*/, /<[/?]?\w+|\??>/),
   '.json': combinePatterns(/\bnull\b/, /"\w+":/),
 };

@@ -18,10 +18,30 @@ export type Preview = { content: PreviewContent; truncationNotice: string | null
 
 // These limits bound the work of opening a preview, whatever the size of the file.
 const MAX_TEXT_LENGTH = 3_000_000;
-const MAX_BACKUP_TEXT_LENGTH = 200_000;
+const MAX_BACKUP_TEXT_LENGTH = 30_000;
 const MAX_TABLE_ROW_COUNT = 500;
 const MAX_BLOCK_LINE_COUNT = 20;
 const MAX_LINE_LENGTH = 160;
+
+const JSON_TOKEN_PATTERN = /"(?:[^"\\]|\\.)*"?|\[\]|\{\}|[[\]{},:]|\s+/g;
+
+/** Works on tokens, because `JSON.parse` would reject the truncated start of a large file. */
+function indentJson(text: string): string {
+  let depth = 0;
+  const breakLine = (): string => '\n'.padEnd(2 * depth + 1);
+  return text.replace(JSON_TOKEN_PATTERN, (token) => {
+    if (token === '{' || token === '[') {
+      depth++;
+      return token + breakLine();
+    }
+    if (token === '}' || token === ']') {
+      depth--;
+      return breakLine() + token;
+    }
+    if (token === ',') return token + breakLine();
+    return token === ':' ? ': ' : token.trim();
+  });
+}
 
 /** Breaks long lines, so that every row of the list has the same height. */
 function splitLines(text: string): string[] {
@@ -80,7 +100,7 @@ export function parsePreview({ kind, text: fullText }: GeneratedFile): Preview {
     content:
       extension === '.md'
         ? { type: 'markdown', blocks: splitMarkdownBlocks(text) }
-        : { type: 'lines', lines: splitLines(text), extension },
+        : { type: 'lines', lines: splitLines(kind === 'backup' ? indentJson(text) : text), extension },
     truncationNotice: text.length < fullText.length ? 'Showing the start of the file' : null,
   };
 }

@@ -1,24 +1,28 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SelectField } from '../../component/inputs/SelectField';
-import { Columns } from '../../component/layout/Columns';
 import { Notice } from '../../component/Notice';
 import { SPACING } from '../../component/theme/tokens';
 import { useAppSelector } from '../../redux/hooks';
 import { selectProjectVersions } from '../../redux/versions/versionSelectors';
-import { EXPORT_FORMATS, EXPORT_KINDS, type ExportCategory } from '../../utils/exporters/exportFormats';
+import {
+  EXPORT_FORMATS,
+  EXPORT_KINDS,
+  type ExportCategory,
+  type ExportKind,
+} from '../../utils/exporters/exportFormats';
 import type { ExportNotice } from '../../utils/exporters/prepareExport';
 import { FILE_TYPES } from '../../utils/files/generatedFile';
 import { formatRelativeTime } from '../../utils/text/formatRelativeTime';
-import type { ExportSelection } from './useExportResult';
+
+/** `versionId` is `null` for the project's current state. */
+export type ExportSelection = { kind: ExportKind; versionId: string | null };
 
 type ExportOptionsProps = {
   projectId: string;
   selection: ExportSelection;
   notice: ExportNotice | null;
-  /** Puts the two inputs in a column instead of a row. */
-  isStacked: boolean;
   onChange: (selection: ExportSelection) => void;
 };
 
@@ -34,13 +38,7 @@ const FORMAT_OPTIONS = EXPORT_KINDS.map((kind) => ({
 /** No version has an empty id. */
 const CURRENT_OPTION = { value: '', label: 'Current', description: 'The layout as it is now' };
 
-export function ExportOptions({
-  projectId,
-  selection,
-  notice,
-  isStacked,
-  onChange,
-}: ExportOptionsProps): ReactNode {
+export function ExportOptions({ projectId, selection, notice, onChange }: ExportOptionsProps): ReactNode {
   const versions = useAppSelector((state) => selectProjectVersions(state, projectId));
   const versionOptions = versions.map(({ id, name, createdAt }) => ({
     value: id,
@@ -48,23 +46,26 @@ export function ExportOptions({
     description: formatRelativeTime(createdAt),
     groupTitle: 'Versions',
   }));
-  const InputContainer = isStacked ? Fragment : Columns;
   return (
     <View style={styles.options}>
-      <InputContainer>
-        <SelectField
-          label="Format"
-          options={FORMAT_OPTIONS}
-          value={selection.kind}
-          onChange={(kind) => onChange({ ...selection, kind })}
-        />
-        <SelectField
-          label="Target"
-          options={[CURRENT_OPTION, ...versionOptions]}
-          value={selection.versionId ?? CURRENT_OPTION.value}
-          onChange={(versionId) => onChange({ ...selection, versionId: versionId || null })}
-        />
-      </InputContainer>
+      <View style={styles.inputs}>
+        <View style={styles.formatInput}>
+          <SelectField
+            label="Format"
+            options={FORMAT_OPTIONS}
+            value={selection.kind}
+            onChange={(kind) => onChange({ ...selection, kind })}
+          />
+        </View>
+        <View style={styles.targetInput}>
+          <SelectField
+            label="Target"
+            options={[CURRENT_OPTION, ...versionOptions]}
+            value={selection.versionId ?? CURRENT_OPTION.value}
+            onChange={(versionId) => onChange({ ...selection, versionId: versionId || null })}
+          />
+        </View>
+      </View>
       {notice && <Notice tone="warning" {...notice} />}
     </View>
   );
@@ -72,4 +73,8 @@ export function ExportOptions({
 
 const styles = StyleSheet.create({
   options: { gap: SPACING.md },
+  // The inputs share a row on a 320-point screen, and wrap in the side pane of the landscape layout.
+  inputs: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  formatInput: { flexGrow: 1, width: 170 },
+  targetInput: { flexGrow: 2, width: 110 },
 });

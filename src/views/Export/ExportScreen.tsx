@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../component/Button';
@@ -6,15 +6,16 @@ import { FilePreview } from '../../component/FilePreview/FilePreview';
 import { IconButton } from '../../component/IconButton';
 import { BottomBar } from '../../component/layout/BottomBar';
 import { SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
+import { selectExportSource } from '../../redux/exports/exportSelectors';
 import { useAppSelector } from '../../redux/hooks';
 import { selectOwnerName } from '../../redux/layout/layoutSelectors';
+import { prepareExport } from '../../utils/exporters/prepareExport';
 import type { RouteProps } from '../navigation/routes';
 import { AppScreen } from '../shared/AppScreen';
 import { useCopyText } from '../shared/useCopyText';
 import { useFileActions } from '../shared/useFileActions';
-import { ExportOptions } from './ExportOptions';
+import { ExportOptions, type ExportSelection } from './ExportOptions';
 import { RefusedExport } from './RefusedExport';
-import { useExportResult, type ExportSelection } from './useExportResult';
 
 const OPTIONS_PANE_WIDTH = 240;
 
@@ -22,7 +23,9 @@ export function ExportScreen({ route }: RouteProps<'Export'>): ReactNode {
   const { projectId, versionId = null } = route.params;
   const [selection, setSelection] = useState<ExportSelection>({ kind: 'c_header', versionId });
   const projectName = useAppSelector((state) => selectOwnerName(state, projectId));
-  const result = useExportResult(projectId, selection);
+  const source = useAppSelector((state) => selectExportSource(state, projectId, selection.versionId));
+  // Not deferred: Save and Share must never act on the file of the previous selection.
+  const result = useMemo(() => source && prepareExport(selection.kind, source), [selection.kind, source]);
   const { pendingAction, sendFile, saveFile } = useFileActions();
   const copyText = useCopyText();
   const { width, height } = useWindowDimensions();
@@ -34,7 +37,6 @@ export function ExportScreen({ route }: RouteProps<'Export'>): ReactNode {
       projectId={projectId}
       selection={selection}
       notice={exported?.notice ?? null}
-      isStacked={isLandscape}
       onChange={setSelection}
     />
   );
