@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: RADIUS.badge,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -19,6 +19,8 @@ export type TextFieldProps = Omit<TextInputProps, 'style' | 'value' | 'onChangeT
   /** An edit past it is refused with a message. */
   maxLength?: number;
   hasCounter?: boolean;
+  /** Gives a multiline input room for several paragraphs. */
+  isTall?: boolean;
   error?: string | null;
   /** Marks the input as invalid when its error is shown elsewhere. */
   isInvalid?: boolean;
@@ -42,6 +44,7 @@ export function TextField({
   isCode = false,
   maxLength = Infinity,
   hasCounter = false,
+  isTall = false,
   error,
   isInvalid = false,
   hint,
@@ -89,6 +92,7 @@ export function TextField({
             inputStyles.input,
             isCode && inputStyles.codeInput,
             inputProps.multiline && styles.multilineInput,
+            isTall && styles.tallInput,
           ]}
           {...(isCode && CODE_INPUT_PROPS)}
           {...inputProps}
@@ -112,6 +116,7 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
+  tallInput: { minHeight: 132 },
   multilineInput: {
     minHeight: 72,
     maxHeight: 220,

@@ -37,6 +37,11 @@ beforeEach(async () => {
   ({ store } = await openTestStore(buildWorkspace({ bundles: [bundle] })));
 });
 
+test('versions are sorted newest first', () => {
+  store.dispatch(saveVersion('project-1', 'v2'));
+  expect(getVersions().map((version) => version.name)).toEqual(['v2', 'v1']);
+});
+
 describe('restoreVersion', () => {
   test('saves the previous state as "Before restore <time>"', () => {
     store.dispatch(restoreVersion('version-1'));

@@ -1,5 +1,4 @@
-import orderBy from 'lodash/orderBy';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../component/EmptyState';
@@ -11,19 +10,27 @@ import { List } from '../../component/layout/List';
 import { ListRow } from '../../component/layout/ListRow';
 import { SPACING } from '../../component/theme/tokens';
 import { useAppSelector } from '../../redux/hooks';
-import { selectLayout, selectOwnerName } from '../../redux/layout/layoutSelectors';
+import { selectOwnerName } from '../../redux/layout/layoutSelectors';
 import { describeLayout } from '../../utils/layout/describeLayout';
-import type { Project } from '../../utils/model/project';
+import { listProjectEntries, type LibraryEntry } from '../../utils/library/libraryEntries';
+import { searchEntries } from '../../utils/library/searchEntries';
+import { useLibraryEntries } from '../Library/useLibraryEntries';
 import type { RouteProps } from '../navigation/routes';
 import { AppScreen } from '../shared/AppScreen';
 
-function SourceProjectRow({ project, onPress }: { project: Project; onPress: () => void }): ReactNode {
-  const layout = useAppSelector((state) => selectLayout(state, project.id));
+function SourceProjectRow({
+  entry: { owner, fields },
+  onPress,
+}: {
+  entry: LibraryEntry;
+  onPress: () => void;
+}): ReactNode {
+  const layout = { width: owner.width, fields };
   return (
     <ListRow
-      title={project.name}
+      title={owner.name}
       subtitle={describeLayout(layout)}
-      accessibilityLabel={`Merge from ${project.name}`}
+      accessibilityLabel={`Merge from ${owner.name}`}
       trailing={<Icon name="chevron-right" color="textMuted" />}
       onPress={onPress}
     >
@@ -38,19 +45,11 @@ function SourceProjectRow({ project, onPress }: { project: Project; onPress: () 
 export function MergeScreen({ navigation, route }: RouteProps<'Merge'>): ReactNode {
   const { projectId } = route.params;
   const projectName = useAppSelector((state) => selectOwnerName(state, projectId));
-  const projects = useAppSelector((state) => state.workspace.projects);
-  const fieldsByProjectId = useAppSelector((state) => state.workspace.fields);
   const [query, setQuery] = useState('');
-
-  const sourceProjects = useMemo(
-    () =>
-      orderBy(Object.values(projects), 'updatedAt', 'desc').filter(
-        ({ id }) => id !== projectId && Boolean(fieldsByProjectId[id]?.length),
-      ),
-    [fieldsByProjectId, projectId, projects],
+  const sourceProjects = useLibraryEntries(listProjectEntries).filter(
+    ({ owner, fields }) => owner.id !== projectId && fields.length > 0,
   );
-  const searchText = query.trim().toLowerCase();
-  const matchingProjects = sourceProjects.filter(({ name }) => name.toLowerCase().includes(searchText));
+  const matchingProjects = searchEntries(sourceProjects, query);
 
   return (
     <AppScreen title="Merge from project" subtitle={`Into ${projectName}`}>
@@ -66,16 +65,22 @@ export function MergeScreen({ navigation, route }: RouteProps<'Merge'>): ReactNo
         </FixedContent>
       )}
       {sourceProjects.length > 0 && matchingProjects.length === 0 && (
-        <EmptyState icon="magnify" title="No matches" message="No other project with fields has that name." />
+        <EmptyState
+          icon="magnify"
+          title="No matches"
+          message="Try another project name, field name or address."
+        />
       )}
       {matchingProjects.length > 0 && (
         <List
           items={matchingProjects}
-          getKey={(project) => project.id}
-          renderItem={(project) => (
+          getKey={(entry) => entry.owner.id}
+          renderItem={(entry) => (
             <SourceProjectRow
-              project={project}
-              onPress={() => navigation.navigate('MergeFields', { projectId, sourceProjectId: project.id })}
+              entry={entry}
+              onPress={() =>
+                navigation.navigate('MergeFields', { projectId, sourceProjectId: entry.owner.id })
+              }
             />
           )}
         />

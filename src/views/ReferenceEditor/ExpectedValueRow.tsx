@@ -9,12 +9,14 @@ import { NumberField } from '../../component/inputs/NumberField';
 import { CARD_PADDING } from '../../component/layout/Card';
 import { SPACING } from '../../component/theme/tokens';
 import { formatBitRange, getFieldWidth } from '../../utils/bits/bitRange';
+import { getParseError } from '../../utils/errors/parseResult';
 import { formatFieldValue, getValueLabel } from '../../utils/layout/decodeField';
 import { isReserved, type Field } from '../../utils/model/field';
 import { parseExpectedValue } from '../../utils/references/referenceForm';
 
-/** The value of a wider field needs an input as wide as the row. */
+// Past either limit, the input goes below the name instead of beside it.
 const MAX_INLINE_FIELD_WIDTH = 16;
+const MAX_INLINE_NAME_LENGTH = 20;
 
 type ExpectedValueRowProps = {
   field: Field;
@@ -32,9 +34,10 @@ export const ExpectedValueRow = memo(function ExpectedValueRow({
 }: ExpectedValueRowProps): ReactNode {
   const parsed = parseExpectedValue(text, field);
   const expected = parsed?.status === 'valid' ? parsed.value : null;
-  const error = parsed && parsed.status !== 'valid' ? parsed.message : null;
+  const error = parsed && getParseError(parsed);
   const valueLabel = expected === null ? null : getValueLabel(field, expected);
-  const isInline = getFieldWidth(field) <= MAX_INLINE_FIELD_WIDTH;
+  const isInline =
+    getFieldWidth(field) <= MAX_INLINE_FIELD_WIDTH && field.name.length <= MAX_INLINE_NAME_LENGTH;
   return (
     <View style={styles.row}>
       <FieldColorBar field={field} />
@@ -57,7 +60,7 @@ export const ExpectedValueRow = memo(function ExpectedValueRow({
               radix={/^\s*0x/i.test(text) ? 16 : 10}
               placeholder="Any"
               value={text}
-              isInvalid={error !== null}
+              isInvalid={Boolean(error)}
               selectTextOnFocus
               onChangeText={(newText) => onChangeText(field.name, newText)}
             />
@@ -80,7 +83,7 @@ const styles = StyleSheet.create({
   inline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   stacked: { gap: 6 },
   inlineTitles: { flex: 1 },
-  inlineInput: { width: 128 },
+  inlineInput: { width: 112 },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../component/AppText';
 import { InlineError } from '../../component/inputs/InlineError';
+import { useMeasuredWidth } from '../../component/layout/useMeasuredWidth';
 import { getFieldColor } from '../../component/theme/colors';
 import { useTheme } from '../../component/theme/ThemeProvider';
-import { SPACING } from '../../component/theme/tokens';
+import { MAX_FONT_SCALE, SPACING } from '../../component/theme/tokens';
+import { MONO_CHARACTER_WIDTH_EM, TEXT_VARIANTS } from '../../component/theme/typography';
 import { getFieldWidth } from '../../utils/bits/bitRange';
 import { getMaxValue } from '../../utils/bits/fieldMath';
 import { findChoice, formatFieldValue } from '../../utils/layout/decodeField';
@@ -18,8 +20,8 @@ import {
 } from '../../utils/references/compareReference';
 import { formatCount } from '../../utils/text/formatCount';
 
-/** A longer word would wrap inside its column on a small phone, so its row is stacked instead. */
-const LONG_WORD_PATTERN = /\S{12}/;
+const COLUMN_TITLES = ['Field', 'Expected', 'Actual'];
+const CHARACTER_WIDTH = TEXT_VARIANTS.monoSmall.fontSize * MONO_CHARACTER_WIDTH_EM;
 
 function describeValue(field: Field | null, fieldValue: bigint): string {
   // An expected value that the field can no longer hold has no scaled value.
@@ -34,11 +36,23 @@ function describeValue(field: Field | null, fieldValue: bigint): string {
     .join(' ');
 }
 
-function TableRow({ row }: { row: ReferenceRow }): ReactNode {
+type FormattedRow = { row: ReferenceRow; expectedText: string; actualText: string };
+
+function formatRow(row: ReferenceRow): FormattedRow {
+  return {
+    row,
+    expectedText: describeValue(row.field, row.expected),
+    actualText: row.actual === null ? describeMissingValue(row) : describeValue(row.field, row.actual),
+  };
+}
+
+function TableRow({
+  row,
+  expectedText,
+  actualText,
+  isStacked,
+}: FormattedRow & { isStacked: boolean }): ReactNode {
   const theme = useTheme();
-  const expectedText = describeValue(row.field, row.expected);
-  const actualText = row.actual === null ? describeMissingValue(row) : describeValue(row.field, row.actual);
-  const isStacked = LONG_WORD_PATTERN.test(`${row.fieldName} ${expectedText} ${actualText}`);
   const isMatch = row.outcome === 'match';
   return (
     <View
@@ -73,20 +87,33 @@ type ReferenceTableProps = { comparison: ReferenceComparison; maxRowCount?: numb
 /** Shows expected beside actual values, or why the raw value cannot be decoded. */
 export function ReferenceTable({ comparison, maxRowCount = Infinity }: ReferenceTableProps): ReactNode {
   const { rows, overflowMessage } = comparison;
+  const [tableWidth, handleLayout] = useMeasuredWidth();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   if (overflowMessage) {
     return <InlineError message={`${overflowMessage} Edit the reference or widen the register.`} />;
   }
+
+  const formattedRows = rows.slice(0, maxRowCount).map(formatRow);
+  // The cells are stacked if a column would split a name or a number.
+  const columnWidth = (tableWidth + SPACING.sm) / COLUMN_TITLES.length - SPACING.sm;
+  const isStacked = formattedRows
+    .flatMap(({ row, expectedText, actualText }) =>
+      `${row.fieldName} ${expectedText} ${actualText}`.split(' '),
+    )
+    .some((word) => word.length * CHARACTER_WIDTH * fontScale > columnWidth);
   return (
-    <View style={styles.table}>
-      <View aria-hidden style={styles.row}>
-        {['Field', 'Expected', 'Actual'].map((title) => (
-          <AppText key={title} variant="small" color="textMuted" style={styles.cell}>
-            {title}
-          </AppText>
-        ))}
-      </View>
-      {rows.slice(0, maxRowCount).map((row) => (
-        <TableRow key={row.fieldName} row={row} />
+    <View onLayout={handleLayout} style={styles.table}>
+      {!isStacked && (
+        <View aria-hidden style={styles.row}>
+          {COLUMN_TITLES.map((title) => (
+            <AppText key={title} variant="small" color="textMuted" style={styles.cell}>
+              {title}
+            </AppText>
+          ))}
+        </View>
+      )}
+      {formattedRows.map((formattedRow) => (
+        <TableRow key={formattedRow.row.fieldName} {...formattedRow} isStacked={isStacked} />
       ))}
       {rows.length > maxRowCount && (
         <AppText variant="small" color="textMuted">

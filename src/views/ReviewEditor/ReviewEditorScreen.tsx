@@ -8,6 +8,7 @@ import { selectReview } from '../../redux/reviews/reviewSelectors';
 import { reviewDeleted } from '../../redux/reviews/reviewsSlice';
 import type { RouteProps } from '../navigation/routes';
 import { AppScreen } from '../shared/AppScreen';
+import { SaveStatusText } from '../shared/SaveStatusText';
 import { ReviewForm } from './ReviewForm';
 
 export function ReviewEditorScreen({ navigation, route }: RouteProps<'ReviewEditor'>): ReactNode {
@@ -32,7 +33,11 @@ export function ReviewEditorScreen({ navigation, route }: RouteProps<'ReviewEdit
   return (
     <AppScreen
       title="Review"
-      subtitle={projectName}
+      subtitle={
+        <>
+          <SaveStatusText /> · {projectName}
+        </>
+      }
       actions={
         review && (
           <IconButton

@@ -40,6 +40,7 @@ export function ReviewForm({ review }: { review: ReviewRecord }): ReactNode {
         label="Decision notes"
         placeholder="What was decided, and why"
         multiline
+        isTall
         value={review.decisions}
         onChangeText={(decisions) => dispatch(editReview(review.id, { decisions }))}
         maxLength={MAX_REVIEW_NOTES_LENGTH}

@@ -16,7 +16,7 @@ const STATUS_ORDER = ['fail', 'stale', 'unchecked', 'pass'] as const;
 
 export function ReviewCard({ review, onPress }: { review: ReviewRecord; onPress: () => void }): ReactNode {
   const statusCounts = countStatuses(useAppSelector((state) => selectLinkedReferences(state, review)));
-  const decisions = review.decisions.trim();
+  const decisions = review.decisions.trim().replace(/\s+/g, ' ');
   return (
     <TouchableCard onPress={onPress} style={styles.card}>
       <View style={styles.titles}>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BitCanvas } from '../../component/BitCanvas/BitCanvas';
 import { FieldChangeRow, ImpactCountBadge, RegisterChangeRow } from '../../component/evidence/ChangeRows';
+import { FieldValueChanges } from '../../component/fields/FieldValueChanges';
 import { RowGroup } from '../../component/layout/Card';
 import { Section } from '../../component/layout/Section';
 import { Notice } from '../../component/Notice';
@@ -37,6 +38,9 @@ export function SnapshotChanges({ from, to }: { from: NamedSnapshot; to: NamedSn
   const diff = diffLayouts(from.snapshot, to.snapshot);
   const toValue = BigInt(to.snapshot.currentValue);
   const valueDiff = diffValues(to.snapshot, BigInt(from.snapshot.currentValue), toValue);
+  // Both values are decoded with one layout, which is right only for a field that is the same in both.
+  const changedFieldIds = new Set(diff.fieldChanges.map(({ field }) => field.id));
+  const valueChanges = valueDiff.fieldChanges.filter(({ field }) => !changedFieldIds.has(field.id));
   return (
     <>
       <SnapshotSummary from={from} to={to} />
@@ -65,6 +69,11 @@ export function SnapshotChanges({ from, to }: { from: NamedSnapshot; to: NamedSn
               <FieldChangeRow key={fieldChange.field.id} fieldChange={fieldChange} isImpactShown />
             ))}
           </RowGroup>
+        </Section>
+      )}
+      {valueChanges.length > 0 && (
+        <Section title="Same definition, different value">
+          <FieldValueChanges changes={valueChanges} />
         </Section>
       )}
     </>

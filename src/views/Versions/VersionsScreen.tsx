@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { AppText } from '../../component/AppText';
 import { Button } from '../../component/Button';
 import { EmptyState } from '../../component/EmptyState';
 import { BottomBar } from '../../component/layout/BottomBar';
@@ -48,6 +49,11 @@ export function VersionsScreen({ navigation, route }: RouteProps<'Versions'>): R
     >
       <List
         variant="spaced"
+        header={
+          <AppText variant="caption" color="textMuted">
+            Tap a version to see what has changed since.
+          </AppText>
+        }
         items={versions}
         getKey={(version) => version.id}
         renderItem={(version) => (

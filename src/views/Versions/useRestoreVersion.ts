@@ -14,7 +14,7 @@ export function useRestoreVersion(): (version: Version) => Promise<boolean> {
       title: `Restore “${name}”?`,
       message:
         'It replaces the fields, value and register settings. The current state is saved first as a “Before restore” version.',
-      confirmLabel: 'Restore',
+      confirmLabel: 'Restore version',
     });
     if (!isConfirmed) return false;
     dispatch(restoreVersion(id));

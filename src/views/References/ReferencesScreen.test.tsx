@@ -1,0 +1,97 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildField } from '../../../test/support/layoutFactories';
+import {
+  buildProjectBundle,
+  buildReference,
+  buildReview,
+  buildVersion,
+  buildWorkspace,
+} from '../../../test/support/recordFactories';
+import { pressButton, pressControl, renderApp } from '../../../test/support/renderApp';
+
+const REFERENCE = buildReference({
+  name: 'Boot',
+  rawValue: '0x130',
+  expected: { MODE: '0x3' },
+  baselineMappings: [{ id: 'field-MODE', name: 'MODE', lsb: 4, msb: 6 }],
+  lastStatus: 'stale',
+});
+
+function renderReferences(projectOverrides = {}) {
+  const bundle = buildProjectBundle({
+    width: 16,
+    fields: ['MODE[6:4]'],
+    references: [REFERENCE],
+    ...projectOverrides,
+  });
+  return renderApp({
+    workspace: buildWorkspace({ bundles: [bundle] }),
+    routes: [{ name: 'References', params: { projectId: 'project-1' } }],
+  });
+}
+
+test('Recheck all replaces the stale status and reports the result', async () => {
+  await renderReferences();
+  expect(screen.getByRole('button', { name: 'Boot, Stale' })).toBeOnTheScreen();
+  await pressButton('Recheck all');
+  expect(screen.getByRole('button', { name: 'Boot, Pass' })).toBeOnTheScreen();
+  expect(screen.getByText('1 passed, 0 failed')).toBeOnTheScreen();
+});
+
+test('a failing row shows scaled values beside the raw ones', async () => {
+  const numberFormat = { encoding: 'unsigned', scale: '0.5', valueOffset: '0', unit: 'V' };
+  await renderReferences({ fields: [buildField('MODE[7:5]', { numberFormat })] });
+  await pressButton('Recheck all');
+  expect(screen.getByLabelText('MODE: expected 3 (1.5 V), actual 1 (0.5 V)')).toBeOnTheScreen();
+});
+
+test('a renamed field fails as removed until the expected values are updated', async () => {
+  await renderReferences({ fields: [buildField('MODE[6:4]', { name: 'SPEED' })] });
+  await pressButton('Recheck all');
+  expect(screen.getByText('field removed (now SPEED)')).toBeOnTheScreen();
+  await pressButton('Update expected values of Boot');
+  expect(screen.getByRole('button', { name: 'Boot, Pass' })).toBeOnTheScreen();
+});
+
+test('overwriting an expected value asks first and names the field', async () => {
+  await renderReferences({ fields: ['MODE[7:5]'] });
+  await pressButton('Recheck all');
+  await pressButton('Update expected values of Boot');
+  expect(screen.getByText(/What it expected of MODE will be lost/)).toBeOnTheScreen();
+  await pressButton('Cancel');
+  expect(screen.getByRole('button', { name: 'Boot, Fail' })).toBeOnTheScreen();
+});
+
+test('a raw value wider than the register fails with that reason and cannot be loaded', async () => {
+  await renderReferences({ width: 8 });
+  await pressButton('Recheck all');
+  expect(screen.getByText(/^0x130 no longer fits in 8 bits\./)).toBeOnTheScreen();
+  await pressButton('Boot, Fail');
+  expect(screen.getByRole('button', { name: 'Load onto canvas' })).toBeDisabled();
+});
+
+test('Load onto canvas shows the raw value in the Workbench', async () => {
+  await renderReferences();
+  await pressButton('Boot, Stale');
+  await pressButton('Load onto canvas');
+  expect(screen.getByRole('button', { name: 'MODE value, 3' })).toBeOnTheScreen();
+});
+
+test('deleting a reference asks first and counts the reviews that link it', async () => {
+  await renderReferences({ reviews: [buildReview({ referenceIds: ['reference-1'] })] });
+  await pressButton('Boot, Stale');
+  await pressButton('Delete');
+  expect(screen.getByText(/It will be unlinked from 1 review\./)).toBeOnTheScreen();
+  await pressButton('Delete');
+  expect(screen.getByRole('heading', { name: 'Keep a known value' })).toBeOnTheScreen();
+});
+
+test('Changed mappings can use a version as its baseline', async () => {
+  await renderReferences({ versions: [buildVersion({ snapshot: { fields: ['MODE[2:0]'] } })] });
+  await pressControl('tab', 'Changed mappings');
+  expect(screen.getByRole('heading', { name: 'No changed mappings' })).toBeOnTheScreen();
+  await pressButton('Changed since, References were saved');
+  await pressControl('radio', 'v1');
+  expect(screen.getByText('Moved [2:0] → [6:4]')).toBeOnTheScreen();
+});
