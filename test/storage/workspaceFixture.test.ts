@@ -10,10 +10,12 @@ import { openTestStore } from '../support/testStore';
 
 // The fixture is what version 1 left on users' phones. If a test here fails, add a migration; never edit the file.
 
-async function openFixture() {
+const PROJECT_ID = '01a2c7e0-5b40-7000-8000-000000000001';
+
+async function openFixture(replacedRecords = {}) {
   jest.useFakeTimers();
   const services = createFakeServices();
-  for (const [key, record] of Object.entries(VERSION_1_RECORDS)) {
+  for (const [key, record] of Object.entries({ ...VERSION_1_RECORDS, ...replacedRecords })) {
     services.storage.entries.set(key, JSON.stringify(record));
   }
   return (await openTestStore(null, services)).store.getState();
@@ -35,7 +37,14 @@ describe('a version 1 workspace', () => {
   test('keeps all 64 bits of a value', async () => {
     const state = await openFixture();
 
-    expect(selectRegisterValue(state, '01a2c7e0-5b40-7000-8000-000000000001')).toBe(0xbf800000f38a5a13n);
+    expect(selectRegisterValue(state, PROJECT_ID)).toBe(0xbf800000f38a5a13n);
+  });
+
+  test('opens with the draft of a reference in place of a field', async () => {
+    const form = { name: 'Cold st', rawValue: 'F38', expected: { MODE: '' } };
+    const draft = { kind: 'reference', ownerId: PROJECT_ID, referenceId: null, form };
+
+    expect((await openFixture({ draft })).workspace.draft).toMatchObject(draft);
   });
 
   test('keeps its quarantined record', async () => {

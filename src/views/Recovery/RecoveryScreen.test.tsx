@@ -96,6 +96,14 @@ describe('Import backup', () => {
     expect(filePicker.savedFiles[0].name).toMatch(/^maskwork-raw-data-\d{4}-\d\d-\d\d\.json$/);
   });
 
+  test('reports a picker that fails to open', async () => {
+    const { filePicker } = await renderRecovery('damaged');
+    filePicker.isPickFailing = true;
+    await pressButton('Import backup');
+
+    expect(screen.getByText('The file picker couldn’t be opened. Try again.')).toBeOnTheScreen();
+  });
+
   test('does nothing when the picker is cancelled', async () => {
     await renderRecovery('damaged');
     await pressButton('Import backup');
