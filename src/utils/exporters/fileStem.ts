@@ -15,7 +15,10 @@ const STANDARD_HEADERS =
   'complex ctype errno features fenv float inttypes limits locale math setjmp signal stdarg stdbool stddef ' +
   'stdint stdio stdlib string threads time wchar';
 
-const RESERVED_STEMS = new Set(`${KEYWORDS} ${STANDARD_HEADERS}`.split(' '));
+/** The modules of Python's standard library whose names are plausible register names. */
+const STANDARD_MODULES = 'array cmd code io keyword os platform queue random select socket stat sys token trace types';
+
+const RESERVED_STEMS = new Set(`${KEYWORDS} ${STANDARD_HEADERS} ${STANDARD_MODULES}`.split(' '));
 
 /** Derived from the symbol prefix, so that renaming a project breaks no `#include` or `import`. */
 export function getFileStem({ symbolPrefix }: Pick<Register, 'symbolPrefix'>): string {

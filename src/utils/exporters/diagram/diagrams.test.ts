@@ -35,6 +35,10 @@ test('the text diagram wraps long names without abbreviating them', () => {
   ]);
 });
 
+test('the text diagram widens its bits to keep a word whole', () => {
+  expect(drawTextDiagram(buildRegister(8, ['IMPRECISERR[0]']))).toContain('|IMPRECISERR|');
+});
+
 test('the SVG rotates long names of adjacent flags, each whole and centered in its own bit', () => {
   expect(findSvgTexts(generateSvgDiagram(buildRegister(8, FIFO_FLAGS)), /FIFO/)).toEqual([
     { text: 'RX_FIFO_OVERRUN', x: 410, isRotated: true },

@@ -8,14 +8,21 @@ import { createDiagramRows, wrapLabel, type DiagramRow, type DiagramSegment } fr
 const BITS_PER_ROW = 8;
 const MIN_COLUMNS_PER_BIT = 5;
 /** Keeps a row within 80 columns. */
-const MAX_COLUMNS_PER_BIT = 9;
+const PREFERRED_MAX_COLUMNS_PER_BIT = 9;
+/** Keeps a row within 100 columns. */
+const MAX_COLUMNS_PER_BIT = 12;
 
-/** Returns the fewest columns with which no label wraps, within the limits. */
+/** Widens the bits to the preferred maximum to keep a label on one line, and beyond it to keep a word whole. */
 function getColumnsPerBit(rows: DiagramRow[]): number {
   const columnCounts = rows
     .flatMap(({ lanes }) => lanes.flat())
-    .map((segment) => Math.ceil((segment.label.length + 1) / getFieldWidth(segment)));
-  return Math.min(Math.max(MIN_COLUMNS_PER_BIT, ...columnCounts), MAX_COLUMNS_PER_BIT);
+    .flatMap((segment) => {
+      const fitText = (text: string, maxCount: number): number =>
+        Math.min(Math.ceil((text.length + 1) / getFieldWidth(segment)), maxCount);
+      const words = segment.label.match(/[A-Z0-9]+_?/g) ?? [];
+      return [fitText(segment.label, PREFERRED_MAX_COLUMNS_PER_BIT), ...words.map((word) => fitText(word, MAX_COLUMNS_PER_BIT))];
+    });
+  return Math.max(MIN_COLUMNS_PER_BIT, ...new Set(columnCounts));
 }
 
 function drawLane(lane: DiagramSegment[], columnsPerBit: number): string[] {
