@@ -19,6 +19,7 @@ import { diagnoseLayout } from '../../src/utils/layout/diagnostics/diagnoseLayou
 import { deriveSymbolPrefix } from '../../src/utils/model/symbolPrefix';
 import { parseScaledValue } from '../../src/utils/numberFormat/parseScaledValue';
 import { getScaledValue } from '../../src/utils/numberFormat/scaledValue';
+import { lexMarkdownBlock } from '../../src/utils/preview/lexMarkdownBlock';
 import { RECIPES } from '../../src/utils/recipes/recipes';
 import { runTaskSync } from '../../src/utils/tasks/runTask';
 import { analyzeTrace } from '../../src/utils/trace/analyzeTrace';
@@ -97,6 +98,7 @@ function* convertTraceToCsv(text) {
 }
 
 const COMPUTATIONS = {
+  'Markdown lexing': () => exportProjects('handoff').map(lexMarkdownBlock),
   'field extraction': () => VALUES.map((value) => BIT_RANGES.map((range) => extractFieldValue(value, range))),
   'field insertion': () =>
     VALUES.map((value) => BIT_RANGES.map((range) => insertFieldValue(value, range, ~value))),

@@ -16,7 +16,8 @@ const STANDARD_HEADERS =
   'stdint stdio stdlib string threads time wchar';
 
 /** The modules of Python's standard library whose names are plausible register names. */
-const STANDARD_MODULES = 'array cmd code io keyword os platform queue random select socket stat sys token trace types';
+const STANDARD_MODULES =
+  'array cmd code io keyword os platform queue random select socket stat sys token trace types';
 
 const RESERVED_STEMS = new Set(`${KEYWORDS} ${STANDARD_HEADERS} ${STANDARD_MODULES}`.split(' '));
 

@@ -53,7 +53,7 @@ function splitLines(text: string): string[] {
       lines.push(part);
       startIndex += part.length;
     }
-    lines.push(line.slice(startIndex));
+    lines.push(startIndex === 0 ? line : line.slice(startIndex));
   }
   return lines;
 }
@@ -76,8 +76,15 @@ function splitMarkdownBlocks(text: string): string[] {
 }
 
 function parseTable(text: string): Preview {
-  // One row for the titles, and one more to detect truncation.
-  const options = { delimiter: ',', preview: MAX_TABLE_ROW_COUNT + 2, skipEmptyLines: true };
+  const options: Papa.ParseConfig<string[]> = {
+    delimiter: ',',
+    newline: '\r\n',
+    skipEmptyLines: true,
+    // One row for the titles, and one more to detect truncation.
+    preview: MAX_TABLE_ROW_COUNT + 2,
+    // Fast mode splits the whole text into lines before it applies `preview`.
+    fastMode: false,
+  };
   const [titles = [], ...rows] = Papa.parse<string[]>(text, options).data.map((row) =>
     row.map(removeFormulaGuard),
   );

@@ -20,7 +20,10 @@ function getColumnsPerBit(rows: DiagramRow[]): number {
       const fitText = (text: string, maxCount: number): number =>
         Math.min(Math.ceil((text.length + 1) / getFieldWidth(segment)), maxCount);
       const words = segment.label.match(/[A-Z0-9]+_?/g) ?? [];
-      return [fitText(segment.label, PREFERRED_MAX_COLUMNS_PER_BIT), ...words.map((word) => fitText(word, MAX_COLUMNS_PER_BIT))];
+      return [
+        fitText(segment.label, PREFERRED_MAX_COLUMNS_PER_BIT),
+        ...words.map((word) => fitText(word, MAX_COLUMNS_PER_BIT)),
+      ];
     });
   return Math.max(MIN_COLUMNS_PER_BIT, ...new Set(columnCounts));
 }
