@@ -15,6 +15,7 @@ import { EXPORT_KINDS, generateExportFile } from '../../src/utils/exporters/expo
 import { parseCHeader } from '../../src/utils/importers/cHeader/parseCHeader';
 import { indexSvdDevice } from '../../src/utils/importers/svd/indexSvdDevice';
 import { parseSvdPeripheral } from '../../src/utils/importers/svd/parseSvdPeripheral';
+import { parseFieldTable } from '../../src/utils/importers/table/parseFieldTable';
 import { diagnoseLayout } from '../../src/utils/layout/diagnostics/diagnoseLayout';
 import { deriveSymbolPrefix } from '../../src/utils/model/symbolPrefix';
 import { parseScaledValue } from '../../src/utils/numberFormat/parseScaledValue';
@@ -114,6 +115,7 @@ const COMPUTATIONS = {
   ...Object.fromEntries(EXPORT_KINDS.map((kind) => [`${kind} export`, () => exportProjects(kind)])),
   'SVD import': () => exportProjects('svd').map(importSvd),
   'C header import': () => exportProjects('c_header').map((text) => parseCHeader(text)),
+  'table import': () => [...exportProjects('csv'), ...exportProjects('markdown')].map((text) => parseFieldTable(text)),
   'trace decoding': () => runTaskSync(convertTraceToCsv(generateNoiseLog(200, 64))),
   'backup round trip': roundTripBackup,
 };
