@@ -115,7 +115,8 @@ const COMPUTATIONS = {
   ...Object.fromEntries(EXPORT_KINDS.map((kind) => [`${kind} export`, () => exportProjects(kind)])),
   'SVD import': () => exportProjects('svd').map(importSvd),
   'C header import': () => exportProjects('c_header').map((text) => parseCHeader(text)),
-  'table import': () => [...exportProjects('csv'), ...exportProjects('markdown')].map((text) => parseFieldTable(text)),
+  'table import': () =>
+    [...exportProjects('csv'), ...exportProjects('markdown')].map((text) => parseFieldTable(text)),
   'trace decoding': () => runTaskSync(convertTraceToCsv(generateNoiseLog(200, 64))),
   'backup round trip': roundTripBackup,
 };

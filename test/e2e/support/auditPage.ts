@@ -1,20 +1,17 @@
-import axe from 'axe-core';
+import intersection from 'lodash/intersection';
 
-import {
-  findHorizontalOverflow,
-  findLowContrastText,
-  findUnlabelledControls,
-  waitUntilStable,
-} from './pageAudits';
+import { findLowContrastText } from './findLowContrastText';
+import { findHorizontalOverflow, findUnlabelledControls, waitUntilStable } from './pageAudits';
+
+async function findViolations(page) {
+  await page.evaluate(waitUntilStable);
+  const audits = [findHorizontalOverflow, findUnlabelledControls, findLowContrastText];
+  return (await Promise.all(audits.map((audit) => page.evaluate(audit)))).flat();
+}
 
 /** Returns one line for each layout or accessibility violation in the page's current state. */
 export async function auditPage(page) {
-  await page.evaluate(waitUntilStable);
-  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
-
-  const violations = [];
-  for (const findViolations of [findHorizontalOverflow, findUnlabelledControls, findLowContrastText]) {
-    violations.push(...(await page.evaluate(findViolations)));
-  }
-  return [...new Set(violations)];
+  const violations = await findViolations(page);
+  // A second pass excludes a state that lasted one frame, such as a toast that began to fade.
+  return violations.length === 0 ? [] : intersection(violations, await findViolations(page));
 }
