@@ -52,9 +52,11 @@ function importDevice(deviceName) {
 
 function compareChoices(expectedField, field, messages) {
   const labelsByValue = new Map(field.choices.map(({ value, label }) => [Number(value), label]));
-  const isRelabelled = /labelled with their descriptions|Label of choice/.test(messages);
+  const isRelabelled = messages.includes('labelled with their descriptions');
   const missingChoices = expectedField.enums.filter(({ name, value }) => {
-    if (isRelabelled) return !labelsByValue.has(value);
+    if (isRelabelled && /^([01x]+|B_0x\w+)$/i.test(name)) {
+      return !labelsByValue.has(value) && !messages.includes(`skipped: ${value} doesn’t fit`);
+    }
     return labelsByValue.get(value) !== name && !messages.includes(`Choice “${name}” skipped`);
   });
   // The oracle reads "do not care" bits as 0, so it lists only the lowest value of a pattern.

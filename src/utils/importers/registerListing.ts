@@ -1,3 +1,6 @@
+import groupBy from 'lodash/groupBy';
+import uniq from 'lodash/uniq';
+
 import type { Adjustment } from './importResult';
 import type { NamedMetadata, NormalizedRegister } from './normalizeRegister';
 
@@ -6,3 +9,16 @@ export type RegisterEntry = { metadata: NamedMetadata; resolveRegister: () => No
 
 /** `adjustments` holds those that belong to no entry. */
 export type RegisterListing = { entries: RegisterEntry[]; adjustments: Adjustment[] };
+
+/** Resolves `entry` for display. Adjustments with one message become one, which names all of their fields. */
+export function previewEntry(entry: RegisterEntry): NormalizedRegister {
+  const { register, adjustments } = entry.resolveRegister();
+  const mergedAdjustments = Object.entries(groupBy(adjustments, ({ message }) => message)).map(
+    ([message, group]) => ({
+      registerName: register.name,
+      fieldName: uniq(group.flatMap(({ fieldName }) => fieldName ?? [])).join(', ') || null,
+      message,
+    }),
+  );
+  return { register, adjustments: mergedAdjustments };
+}

@@ -74,6 +74,15 @@ describe('an SVD file', () => {
     expect(screen.queryByText('Renamed from “busy”.')).toBeNull();
   });
 
+  test('lists an adjustment that several fields share once', async () => {
+    await chooseFile({
+      text: EXAMPLE_SVD_FILE.text.replace('<name>BAUD</name>', '$&<access>writeOnce</access>'),
+    });
+    await pressButton('UART0');
+    await pressButton('Preview UART0_BAUD');
+    expect(screen.getByText('FRACTION, INTEGER')).toBeOnTheScreen();
+  });
+
   test('keeps the selection when Back returns to the peripherals', async () => {
     await openPeripheral('DMA1');
     await pressButton('Select all in DMA1');

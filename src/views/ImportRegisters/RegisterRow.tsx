@@ -10,7 +10,7 @@ import { useOverlay } from '../../component/overlay/OverlayProvider';
 import { SPACING } from '../../component/theme/tokens';
 import { formatAddress } from '../../utils/bits/formatValue';
 import type { NormalizedRegister } from '../../utils/importers/normalizeRegister';
-import type { RegisterEntry } from '../../utils/importers/registerListing';
+import { previewEntry, type RegisterEntry } from '../../utils/importers/registerListing';
 import { describeLayout } from '../../utils/layout/describeLayout';
 import type { Layout } from '../../utils/model/register';
 import { formatCount } from '../../utils/text/formatCount';
@@ -57,7 +57,7 @@ export const RegisterRow = memo(function RegisterRow({
   isSelected,
   onToggle,
 }: RegisterRowProps): ReactNode {
-  const { register, adjustments } = useMemo(() => entry.resolveRegister(), [entry]);
+  const { register, adjustments } = useMemo(() => previewEntry(entry), [entry]);
   const { name } = register;
   const adjustmentLabel = adjustments.length > 0 && formatCount(adjustments.length, 'adjustment');
   return (

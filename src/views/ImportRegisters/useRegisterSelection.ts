@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { NormalizedRegister } from '../../utils/importers/normalizeRegister';
-import type { RegisterEntry } from '../../utils/importers/registerListing';
+import { previewEntry, type RegisterEntry } from '../../utils/importers/registerListing';
 import { runTask, type Task } from '../../utils/tasks/runTask';
 
 type RegistersByEntry = ReadonlyMap<RegisterEntry, NormalizedRegister>;
@@ -18,7 +18,7 @@ export type RegisterSelection = {
 function* resolveEntries(entries: readonly RegisterEntry[]): Task<RegistersByEntry> {
   const registersByEntry = new Map<RegisterEntry, NormalizedRegister>();
   for (const entry of entries) {
-    registersByEntry.set(entry, entry.resolveRegister());
+    registersByEntry.set(entry, previewEntry(entry));
     yield registersByEntry.size / entries.length;
   }
   return registersByEntry;

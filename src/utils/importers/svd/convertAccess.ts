@@ -1,4 +1,5 @@
 import type { Access } from '../../model/access';
+import { isReservedName } from '../normalizeFields';
 import type { ReportAdjustment } from '../rawRegister';
 import { quoteText } from '../shortenText';
 import type { SvdProperties } from './svdElement';
@@ -45,6 +46,12 @@ export function convertAccess(
   report: ReportAdjustment,
 ): Access {
   const permission = field.access ?? register.access ?? 'read-write';
+  // SVD has no reserved access. Besides the name, only the description can state it.
+  if (permission === 'read-only' && field.description?.startsWith('Reserved.')) {
+    if (!isReservedName(field.name ?? '')) report('Marked as reserved, as its description says.');
+    return 'RSVD';
+  }
+
   const writeEffect = field.modifiedWriteValues ?? register.modifiedWriteValues ?? '';
   const readEffect = field.readAction ?? register.readAction ?? '';
   const { access, isExact } = findNearestAccess(

@@ -94,6 +94,7 @@ test('the description is the label only if the name is missing or repeats the va
     { name: '00', description: 'Bus clock', value: '#00' },
     { description: 'Crystal', value: 1 },
     { name: '128', description: 'Divide by 128', value: '#10' },
+    { name: 'B_0x3', description: 'PLL', value: '0x3' },
   ];
-  expect(parseValues(values).choices).toEqual(['0=Bus clock', '1=Crystal', '2=128']);
+  expect(parseValues(values).choices).toEqual(['0=Bus clock', '1=Crystal', '2=128', '3=PLL']);
 });

@@ -50,9 +50,9 @@ function listDefaultChoices(
   return values.map((value) => ({ value: BigInt(value), label }));
 }
 
-/** Kinetis files name each value after its digits, `01` for `#01`, and explain it in the description. */
+/** Some vendors name a value after itself, NXP `01` and ST `B_0x1`, and explain it only in the description. */
 function isLabelledByDescription({ name, value, description }: SvdProperties): boolean {
-  return description !== undefined && (name === undefined || value === `#${name}`);
+  return description !== undefined && (name === undefined || value === `#${name}` || name === `B_${value}`);
 }
 
 /** Returns exact values, then patterns, then the default: the first choice for a value is the one kept. */

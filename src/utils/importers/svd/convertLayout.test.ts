@@ -140,6 +140,13 @@ describe('access', () => {
     });
   });
 
+  test('a read-only field that is described as reserved is RSVD', () => {
+    expect(parseAccess({}, { access: 'read-only', description: 'Reserved. Reads as 0.' })).toMatchObject({
+      fields: [{ name: 'F', access: 'RSVD' }],
+      messages: ['Marked as reserved, as its description says.'],
+    });
+  });
+
   test.each([
     [{ access: 'read-writeonce' }, 'read-writeonce', 'RW'],
     [{ access: 'writeOnce' }, 'writeOnce', 'WO'],
