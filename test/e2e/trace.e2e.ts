@@ -46,7 +46,9 @@ test('a filter finds the one faulty sample in 100,000 lines and exports it', asy
   await app.tap('Equal to', 'radio');
   await app.tap('Choose value');
   await app.tap('Set', 'radio');
-  await expect(page.getByRole('button', { name: /^Line / })).toHaveAccessibleName(FAULT_ROW_NAME);
+  const rows = page.getByRole('button', { name: /^Line / });
+  await expect(rows).toHaveCount(1);
+  await expect(rows).toHaveAccessibleName(FAULT_ROW_NAME);
 
   await app.tap('Export CSV');
   await app.tap('1 listed', 'radio');
@@ -74,6 +76,7 @@ test('the list follows a cursor drag to the last of 1,000,000 samples with few r
 }) => {
   await openTraceScreen(app, 'Thermal status');
   await pickLog(app, '0x1D84\n0x1D89\n'.repeat(500_000));
+  await page.getByRole('button', { name: /^Line 1,/ }).waitFor({ timeout: 90_000 });
   await touch.dragBy(getLane(page, 'STATE'), { x: 175 });
 
   await expect(page.getByRole('button', { name: /^Line 1000000,/ })).toBeInViewport();
@@ -83,7 +86,7 @@ test('the list follows a cursor drag to the last of 1,000,000 samples with few r
 test('a vertical drag scrolls through 64 lanes, of which few are mounted', async ({ app, page, touch }) => {
   await openTraceScreen(app, '64 flags', 'sample=large');
   await pickLog(app, generateNoiseLog(1_000, 64));
-  const lanes = page.getByRole('img');
+  const lanes = page.getByRole('img', { name: /: [01]$/ });
   const lastLaneName = await lanes.last().getAttribute('aria-label');
 
   await touch.dragBy(lanes.nth(4), { y: -250 });

@@ -11,6 +11,7 @@ export const SKIP_REASONS = [
   'too_wide',
   'invalid_number',
   'no_prefix',
+  'extra_numbers',
   'incomplete_value',
   'line_too_long',
   'no_value',
@@ -61,6 +62,7 @@ export function describeSkipReason(reason: SkipReason, width: number): string {
     no_prefix: 'No 0x prefix',
     invalid_number: 'Not a register value',
     too_wide: `Wider than ${width} bits`,
+    extra_numbers: 'Extra numbers',
     incomplete_value: 'Leftover bytes',
     line_too_long: 'Line too long',
   };

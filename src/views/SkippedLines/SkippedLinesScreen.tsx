@@ -24,6 +24,7 @@ const EXPLANATIONS: Record<SkipReason, string> = {
   too_wide: 'These values don’t fit. Check the radix and the register’s width.',
   invalid_number: 'These numbers are garbled, negative, fractional or in another radix.',
   no_prefix: 'Other values in this log start with 0x, so the radix of these is unknown.',
+  extra_numbers: 'Other lines have one number here. Of these lines, only the first was read.',
   incomplete_value: 'The last bytes of these lines don’t fill a whole value.',
   line_too_long: `A line holds at most ${formatCount(MAX_LINE_LENGTH, 'character')}. Add line breaks.`,
   no_value: 'These lines don’t have the number that you chose.',

@@ -49,6 +49,7 @@ export function TraceScreen({ route }: RouteProps<'Trace'>): ReactNode {
     return (
       <TraceLoader
         projectId={projectId}
+        projectName={projectName}
         width={width}
         {...pendingTrace}
         onClose={() => setPendingTrace(null)}

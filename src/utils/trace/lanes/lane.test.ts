@@ -115,6 +115,11 @@ describe('a one-sample pulse in 1,000,000 samples', () => {
     );
   });
 
+  test('needs an index of about one bit per sample', () => {
+    const arrays = flagLane.levels.flatMap(({ minIndexes, maxIndexes }) => [minIndexes, maxIndexes]);
+    expect(arrays.reduce((sizeBytes, array) => sizeBytes + array.byteLength, 0)).toBeLessThan(126_000);
+  });
+
   test('does not attract a tap outside the radius', () => {
     expect(snapToEdge(flagLane, { start: 0, span: SAMPLE_COUNT }, 500, 30_000)).toBe(500);
   });
@@ -141,6 +146,16 @@ test('equal neighbors share a segment', () => {
     { left: 0, right: 200, sampleIndex: 0, isMixed: false },
     { left: 200, right: 300, sampleIndex: 2, isMixed: false },
   ]);
+});
+
+test.each([
+  ['a plain transition has no mixed segment', [], [false, false]],
+  ['a one-sample state inside a transition is a mixed segment', [1], [false, true, false]],
+  ['a bounce inside a transition is a mixed segment', [2, 0], [false, true, false]],
+])('%s', (_title, middleValues, expected) => {
+  const values = [...Array(30_001).fill(0), ...middleValues, ...Array(30_000).fill(2)];
+  const segments = segmentLane(createLane(STATE, values), createFrame(values.length));
+  expect(segments.map(({ isMixed }) => isMixed)).toEqual(expected);
 });
 
 test('markers are drawn once for each bucket', () => {

@@ -1,7 +1,6 @@
-import clamp from 'lodash/clamp';
-
 import { subtractSamples } from '../fieldReader';
 import { findNextRow } from '../sampleRows';
+import { getBucketExtremes } from './extremesIndex';
 import { summarizeLane, type Bucket, type Lane, type LaneSummary } from './lane';
 import { getBucketSize, getSampleCenter, getViewportFraction, type Viewport } from './viewport';
 
@@ -61,27 +60,43 @@ export function plotLane(lane: Lane, frame: LaneFrame): LanePlot {
   return { path: commands.join(''), bottomIndex: summary.bottomIndex, topIndex: summary.topIndex };
 }
 
-export function segmentLane(lane: Lane, frame: LaneFrame): Segment[] {
-  const hasEqualValues = (firstIndex: number, secondIndex: number): boolean =>
-    subtractSamples(lane.reader, firstIndex, secondIndex) === 0;
-  const toSegment = ({ startIndex, endIndex, minIndex, maxIndex }: Bucket): Segment => ({
-    left: clamp(getX(frame, startIndex), 0, frame.width),
-    right: clamp(getX(frame, endIndex), 0, frame.width),
-    sampleIndex: startIndex,
-    isMixed: minIndex !== maxIndex,
-  });
+/** Returns up to two samples of a bucket that differ from the sample before them, by bisection. */
+function findEdges(lane: Lane, startIndex: number, bucketSize: number): number[] {
+  const { minIndex, maxIndex } = getBucketExtremes(lane, startIndex, bucketSize);
+  if (minIndex === maxIndex) return [];
+  const middleIndex = startIndex + bucketSize / 2;
+  const edges = findEdges(lane, startIndex, bucketSize / 2);
+  if (edges.length === 2 || middleIndex >= lane.sampleCount) return edges;
+  if (subtractSamples(lane.reader, middleIndex, middleIndex - 1) !== 0) edges.push(middleIndex);
+  return [...edges, ...findEdges(lane, middleIndex, bucketSize / 2)].slice(0, 2);
+}
 
+/** A plain transition is not a mixed segment, so that a mixed segment always means a short run. */
+export function segmentLane(lane: Lane, frame: LaneFrame): Segment[] {
   const segments: Segment[] = [];
-  for (const segment of summarizeLane(lane, frame.viewport, getMaxBucketCount(frame)).buckets.map(
-    toSegment,
-  )) {
+  const appendRun = (startIndex: number, endIndex: number, isMixed: boolean): void => {
     const previous = segments[segments.length - 1];
+    const left = Math.max(getX(frame, startIndex), 0);
+    const right = Math.min(getX(frame, endIndex), frame.width);
     const isSameRun =
-      previous?.isMixed === segment.isMixed &&
-      (segment.isMixed || hasEqualValues(previous.sampleIndex, segment.sampleIndex));
-    if (isSameRun) previous.right = segment.right;
-    else segments.push(segment);
-  }
+      previous?.isMixed === isMixed &&
+      (isMixed || subtractSamples(lane.reader, previous.sampleIndex, startIndex) === 0);
+    if (isSameRun) previous.right = right;
+    else if (left < right) segments.push({ left, right, sampleIndex: startIndex, isMixed });
+  };
+
+  const bucketSize = getBucketSize(frame.viewport, getMaxBucketCount(frame));
+  const { buckets } = summarizeLane(lane, frame.viewport, getMaxBucketCount(frame));
+  const isConstant = (bucket: Bucket | undefined): boolean => bucket?.minIndex === bucket?.maxIndex;
+  buckets.forEach((bucket, index) => {
+    const isIsolated =
+      !isConstant(bucket) && isConstant(buckets[index - 1]) && isConstant(buckets[index + 1]);
+    const edges = isIsolated ? findEdges(lane, bucket.startIndex, bucketSize) : [];
+    const edgeIndex = edges.length === 1 ? edges[0] : undefined;
+    if (edgeIndex === undefined) return appendRun(bucket.startIndex, bucket.endIndex, !isConstant(bucket));
+    appendRun(bucket.startIndex, edgeIndex, false);
+    appendRun(edgeIndex, bucket.endIndex, false);
+  });
   return segments;
 }
 

@@ -1,7 +1,7 @@
 import { getMaxValue } from '../../bits/fieldMath';
 import type { SkipReason } from '../trace';
 import { iterateDumpRows } from './dumpColumn';
-import { readLastToken, readLogTokens } from './logColumns';
+import { readLastToken, readLogRow } from './logColumns';
 import { parseToken } from './numberTokens';
 import { SampleAssembler } from './SampleAssembler';
 import type { SourceLine } from './sourceLines';
@@ -13,11 +13,8 @@ export type DecodedLine = { line: SourceLine; values: bigint[]; skipReason: Skip
 
 function readTokenRow(line: SourceLine, column: Exclude<TraceColumn, { kind: 'dump' }>): TokenRow {
   switch (column.kind) {
-    case 'log': {
-      // "RX: 1D 84" is a frame of its own, so a byte too many or too few does not shift later samples.
-      const isFrame = column.numberIndex === 'all' && column.label !== '';
-      return { line, tokens: readLogTokens(line.text, column), isContinuation: !isFrame };
-    }
+    case 'log':
+      return readLogRow(line, column);
     case 'last_number':
       return { line, tokens: readLastToken(line.text), isContinuation: true };
     case 'cell':
@@ -27,7 +24,7 @@ function readTokenRow(line: SourceLine, column: Exclude<TraceColumn, { kind: 'du
 }
 
 function* iterateTokenRows(lines: Iterable<SourceLine>, column: TraceColumn): Generator<TokenRow, void> {
-  if (column.kind === 'dump') return yield* iterateDumpRows(lines);
+  if (column.kind === 'dump') return yield* iterateDumpRows(lines, column);
   for (const line of lines) yield readTokenRow(line, column);
 }
 
@@ -59,6 +56,7 @@ export function* decodeLines(
       yield { line: previousLine, values: [], skipReason: 'incomplete_value' };
     }
 
+    if (row.hasExtraNumbers) skipReason = 'extra_numbers';
     const words = tokens.map((token) => {
       const result = parseToken(token, radix);
       if (typeof result === 'bigint' && result <= maxValue) return result;

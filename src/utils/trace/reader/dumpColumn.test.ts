@@ -64,6 +64,11 @@ test('the lines that hexdump replaces with * are samples', () => {
   });
 });
 
+test('the octal addresses of od give the number of lines behind a *', () => {
+  const text = '0000000 0001 0001 0001 0001\n*\n0000020 0002 0002 0002 0002\n0000030';
+  expect(readTrace(text, { packing: 'As printed' }).values).toHaveLength(12);
+});
+
 test('a * without a following address is reported', () => {
   expect(readTrace('0000000 0001 0002\n*', { packing: 'As printed' }).skipped).toEqual({ no_value: [2] });
 });

@@ -1,7 +1,7 @@
 import type { Task } from '../../tasks/runTask';
 import { parseDumpLine, type DumpLine } from './dumpLine';
 import { mapLines, type SourceLine } from './sourceLines';
-import type { ColumnMatch, TokenRow } from './traceFormat';
+import type { ColumnMatch, DumpColumn, TokenRow } from './traceFormat';
 
 /** hexdump and `xxd -a` print this instead of lines that equal the line above. */
 const REPEAT_MARKER = '*';
@@ -10,8 +10,8 @@ const DUMP_ADDRESS_PATTERN = /^\s*(?:0x\w+|[\da-f]{8,})(?::| [=<])/i;
 
 type DumpEntry = { line: SourceLine; dumpLine: DumpLine | null };
 
-function parseEntry(line: SourceLine): DumpEntry {
-  return { line, dumpLine: parseDumpLine(line.text) };
+function parseEntry(line: SourceLine, addressRadix: DumpColumn['addressRadix']): DumpEntry {
+  return { line, dumpLine: parseDumpLine(line.text, addressRadix) };
 }
 
 function getEndAddress({ address, sizeBytes }: DumpLine): bigint {
@@ -19,10 +19,13 @@ function getEndAddress({ address, sizeBytes }: DumpLine): bigint {
 }
 
 /** Pairs each line with the address on the next one. A blank line is passed through without waiting. */
-function* iterateEntries(lines: Iterable<SourceLine>): Generator<DumpEntry & { nextAddress?: bigint }, void> {
+function* iterateEntries(
+  lines: Iterable<SourceLine>,
+  column: DumpColumn,
+): Generator<DumpEntry & { nextAddress?: bigint }, void> {
   let heldEntry: DumpEntry | null = null;
   for (const line of lines) {
-    const entry = parseEntry(line);
+    const entry = parseEntry(line, column.addressRadix);
     if (line.text === '') {
       yield entry;
       continue;
@@ -45,10 +48,10 @@ function countRepeats(repeatedLine: DumpLine, nextAddress = getEndAddress(repeat
   return Number.isInteger(repeatCount) ? repeatCount : 0;
 }
 
-export function* iterateDumpRows(lines: Iterable<SourceLine>): Generator<TokenRow, void> {
+export function* iterateDumpRows(lines: Iterable<SourceLine>, column: DumpColumn): Generator<TokenRow, void> {
   let previousLine: DumpLine | null = null;
   let expectedAddress: bigint | undefined;
-  for (const { line, dumpLine, nextAddress } of iterateEntries(lines)) {
+  for (const { line, dumpLine, nextAddress } of iterateEntries(lines, column)) {
     const repeatCount =
       previousLine && line.text.trim() === REPEAT_MARKER ? countRepeats(previousLine, nextAddress) : 0;
     if (dumpLine && dumpLine.words.length > 0) {
@@ -73,28 +76,34 @@ export type DumpMatch = {
   isLikely: boolean;
 };
 
+function hasContiguousLines(entries: readonly DumpEntry[]): boolean {
+  return entries.some(({ dumpLine }, index) => {
+    const nextAddress = entries[index + 1]?.dumpLine?.address;
+    return (
+      dumpLine?.sizeBytes && nextAddress === dumpLine.address + BigInt(getUnpaddedSize(dumpLine, nextAddress))
+    );
+  });
+}
+
 export function* findDumpColumn(lines: readonly SourceLine[]): Task<DumpMatch | null> {
-  const entries = yield* mapLines(lines, parseEntry);
-  const dataEntries = entries.flatMap(({ line, dumpLine }) =>
-    dumpLine?.words.length ? [{ line, dumpLine }] : [],
-  );
+  const entries = yield* mapLines(lines, (line) => parseEntry(line, 16));
+  const dataEntries = entries.filter(({ dumpLine }) => dumpLine?.sizeBytes);
   const [firstEntry] = dataEntries;
   if (!firstEntry) return null;
 
-  const hasContiguousLines = entries.some(({ dumpLine }, index) => {
-    const nextEntry = entries[index + 1];
-    if (!dumpLine?.sizeBytes || !nextEntry) return false;
-    const nextAddress = nextEntry.dumpLine?.address;
-    const endAddress = dumpLine.address + BigInt(getUnpaddedSize(dumpLine, nextAddress));
-    return nextAddress === endAddress || nextEntry.line.text === REPEAT_MARKER;
-  });
+  const isHex = hasContiguousLines(entries);
+  const isOctal = !isHex && hasContiguousLines(yield* mapLines(lines, (line) => parseEntry(line, 8)));
+  const hasRepeatMarker = lines.some(({ text }) => text === REPEAT_MARKER);
   const match: ColumnMatch = {
-    column: { kind: 'dump' },
+    column: { kind: 'dump', addressRadix: isOctal ? 8 : 16 },
     title: 'Hex memory dump',
-    tokens: dataEntries.flatMap(({ dumpLine }) => dumpLine.words),
+    tokens: dataEntries.flatMap(({ dumpLine }) => dumpLine?.words ?? []),
     lineCount: dataEntries.length,
     firstOffset: firstEntry.line.offset,
     isAmbiguous: true,
   };
-  return { match, isLikely: hasContiguousLines || DUMP_ADDRESS_PATTERN.test(firstEntry.line.text) };
+  return {
+    match,
+    isLikely: isHex || isOctal || hasRepeatMarker || DUMP_ADDRESS_PATTERN.test(firstEntry.line.text),
+  };
 }

@@ -28,9 +28,10 @@ function splitWords(body: string): { words: string[]; tail: string } {
 }
 
 /** Parses a line of GDB, OpenOCD, J-Link, U-Boot, hexdump or xxd. A bare address has no words. */
-export function parseDumpLine(lineText: string): DumpLine | null {
+export function parseDumpLine(lineText: string, addressRadix: 8 | 16): DumpLine | null {
   const addressMatch = ADDRESS_PATTERN.exec(lineText);
-  if (!addressMatch) return null;
+  const addressDigits = addressMatch?.[1] ?? '';
+  if (!addressMatch || (addressRadix === 8 && /[^0-7]/.test(addressDigits))) return null;
 
   const body = lineText.slice(addressMatch[0].length).trimEnd();
   // Only GDB separates with tabs, and its numbers are decimal or binary unless they have a prefix.
@@ -45,5 +46,9 @@ export function parseDumpLine(lineText: string): DumpLine | null {
       length === wordLength || (length < wordLength && index === lastIndex && hasAsciiColumn),
   );
   if (!hasRegularWords || (tail !== '' && !hasAsciiColumn)) return null;
-  return { address: BigInt(`0x${addressMatch[1]}`), words, sizeBytes: words.join('').length / 2 };
+  return {
+    address: BigInt((addressRadix === 8 ? '0o' : '0x') + addressDigits),
+    words,
+    sizeBytes: words.join('').length / 2,
+  };
 }

@@ -67,6 +67,11 @@ describe('a log that has several readings', () => {
     expect(readTrace('1200 0x1D84\n1300 0xFF09').values).toEqual(VALUES);
   });
 
+  test('a column named like the register is suggested first', () => {
+    const [candidate] = runTaskSync(surveyTrace('CTRL=0x1\nCTRL=0x2 STATUS=0x3', '', 'Thermal status'));
+    expect(candidate.title).toBe('STATUS');
+  });
+
   test('the line filter separates registers that differ only by address', () => {
     const text = 'rd addr=0x40 val=0x1D84\nrd addr=0x44 val=0x1\nrd addr=0x40 val=0xFF09';
     expect(readTrace(text, { column: 'val', lineFilter: 'addr=0x40' })).toEqual({

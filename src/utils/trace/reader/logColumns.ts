@@ -2,7 +2,7 @@ import type { Task } from '../../tasks/runTask';
 import { getLineTemplate, tokenizeLogLine, type LabelledToken } from './logTokens';
 import { isIntegerToken } from './numberTokens';
 import { mapLines, type SourceLine } from './sourceLines';
-import type { ColumnMatch, LogColumn, TraceColumn } from './traceFormat';
+import type { ColumnMatch, LogColumn, TokenRow, TraceColumn } from './traceFormat';
 
 /** Later numbers after one label are offered only as part of "every number". */
 const MAX_NUMBER_INDEX = 15;
@@ -10,6 +10,7 @@ const MAX_NUMBER_INDEX = 15;
 type LabelOccurrence = { line: SourceLine; template: string; tokens: string[] };
 
 function selectTokens(tokens: string[], numberIndex: LogColumn['numberIndex']): string[] {
+  if (numberIndex === 'only') return tokens.slice(0, 1);
   return numberIndex === 'all' ? tokens : tokens.slice(numberIndex, numberIndex + 1);
 }
 
@@ -23,12 +24,14 @@ function groupTokensByLabel(labelledTokens: readonly LabelledToken[]): Map<strin
   return tokensByLabel;
 }
 
-export function readLogTokens(lineText: string, { label, numberIndex }: LogColumn): string[] {
-  const labelledTokens = tokenizeLogLine(lineText).filter((labelledToken) => labelledToken.label === label);
-  return selectTokens(
-    labelledTokens.map(({ token }) => token),
-    numberIndex,
-  );
+export function readLogRow(line: SourceLine, { label, numberIndex }: LogColumn): TokenRow {
+  const tokens = tokenizeLogLine(line.text)
+    .filter((labelledToken) => labelledToken.label === label)
+    .map(({ token }) => token);
+  // "RX: 1D 84" is a frame of its own, so a byte too many or too few does not shift later samples.
+  const isFrame = numberIndex === 'all' && label !== '';
+  const hasExtraNumbers = numberIndex === 'only' && tokens.length > 1;
+  return { line, tokens: selectTokens(tokens, numberIndex), isContinuation: !isFrame, hasExtraNumbers };
 }
 
 export function readLastToken(lineText: string): string[] {
@@ -78,7 +81,9 @@ function* findLabelColumns(label: string, occurrences: LabelOccurrence[]): Task<
     yield numberIndex / tokenCount;
   }
   if (matchesByIndex.size > 1) return [...matchesByIndex.values(), matchColumn('all', true)];
-  return [...matchesByIndex.keys()].map((numberIndex) => matchColumn(numberIndex, false));
+  return [...matchesByIndex.keys()].map((numberIndex) =>
+    matchColumn(tokenCount === 1 ? 'only' : numberIndex, false),
+  );
 }
 
 export function* findLogColumns(lines: readonly SourceLine[]): Task<ColumnMatch[]> {

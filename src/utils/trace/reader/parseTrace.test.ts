@@ -67,6 +67,11 @@ test('a sample keeps the number and text of its line', () => {
   expect(getLineText(trace.text, trace, 0)).toBe('SR=0x1');
 });
 
+test('a second value on a line that the survey did not see is reported', () => {
+  const text = `${'SR=0x1\n'.repeat(2_750)}SR=0x2 SR=0x3\n${'SR=0x1\n'.repeat(2_250)}`;
+  expect(readTrace(text).skipped).toEqual({ extra_numbers: [2_751] });
+});
+
 test('an over-long line is reported, not cut', () => {
   expect(readTrace(`0x1\n${'0x2 '.repeat(3_000)}\n0x3`)).toEqual({
     values: ['0x1', '0x3'],

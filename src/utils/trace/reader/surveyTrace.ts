@@ -1,5 +1,6 @@
 import orderBy from 'lodash/orderBy';
 import uniq from 'lodash/uniq';
+import words from 'lodash/words';
 
 import { UserFacingError } from '../../errors/UserFacingError';
 import type { Task } from '../../tasks/runTask';
@@ -25,6 +26,9 @@ export type ColumnCandidate = Omit<ColumnMatch, 'tokens'> & {
 const MAX_CANDIDATE_COUNT = 100;
 const MAX_PROFILED_TOKEN_COUNT = 1_000;
 const EXAMPLE_TOKEN_COUNT = 3;
+const PREFIXED_LINE_WEIGHT = 4;
+/** A smaller table may be just one part of a log. */
+const MIN_TABLE_LINE_SHARE = 0.5;
 /** One stray word such as "ADC" among decimal numbers is no evidence of hex. */
 const MIN_HEX_EVIDENCE_SHARE = 0.25;
 
@@ -57,17 +61,26 @@ function profileColumn(match: ColumnMatch): ColumnCandidate {
   };
 }
 
-/** Registers are usually printed with `0x`, unlike timestamps and counters. */
-function rankMatches(matches: ColumnMatch[]): ColumnMatch[] {
+/** Prefers a column named like the register, then one with `0x`, which timestamps and counters lack. */
+function rankMatches(matches: ColumnMatch[], registerName: string): ColumnMatch[] {
+  const nameWords = words(registerName.toUpperCase());
+  const hasRegisterName = ({ title }: ColumnMatch): boolean =>
+    words(title.toUpperCase()).every((word) => nameWords.includes(word));
   const isSpecific = ({ column }: ColumnMatch): boolean => column.kind !== 'last_number';
   const getScore = ({ lineCount, tokens }: ColumnMatch): number =>
-    /^0x/i.test(tokens[0] ?? '') ? lineCount * 4 : lineCount;
-  return orderBy(matches, [isSpecific, getScore], ['desc', 'desc']);
+    /^0x/i.test(tokens[0] ?? '') ? lineCount * PREFIXED_LINE_WEIGHT : lineCount;
+  const frequentMatches = orderBy(matches, [isSpecific, getScore], ['desc', 'desc']).slice(
+    0,
+    MAX_CANDIDATE_COUNT,
+  );
+  return orderBy(frequentMatches, hasRegisterName, 'desc');
 }
 
 function* findTextColumns(allLines: SourceLine[], filteredLines: SourceLine[]): Task<ColumnMatch[]> {
   const table = yield* surveyTable(allLines);
-  if (!table) return yield* findLogColumns(filteredLines);
+  if (!table?.matches.some(({ lineCount }) => lineCount >= allLines.length * MIN_TABLE_LINE_SHARE)) {
+    return [...(table?.matches ?? []), ...(yield* findLogColumns(filteredLines))];
+  }
 
   // A cell can hold a log message such as "STATUS=0x1D84".
   const messageMatches = (yield* findLogColumns(table.messageLines)).filter(
@@ -77,7 +90,7 @@ function* findTextColumns(allLines: SourceLine[], filteredLines: SourceLine[]): 
 }
 
 /** Finds the columns that could hold the register, the most likely first, from a bounded share of `text`. */
-export function* surveyTrace(text: string, lineFilter = ''): Task<ColumnCandidate[]> {
+export function* surveyTrace(text: string, lineFilter = '', registerName = ''): Task<ColumnCandidate[]> {
   if (/(?:[^\0]\0){6}/.test(text.slice(0, 100))) {
     throw new UserFacingError(
       'text must be UTF-8, found a NUL after every character',
@@ -86,7 +99,7 @@ export function* surveyTrace(text: string, lineFilter = ''): Task<ColumnCandidat
   }
   const allLines = yield* collectSurveyLines(text, '');
   const filteredLines = lineFilter === '' ? allLines : yield* collectSurveyLines(text, lineFilter);
-  const matches = rankMatches(yield* findTextColumns(allLines, filteredLines)).slice(0, MAX_CANDIDATE_COUNT);
+  const matches = rankMatches(yield* findTextColumns(allLines, filteredLines), registerName);
 
   const dump = yield* findDumpColumn(filteredLines);
   if (dump?.isLikely) matches.unshift(dump.match);

@@ -39,6 +39,7 @@ test.each([
   ['tabs and an empty first cell', 'Note\tTime\tValue\nstart\t1\t0x1D84\n\t2\t0xFF09', 'Value'],
   ['a title above the header', 'Capture,0x7\n\nTime,Value,Note\n1,0x1D84,\n2,0xFF09,', 'Value'],
   ['a heading of hex letters', 'Time,ADC\n0.1,1D84\n0.2,FF09', 'ADC'],
+  ['a row of units', 'Time,Value\ns,\n1,0x1D84\n2,0xFF09', 'Value'],
   ['no header', '0.1,,0x1D84\n0.2,7,0xFF09', 'Column 3'],
   ['rows without their last empty cell', 'Time,Value,Note\n1,0x1D84\n2,0xFF09,late', 'Value'],
   ['ASCII and hex cells', "Time [s],Value\n0.1,'7556' (0x1D84)\n0.2,'65289' (0xFF09)", 'Value'],
@@ -56,6 +57,14 @@ test('reads decimal cells with thousands separators', () => {
   expect(readTrace('Time,Value\n1,"7,556"\n2,"65,289"', { column: 'Value', radix: 10 }).values).toEqual(
     VALUES,
   );
+});
+
+test('reads whole numbers that end in .0', () => {
+  expect(readTrace('Time,Value\n0.5,7556.0\n1.5,65289.0', { radix: 10 }).values).toEqual(VALUES);
+});
+
+test('a table at the end of a log does not hide the registers above it', () => {
+  expect(readTrace('SR=0x1D84\nSR=0xFF09\nreads,errors\n2,0').values).toEqual(VALUES);
 });
 
 test('a row with an extra cell is skipped', () => {

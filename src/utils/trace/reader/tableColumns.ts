@@ -1,5 +1,4 @@
 import countBy from 'lodash/countBy';
-import findLast from 'lodash/findLast';
 import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';
 import Papa from 'papaparse';
@@ -31,9 +30,10 @@ function splitCells(lineText: string, delimiter: string): string[] {
   return Papa.parse<string[]>(lineText, { delimiter, newline: '\n' }).data[0] ?? [];
 }
 
-/** Saleae writes `'a' (0x61)` in its ASCII and hex mode, and `0b  0110  0001` in binary mode. */
+/** Saleae can write 97 as `'a' (0x61)` or `0b  0110  0001`, and pandas as `97.0`. */
 function getCellToken(cell = ''): string {
   const text = cell.trim();
+  if (text.endsWith('.0')) return text.slice(0, -2);
   if (text.startsWith('0b ')) return text.replace(/ /g, '');
   return text.endsWith(')') ? (/\((0x\w+)\)$/.exec(text)?.[1] ?? text) : text;
 }
@@ -90,10 +90,11 @@ function* detectTable(lines: readonly SourceLine[], delimiter: string): Task<Tab
   if (!firstRow || !dataRows.some(({ cells }) => cells.slice(1).some(hasContent))) return null;
 
   const remainingLineCount = lines.length - lines.indexOf(firstRow.line);
-  const headerRow = findLast(
-    allRows.slice(0, allRows.indexOf(firstRow)),
-    ({ cells, isData }) => !isData && isHeaderOf(cells, firstRow.cells),
-  );
+  const headerRows = allRows
+    .slice(0, allRows.indexOf(firstRow))
+    .filter(({ cells, isData }) => !isData && isHeaderOf(cells, firstRow.cells));
+  // Titles above the header and units below it have fewer filled cells. On a tie the lowest row wins.
+  const headerRow = maxBy(headerRows.reverse(), ({ cells }) => cells.filter(hasContent).length);
   const rows = headerRow ? dataRows.filter(({ line }) => line.offset > headerRow.line.offset) : dataRows;
   if (rows.length <= (headerRow ? remainingLineCount : lines.length) / 2) return null;
 

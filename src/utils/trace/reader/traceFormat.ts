@@ -2,8 +2,11 @@ import type { ByteOrder } from '../../bits/byteOrder';
 import type { Radix } from '../../bits/formatValue';
 import type { SourceLine } from './sourceLines';
 
-/** The numbers that follow `label` on a line. The label of the numbers before any word is empty. */
-export type LogColumn = { kind: 'log'; label: string; numberIndex: number | 'all' };
+/**
+ * The numbers that follow `label` on a line. The label of the numbers before any word is empty. `only` selects
+ * the first number of a label that is expected to have no other.
+ */
+export type LogColumn = { kind: 'log'; label: string; numberIndex: number | 'all' | 'only' };
 
 /** `dataOffset` is the offset of the first row below the header. */
 export type TableShape = { delimiter: string; cellCount: number; dataOffset: number };
@@ -13,9 +16,11 @@ export type CellColumn = { kind: 'cell'; table: TableShape; cellIndex: number };
 /** One cell per bit, as a logic analyzer exports its channels. `cellIndexes` starts at the MSB. */
 export type ChannelsColumn = { kind: 'channels'; table: TableShape; cellIndexes: number[] };
 
+/** `od` prints octal addresses in lines that otherwise look like those of hexdump. */
+export type DumpColumn = { kind: 'dump'; addressRadix: 8 | 16 };
+
 /** Selects the numbers of a line that hold the register. */
-export type TraceColumn =
-  LogColumn | CellColumn | ChannelsColumn | { kind: 'last_number' } | { kind: 'dump' };
+export type TraceColumn = LogColumn | CellColumn | ChannelsColumn | { kind: 'last_number' } | DumpColumn;
 
 /** Each number is split into bytes in `wordOrder`, and the bytes are joined into samples in `registerOrder`. */
 export type BytePacking = { wordSizeBytes: number; wordOrder: ByteOrder; registerOrder: ByteOrder };
@@ -40,6 +45,7 @@ export type TokenRow = {
   isContinuation: boolean;
   /** Set if the last token may hold fewer bytes than a full word. */
   sizeBytes?: number;
+  hasExtraNumbers?: boolean;
 };
 
 /** A column, with the tokens that it selects on the surveyed lines. */

@@ -64,7 +64,7 @@ export function FormatView(props: FormatViewProps): ReactNode {
         )}
         <TextField
           label="Only lines that contain"
-          hint="Optional: a name or an address that tells this register from others."
+          hint="Optional: this register’s name or address."
           error={selection ? null : 'No line with a number contains this text.'}
           isCode
           maxLength={MAX_LINE_FILTER_LENGTH}

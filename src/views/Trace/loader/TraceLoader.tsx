@@ -15,11 +15,17 @@ import { ReadingView } from './ReadingView';
 /** `previousAnswers` is set when the user changes the format of a loaded trace. */
 export type PendingTrace = { source: TraceSource; previousAnswers: FormatAnswers | null };
 
-type TraceLoaderProps = PendingTrace & { projectId: string; width: number; onClose: () => void };
+type TraceLoaderProps = PendingTrace & {
+  projectId: string;
+  projectName: string;
+  width: number;
+  onClose: () => void;
+};
 
 /** Surveys the log, asks about its format unless it has only one reading, then reads it. */
 export function TraceLoader({
   projectId,
+  projectName,
   width,
   source,
   previousAnswers,
@@ -32,8 +38,8 @@ export function TraceLoader({
   const { lineFilter } = answers;
   const survey = useTaskState(
     useCallback(
-      (options: TaskOptions) => runTask(surveyTrace(source.text, lineFilter), options),
-      [source, lineFilter],
+      (options: TaskOptions) => runTask(surveyTrace(source.text, lineFilter, projectName), options),
+      [source, lineFilter, projectName],
     ),
   );
   const candidates = useLatestResult(survey);

@@ -59,7 +59,7 @@ export function FilterSheet({ fields, filter, onApply }: FilterSheetProps): Reac
   return (
     <Sheet
       title="Filter samples"
-      subtitle="Changes then lists only the changes of this field."
+      subtitle="List where one field changes or has a value."
       footer={
         <Button
           label={comparison === 'any' ? 'Apply filter' : 'Choose value'}
