@@ -54,7 +54,7 @@ function createMatch(column: TraceColumn, title: string, occurrences: LabelOccur
 function getColumnTitle({ label, numberIndex }: LogColumn, hasSeveralNumbers: boolean): string {
   const name = label.replace(/[=:]$/, '');
   if (numberIndex === 'all') return name === '' ? 'Every number' : `${name}, every number`;
-  if (!hasSeveralNumbers) return name === '' ? 'Number' : name;
+  if (!hasSeveralNumbers || numberIndex === 'only') return name === '' ? 'Number' : name;
   return name === '' ? `Number ${numberIndex + 1}` : `${name}, number ${numberIndex + 1}`;
 }
 
