@@ -97,7 +97,8 @@ export function normalizeFields(
   const sortedFields = sortFields(rawFields);
 
   return rawFields.map((rawField, index) => {
-    const isReserved = rawField.access === 'RSVD' || isReservedName(rawField.name);
+    const isReserved =
+      rawField.access === 'RSVD' || (!rawField.hasExactAccess && isReservedName(rawField.name));
     const name = assignName(rawField, isReserved);
     const report: ReportAdjustment = (message) => adjustments.push({ fieldName: name, message });
 

@@ -1,16 +1,36 @@
+import { MAX_NAME_LENGTH } from '../model/limits';
 import type { Task } from '../tasks/runTask';
 import { visitItems } from '../tasks/taskSteps';
 import { formatCount } from '../text/formatCount';
+import { createUniqueName } from '../text/names';
+import { truncateText } from '../text/truncateText';
 import type { ImportResult } from './importResult';
 import { isReservedName } from './normalizeFields';
 import { normalizeRegister } from './normalizeRegister';
 import type { RawRegister } from './rawRegister';
+import { quoteText } from './shortenText';
 
 function describeDefaultAccess({ fields }: RawRegister): string | null {
   const fieldCount = fields.filter(
     ({ access, name }) => access === undefined && !isReservedName(name),
   ).length;
   return fieldCount === 0 ? null : `No access is given for ${formatCount(fieldCount, 'field')}. RW is used.`;
+}
+
+/** Tagging by position takes one step. Counting up from 1 is quadratic when thousands share a name. */
+function renameDuplicate(
+  rawRegister: RawRegister,
+  index: number,
+  usedNames: ReadonlySet<string>,
+): RawRegister {
+  const name = truncateText(rawRegister.name, MAX_NAME_LENGTH);
+  if (!usedNames.has(name)) return rawRegister;
+  const adjustment = { fieldName: null, message: `Renamed from ${quoteText(rawRegister.name)}.` };
+  return {
+    ...rawRegister,
+    name: createUniqueName(name, usedNames, `alt ${index + 1}`),
+    adjustments: [adjustment, ...(rawRegister.adjustments ?? [])],
+  };
 }
 
 /**
@@ -20,8 +40,11 @@ function describeDefaultAccess({ fields }: RawRegister): string | null {
 export function* normalizeParsedRegisters(rawRegisters: readonly RawRegister[]): Task<ImportResult> {
   const result: ImportResult = { registers: [], adjustments: [] };
   const usedNames = new Set<string>();
-  yield* visitItems(rawRegisters, (rawRegister) => {
-    const { register, adjustments } = normalizeRegister(rawRegister, usedNames);
+  yield* visitItems(rawRegisters, (rawRegister, index) => {
+    const { register, adjustments } = normalizeRegister(
+      renameDuplicate(rawRegister, index, usedNames),
+      usedNames,
+    );
     const registerName = register.name;
     usedNames.add(registerName);
     const hasFields = register.fields.length > 0;

@@ -12,6 +12,8 @@ export type RawField = {
   msb: number;
   description?: string;
   access?: Access;
+  /** The source can state RSVD itself, so a name such as RESERVED does not override `access`. */
+  hasExactAccess?: boolean;
   /** If omitted, it is extracted from `RawRegister.reset`. */
   resetValue?: bigint | null;
   choices?: readonly RawChoice[];

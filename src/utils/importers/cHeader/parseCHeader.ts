@@ -11,10 +11,16 @@ import { collectFields } from './fields/collectFields';
 import { preprocessHeader } from './preprocessor/preprocessHeader';
 import { collectRegisters } from './registers/collectRegisters';
 
+const DEFINE_PATTERN = /^[^\S\r\n]{0,80}#[ \t]*define\s/m;
+const ENUM_PATTERN = /^(?:typedef )?enum\b[\w\s]{0,80}\{/m;
 const MAX_LISTED_MACRO_COUNT = 12;
 
 export function isCHeader(text: string): boolean {
-  return text.includes('define') && /^[^\S\r\n]{0,80}#[ \t]*define\s/m.test(text);
+  // The substring searches spare a large table the slower patterns.
+  return (
+    (text.includes('define') && DEFINE_PATTERN.test(text)) ||
+    (text.includes('enum') && ENUM_PATTERN.test(text))
+  );
 }
 
 function describeUnusedMacros(constants: readonly Constant[]): Adjustment[] {

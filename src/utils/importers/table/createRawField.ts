@@ -44,6 +44,7 @@ export function createRawField(
     msb,
     description: cells.description,
     access: readAccess(cells, report),
+    hasExactAccess: row.header.isFieldCsv,
     resetValue: resetColumn.readCell(row, fieldWidth, report),
     choices: readChoices(row, fieldWidth, report),
     color: cells.color,

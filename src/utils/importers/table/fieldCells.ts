@@ -1,14 +1,15 @@
 import { parseChoicesCell } from '../../exporters/csv/fieldCsvFormat';
+import type { NumberFormat } from '../../model/field';
+import { parseDecimal } from '../../numberFormat/parseDecimal';
 import { extractChoices } from '../notation/extractChoices';
 import type { RawChoice, ReportAdjustment } from '../rawRegister';
 import { quoteText } from '../shortenText';
 import type { TableRow } from './tableSections';
-import { parseDecimal } from '../../numberFormat/parseDecimal';
-import type { NumberFormat } from '../../model/field';
 
 const ENCODINGS: readonly NumberFormat['encoding'][] = ['unsigned', 'signed', 'float'];
 
-const DECIMAL_COMMA_PATTERN = /^(\D?\d+),(?!.*[.,])/;
+/** "0,0625" or "1.250,5". */
+const DECIMAL_COMMA_PATTERN = /^\D?\d+(?:[. ]\d{3})*,[^.,]+$/;
 /** "1,250" is 1.25 or 1250, depending on the locale. */
 const AMBIGUOUS_COMMA_PATTERN = /^\D?[1-9]\d{0,2},\d{3}$/;
 
@@ -38,7 +39,9 @@ export function readChoices(
 /** Text that is not a number stays as it is, and is reported when the field is normalized. */
 function normalizeDecimal(text: string): string {
   if (/^-?\d+(?:\.\d+)?$/.test(text)) return text;
-  const result = parseDecimal(text.replace(DECIMAL_COMMA_PATTERN, '$1.'));
+  const result = parseDecimal(
+    DECIMAL_COMMA_PATTERN.test(text) ? text.replace(/\./g, '').replace(',', '.') : text,
+  );
   return result.status === 'valid' && !AMBIGUOUS_COMMA_PATTERN.test(text) ? result.value.toFixed() : text;
 }
 

@@ -86,14 +86,13 @@ export function* groupRows(
   for (const [index, section] of sections.entries()) {
     const caption = parseCaption(section.captionLines);
     if (register && section.rows.length > 0 && !continuesRegister(caption, section)) register = undefined;
-    for (const { rowNumber, text } of section.isTableStart ? [] : section.captionLines) {
-      register?.adjustments.push({
-        fieldName: null,
-        message: `Row ${rowNumber} skipped: ${quoteText(text)} isn’t a field.`,
-      });
-    }
+
     const task = visitItems(section.rows, (row) => addRow(row, caption));
     yield* scaleProgress(task, index / sections.length, (index + 1) / sections.length);
+    for (const { rowNumber, text } of section.strayLines) {
+      const message = `Row ${rowNumber} skipped: ${quoteText(text)} isn’t a field.`;
+      register?.adjustments.push({ fieldName: null, message });
+    }
     yield (index + 1) / sections.length;
   }
   return registers;

@@ -1,4 +1,5 @@
 import type { Radix } from '../../bits/formatValue';
+import { FIELD_CSV_COLUMN_TITLES } from '../../exporters/csv/fieldCsvFormat';
 
 /** Space-separated titles in order of precedence, in lower case and without punctuation. */
 const COLUMN_TITLES = {
@@ -33,6 +34,8 @@ export type TableHeader = {
   /** The meaning of each cell of a row. `null` for a column that is not imported. */
   columns: (Column | null)[];
   ignoredTitles: string[];
+  /** The header is exactly that of the app's own export. */
+  isFieldCsv: boolean;
   /** The radix that a title states, as in "Reset (hex)". */
   radixes: Partial<Record<Column, Radix>>;
 };
@@ -94,7 +97,8 @@ export function parseTableHeader(cells: readonly string[]): TableHeader | null {
   if (normalizedTitles.filter((title) => MATCHES_BY_TITLE.has(title)).length < 2) return null;
 
   const matches = disambiguateTitles(normalizedTitles).map((title) => MATCHES_BY_TITLE.get(title));
-  const header: TableHeader = { columns: [], ignoredTitles: [], radixes: {} };
+  const isFieldCsv = cells.join().trimEnd() === Object.values(FIELD_CSV_COLUMN_TITLES).join();
+  const header: TableHeader = { columns: [], ignoredTitles: [], isFieldCsv, radixes: {} };
   titles.forEach((title, index) => {
     const match = matches[index];
     const isBestMatch =

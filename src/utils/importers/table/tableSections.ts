@@ -16,8 +16,8 @@ export type TextLine = { rowNumber: number; text: string };
 /** Consecutive rows, with the text above them. Every reader produces a list of these. */
 export type TableSection = {
   captionLines: TextLine[];
-  /** The caption is above a table, rather than between two of its rows. */
-  isTableStart: boolean;
+  /** The caption lines that are among the rows of a table, rather than above its header. */
+  strayLines: TextLine[];
   rows: TableRow[];
 };
 
@@ -25,7 +25,7 @@ export type TableSection = {
 export function openSection(sections: TableSection[]): TableSection {
   const lastSection = sections.at(-1);
   if (lastSection?.rows.length === 0) return lastSection;
-  const section: TableSection = { captionLines: [], isTableStart: false, rows: [] };
+  const section: TableSection = { captionLines: [], strayLines: [], rows: [] };
   sections.push(section);
   return section;
 }

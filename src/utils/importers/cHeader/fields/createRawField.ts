@@ -30,10 +30,8 @@ export function createRawField(field: HeaderField, registerAccess: Access | unde
   const bitRange = getMaskRanges(field.mask)[0];
   if (!bitRange) return null;
 
-  const adjustmentMessages = field.adjustmentMessages.slice();
-  function report(message: string): void {
-    if (!adjustmentMessages.includes(message)) adjustmentMessages.push(message);
-  }
+  const messages = new Set(field.adjustmentMessages);
+  const report: ReportAdjustment = (message) => messages.add(message);
   for (const constant of field.definitions.concat(field.members)) constant.adjustmentMessages.forEach(report);
 
   const { description, accessText, resetValue, choices } =
@@ -44,8 +42,9 @@ export function createRawField(field: HeaderField, registerAccess: Access | unde
     msb: bitRange.msb,
     description,
     access: accessText === null ? registerAccess : parseAccess(accessText, report),
+    hasExactAccess: field.kind === 'labeled',
     resetValue,
     choices,
-    adjustmentMessages,
+    adjustmentMessages: Array.from(messages),
   };
 }

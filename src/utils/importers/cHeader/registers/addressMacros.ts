@@ -5,7 +5,7 @@ import { hasPrefix } from '../macroNames';
 import { isContiguousMask } from '../masks';
 import type { RegisterFacts } from './registerFacts';
 
-const ADDRESS_SUFFIX_PATTERN = /_(?:REG_)?(?:OFFSET|OFFS|OFST|OFS|ADDRESS|ADDR|REG)$/;
+const ADDRESS_SUFFIX_PATTERN = /_(?:REG_)?(?:OFFSET|OFFS|OFST|OFS|ADDR)$|_(?:ADDRESS|REG)$/;
 const ADDRESS_WORD_PATTERN = /(^|_)(?:REG|O)_/;
 const OFFSET_NAME_PATTERN = /_O_|_OF(?:FSET|FS|ST|S)$/;
 const NON_ADDRESS_NAME_PATTERN = /_(?:BASE|RESET_?VALUE|RESET_BITS)$/i;

@@ -76,13 +76,10 @@ export function* outlineHeader(
     const followsAddress = section.addressMacro?.index === constant.index - 1;
     const heading =
       findNewHeading(constant, field, section) ?? findAddressHeading(constant, outline.addressMacros);
-    if (heading)
-      section = {
-        ...section,
-        heading,
-        addressMacro: followsAddress ? section.addressMacro : null,
-        fields: [],
-      };
+    if (heading) {
+      const keepsAddress = followsAddress && !outline.addressMacros.has(heading.identifier ?? '');
+      section = { ...section, heading, addressMacro: keepsAddress ? section.addressMacro : null, fields: [] };
+    }
     outline.headings.push(section.heading);
 
     if (field) {

@@ -29,10 +29,10 @@ export function readRegisterReset(
   }
   if (!valueMacro || valueMacro.value === null) return null;
 
-  // The Pico SDK writes "-" for a field without a reset value, and 0 for its bits in the register's.
-  const unknownFields = fields.filter(({ members }) => members.some(({ macro }) => macro.body === '"-"'));
-  return {
-    value: valueMacro.value,
-    knownMask: knownMaskMacro?.value ?? getMaxValue(MAX_REGISTER_WIDTH) ^ mergeMasks(unknownFields),
-  };
+  // A labeled field has its own reset macro or no reset value. The Pico SDK writes "-" for none.
+  const independentFields = fields.filter(
+    ({ kind, members }) => kind === 'labeled' || members.some(({ macro }) => macro.body === '"-"'),
+  );
+  const knownMask = knownMaskMacro?.value ?? getMaxValue(MAX_REGISTER_WIDTH);
+  return { value: valueMacro.value, knownMask: knownMask & ~mergeMasks(independentFields) };
 }

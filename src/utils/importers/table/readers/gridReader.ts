@@ -14,27 +14,30 @@ import {
 import { splitCombinedCells } from './combinedCells';
 import type { VisitCells } from './readCsvRows';
 
-/** In the app's own field CSV, spaces at the ends of these cells are part of the user's text. */
-const VERBATIM_COLUMNS: readonly Column[] = ['description', 'choices', 'unit'];
+const TEXT_COLUMNS: readonly Column[] = ['description', 'choices', 'unit'];
 
 function hasText(cell: string): boolean {
   return cell.trim() !== '';
 }
 
+function cleanCell(rawCell: string, column: Column, { isFieldCsv }: TableHeader): string {
+  const isText = TEXT_COLUMNS.includes(column);
+  // In the app's own export, spaces at the ends of a text are the user's.
+  if (isText && isFieldCsv) return rawCell;
+  const cell = rawCell.trim();
+  if (!/[^ -~]/.test(cell)) return cell;
+  // Compatibility normalization converts full-width digits and letters, and non-breaking spaces.
+  return isText ? cell.replace(/\u00A0/g, ' ').replace(/\r\n?/g, '\n') : cell.normalize('NFKC');
+}
+
 function createRow(rawCells: string[], rowNumber: number, header: TableHeader, delimiter: string): TableRow {
   const { columns } = header;
   const row: TableRow = { rowNumber, cells: {}, header, adjustmentMessages: [] };
-  const isFieldCsv = columns.includes('diagnostics');
+
   columns.forEach((column, index) => {
     if (column === null) return;
     const rawCell = rawCells[index] ?? '';
-    const text =
-      isFieldCsv && VERBATIM_COLUMNS.includes(column)
-        ? rawCell
-        : rawCell
-            .trim()
-            .replace(/\u00A0|\r(?!\n)/g, ' ')
-            .replace(/\r/g, '');
+    const text = cleanCell(rawCell, column, header);
     if (text !== '') row.cells[column] = removeFormulaGuard(text);
   });
 
@@ -65,8 +68,9 @@ export function createGridReader(sections: TableSection[], delimiter: string): V
 
   function addCaptionLine(rawCells: string[], rowNumber: number): void {
     const section = openSection(sections);
-    section.captionLines.push({ rowNumber, text: rawCells.filter(hasText).join(' ').trim() });
-    section.isTableStart ||= header === null;
+    const line = { rowNumber, text: rawCells.filter(hasText).join(' ').trim() };
+    section.captionLines.push(line);
+    if (header) section.strayLines.push(line);
   }
 
   function addRow(row: TableRow): void {
@@ -91,7 +95,8 @@ export function createGridReader(sections: TableSection[], delimiter: string): V
   }
 
   return (rawCells, rowNumber) => {
-    if (!rawCells.some(hasText)) return;
+    if (!rawCells.some(hasText) || rawCells[0]?.startsWith('```')) return;
+    if (rawCells[0] === 'Total') return addCaptionLine(rawCells, rowNumber);
     // In Markdown, a line without a separator ends the table.
     if (delimiter === '|' && rawCells.length === 1) header = null;
     const row = header && createRow(rawCells, rowNumber, header, delimiter);
@@ -100,7 +105,7 @@ export function createGridReader(sections: TableSection[], delimiter: string): V
     const newHeader = parseTableHeader(rawCells);
     if (newHeader) {
       header = newHeader;
-      openSection(sections).isTableStart = true;
+      openSection(sections).strayLines = [];
     } else if (row) {
       addOtherRow(rawCells, row);
     } else {

@@ -17,6 +17,7 @@ export type RowStart = { cells: TableCells; bitRange: BitRange; evidence: 'cells
 export const DEFAULT_HEADER: TableHeader = {
   columns: ['bits', 'name', 'access', 'resetValue', 'access', 'description'],
   ignoredTitles: [],
+  isFieldCsv: false,
   radixes: {},
 };
 

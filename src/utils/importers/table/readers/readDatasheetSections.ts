@@ -68,7 +68,7 @@ export function* readDatasheetSections(text: string): Task<TableSection[]> {
     }
     doubtfulLines = [];
     assignedMask = 0n;
-    openSection(sections).isTableStart = true;
+    openSection(sections);
   }
 
   function isRow(start: RowStart, index: number): boolean {

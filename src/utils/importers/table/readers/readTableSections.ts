@@ -16,34 +16,41 @@ const DELIMITERS = [',', ';', '\t', '|', '│'];
 const MAX_PREAMBLE_LENGTH = 32_768;
 const MAX_PREAMBLE_ROW_COUNT = 200;
 
-/** The delimiter is the one that splits a row into column titles. Counting characters would be misled by prose. */
-function detectDelimiter(text: string): string | null {
+type Dialect = { delimiter: string; headerIndex: number; isPadded: boolean };
+
+/** The delimiter is the one that splits a row into column titles. Prose would mislead a count of characters. */
+function detectDialect(text: string): Dialect | undefined {
   const sample = text.slice(0, MAX_PREAMBLE_LENGTH);
-  const candidates = DELIMITERS.filter((delimiter) => sample.includes(delimiter)).map((delimiter) => {
-    const { data } = Papa.parse<string[]>(sample, {
-      delimiter,
-      newline: detectNewline(sample),
-      preview: MAX_PREAMBLE_ROW_COUNT,
-    });
+  const newline = detectNewline(sample);
+  const dialects = DELIMITERS.filter((delimiter) => sample.includes(delimiter)).flatMap((delimiter) => {
+    const rows = Papa.parse<string[]>(sample, { delimiter, newline, preview: MAX_PREAMBLE_ROW_COUNT }).data;
+    const titles = rows.find((cells) => cells.length > 1 && parseTableHeader(cells) !== null);
+    if (!titles) return [];
     return {
       delimiter,
-      headerIndex: data.findIndex((cells) => cells.length > 1 && parseTableHeader(cells) !== null),
+      headerIndex: rows.indexOf(titles),
+      isPadded: titles.some((title) => title.startsWith(' ')),
     };
   });
-  return (
-    minBy(
-      candidates.filter(({ headerIndex }) => headerIndex !== -1),
-      'headerIndex',
-    )?.delimiter ?? null
-  );
+  return minBy(dialects, ({ headerIndex }) => headerIndex);
+}
+
+/** A quote opens a cell only directly after the delimiter. A doubled quote inside a cell keeps its space. */
+function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
+  return text.replace(new RegExp(`${delimiter} +"(?!"[^${delimiter}\\s])`, 'g'), `${delimiter}"`);
 }
 
 export function* readTableSections(text: string): Task<TableSection[]> {
-  const delimiter = detectDelimiter(text);
-  if (delimiter === null) return yield* readDatasheetSections(text);
+  const dialect = detectDialect(text);
+  if (!dialect) return yield* readDatasheetSections(text);
 
+  const { delimiter, isPadded } = dialect;
   const sections: TableSection[] = [];
-  if (delimiter === '|' || delimiter === '│') yield* readMarkdownRows(text, createGridReader(sections, '|'));
-  else yield* readCsvRows(text, delimiter, createGridReader(sections, delimiter));
+  if (delimiter === '|' || delimiter === '│') {
+    yield* readMarkdownRows(text, createGridReader(sections, '|'));
+  } else {
+    const csvText = isPadded ? removeSpacesBeforeQuotes(text, delimiter) : text;
+    yield* readCsvRows(csvText, delimiter, createGridReader(sections, delimiter));
+  }
   return sections;
 }

@@ -1,0 +1,224 @@
+import {
+  getChoices,
+  getField,
+  getLayouts,
+  getMessages,
+  getThrownUserMessage,
+} from '../../../../test/support/importSummaries';
+import { createCHeaderTask, isCHeader, parseCHeader } from './parseCHeader';
+
+function parseDefinitions(...definitions) {
+  return parseCHeader(definitions.map((line) => (/^[A-Z]/.test(line) ? `#define ${line}` : line)).join('\n'));
+}
+
+describe('field bits', () => {
+  test.each([
+    ['a shifted mask', ['CTRL_MODE_SHIFT 4', 'CTRL_MODE_MASK 0x70']],
+    ['an unshifted mask', ['CTRL_MODE_SHIFT 4', 'CTRL_MODE_MASK 0x7']],
+    ['a mask alone', ['CTRL_MODE_MASK 0x70']],
+    ['an octal mask', ['CTRL_MODE_MASK 0160']],
+    ['a shift expression', ['CTRL_MODE (7 << 4)']],
+    ['an offset and a width', ['CTRL_MODE_OFFSET 4', 'CTRL_MODE_WIDTH 3']],
+    ['a position and a length', ['CTRL_MODE_POS 4', 'CTRL_MODE_LEN 3']],
+    ['its two ends', ['CTRL_MODE_MSB 6', 'CTRL_MODE_LSB 4']],
+    ['double underscores', ['CTRL__MODE__SHIFT 0x4', 'CTRL__MODE_MASK 0x00000070L']],
+    ['a helper macro', ['FIELD(w, s) (((1u << (w)) - 1) << (s))', 'CTRL_MODE FIELD(3, 4)']],
+  ])('come from %s', (_, definitions) => {
+    expect(getLayouts(parseDefinitions(...definitions))).toEqual({ CTRL: 'MODE[6:4]' });
+  });
+
+  test.each([
+    [['CTRL_BAD_MASK 0x50'], 'Skipped: its mask 0x50 is not contiguous.'],
+    [['CTRL_BAD GENMASK(2, 5)'], 'Skipped: its mask is 0.'],
+    [['CTRL_BAD BIT(OTHER)'], 'Skipped: CTRL_BAD needs OTHER, which this text doesn’t define.'],
+    [['CTRL_BAD_MASK (1 << 4000000)'], 'Skipped: CTRL_BAD_MASK shifts a 32-bit value by 4000000.'],
+    [['CTRL_BAD_MASK CTRL_BAD_MASK'], 'Skipped: CTRL_BAD_MASK is circular or too long to evaluate.'],
+    [['CTRL_BAD_MASK(n) (3 << (n))'], 'Skipped: CTRL_BAD_MASK takes parameters.'],
+    [['CTRL_BAD_Pos 70'], 'Skipped: CTRL_BAD_Pos is 70, beyond the widest register.'],
+  ])('%j is reported and the other field is kept', (definitions, expectedMessage) => {
+    const result = parseDefinitions('CTRL_EN BIT(0)', ...definitions);
+    expect(getLayouts(result)).toEqual({ CTRL: 'EN[0]' });
+    expect(getMessages(result, 'BAD')).toEqual([expectedMessage]);
+  });
+
+  test.each([
+    [['CTRL_X_SHIFT 4'], 'X[4]', 'Imported as one bit: no mask or width is given.'],
+    [
+      ['CTRL_X_SHIFT 2', 'CTRL_X_MASK 0x30'],
+      'X[5:4]',
+      'The position or width disagrees with CTRL_X_MASK. The mask is used.',
+    ],
+    [['CTRL_X_MASK (~0UL << 4)'], 'X[31:4]', 'CTRL_X_MASK is evaluated with a 32-bit long.'],
+    [
+      ['CTRL_X_A (0 << 4)', 'CTRL_X_B (2 << 4)'],
+      'X[5:4]',
+      'No mask is given. The bits are the fewest that hold its choices.',
+    ],
+    [
+      ['CTRL_X_MASK 0xE', 'CTRL_X_A 0x2'],
+      'X[3:1]',
+      'Its choices fit both shifted and unshifted. They are read as shifted.',
+    ],
+  ])('the assumption in %j is listed', (definitions, expectedLayout, expectedMessage) => {
+    const result = parseDefinitions(...definitions);
+    expect(getLayouts(result)).toEqual({ CTRL: expectedLayout });
+    expect(getMessages(result, 'X')).toEqual([expectedMessage]);
+  });
+
+  test('choices whose names end like role suffixes stay choices', () => {
+    const result = parseDefinitions(
+      'CTRL_X_SHIFT 4',
+      'CTRL_X_MASK 0x30',
+      'CTRL_X_LSB 0',
+      'CTRL_X_MSB 1',
+      'CTRL_X_16_BIT 2',
+    );
+    expect(getChoices(result, 'X')).toBe('0x0=LSB 0x1=MSB 0x2=16_BIT');
+  });
+
+  test('values below a mask are its choices although their names differ', () => {
+    const result = parseDefinitions('CTRL_PARITY (3 << 4)', 'CTRL_NONE (0 << 4)', 'CTRL_ODD (2 << 4)');
+    expect(getChoices(result, 'PARITY')).toBe('0x0=NONE 0x2=ODD');
+  });
+});
+
+describe('register names', () => {
+  test.each([
+    [
+      'overlapping bits',
+      ['FAN_SPEED_LOW BIT(0)', 'FAN_FAULT_STALL BIT(0)'],
+      { FAN_SPEED: 'LOW[0]', FAN_FAULT: 'STALL[0]' },
+    ],
+    [
+      'a word such as CTRL',
+      ['FAN_CTRL_TX_EN BIT(0)', 'FAN_CTRL_TX_IE BIT(1)', 'FAN_STAT_BUSY BIT(2)'],
+      { FAN_CTRL: 'TX_EN[0] TX_IE[1]', FAN_STAT: 'BUSY[2]' },
+    ],
+    [
+      'an address macro',
+      ['REG_FAN 0x10', 'FAN_TX_EN BIT(0)', 'FAN_TX_IE BIT(1)'],
+      { FAN: 'TX_EN[0] TX_IE[1]' },
+    ],
+    [
+      'the end of an address macro',
+      ['FAN_GAIN 0x0', 'FAN_TRIM 0x4', 'GAIN_HIGH BIT(0)'],
+      { FAN_GAIN: 'HIGH[0]' },
+    ],
+    [
+      'the address above the fields',
+      ['FAN_GAIN 0x0', 'FAN_HIGH BIT(0)', 'FAN_TRIM 0x14', 'FAN_UP BIT(0)'],
+      { FAN_GAIN: 'HIGH[0]', FAN_TRIM: 'UP[0]' },
+    ],
+    [
+      'a comment that names an address',
+      ['FAN_GAIN 0x8', 'FAN_TRIM 0x9', '/* FAN_GAIN = 0x8 */', 'FAN_HIGH BIT(0)'],
+      { FAN_GAIN: 'HIGH[0]' },
+    ],
+    [
+      'bits that repeat after a comment',
+      ['FAN_ON BIT(0)', '/* Faults */', 'FAN_STALL BIT(0)'],
+      { FAN: 'ON[0]', 'FAN 2': 'STALL[0]' },
+    ],
+    ['no prefix', ['MODE_SHIFT 4', 'MODE_MASK 0x70', 'TX_EN BIT(0)'], { Register: 'MODE[6:4] TX_EN[0]' }],
+  ])('follow from %s', (_, definitions, expectedLayouts) => {
+    expect(getLayouts(parseDefinitions(...definitions))).toEqual(expectedLayouts);
+  });
+
+  test('a name that could end at another word is listed', () => {
+    expect(getMessages(parseDefinitions('FAN_CTRL_TX_EN BIT(0)'))).toContain(
+      'Named by the prefix that its macros share: the header doesn’t name it.',
+    );
+  });
+});
+
+describe('plain numbers', () => {
+  test('disjoint ones are masks, and that is listed', () => {
+    const result = parseDefinitions('FAN_LCR 3', 'FAN_LCR_BREAK 0x40', 'FAN_LCR_SIZE 0x03');
+    expect(getLayouts(result)).toEqual({ FAN_LCR: 'BREAK[6] SIZE[1:0]' });
+    expect(getMessages(result)).toContain(
+      'Plain numbers are read as masks: they share its prefix and don’t overlap.',
+    );
+  });
+
+  test('evenly spaced ones are offsets, and are listed as not imported', () => {
+    const result = parseDefinitions(
+      'FAN_A 0x04',
+      'FAN_B 0x08',
+      'FAN_IRQ_MASK 0x0C',
+      'FAN_C 0x10',
+      'CTRL_EN BIT(0)',
+    );
+    expect(getLayouts(result)).toEqual({ CTRL: 'EN[0]' });
+    expect(getMessages(result)).toContain(
+      '4 macros not recognized as part of a field: FAN_A, FAN_B, FAN_IRQ_MASK and FAN_C.',
+    );
+  });
+});
+
+describe('preprocessing', () => {
+  test.each([
+    ['a continuation line with CRLF', '#define CTRL_EN \\\r\n  BIT(3)\r\n'],
+    ['CR line ends', '// Control\r#define CTRL_EN BIT(3)\r'],
+    ['a byte order mark and non-breaking spaces', '\uFEFF#define\u00A0CTRL_EN\u00A0(1\u00A0<<\u00A03)'],
+    ['a comment inside a definition', '#  define CTRL_EN (1 /* one\nbit */ << 3)'],
+    [
+      'commented-out definitions',
+      '/*\n#define CTRL_A BIT(0)\n*/\n// #define CTRL_B BIT(1)\n#define CTRL_EN BIT(3)',
+    ],
+    ['a comment marker in a string', '#define PATH "a/*"\n#define CTRL_EN BIT(3)'],
+    ['#if 0', '#if 0\n#if 1\n#define CTRL_A BIT(0)\n#endif\n#else\n#define CTRL_EN BIT(3)\n#endif'],
+    [
+      'a decided #elif',
+      '#define REV 2\n#if REV == 1\n#define CTRL_A BIT(0)\n#elif defined(REV)\n#define CTRL_EN BIT(3)\n#else\n#define CTRL_B BIT(1)\n#endif',
+    ],
+    ['an optional branch', '#if defined(HAS_CTRL) && HAS_CTRL\n#define CTRL_EN BIT(3)\n#endif'],
+    ['#undef', '#define CTRL_EN BIT(0)\n#undef CTRL_EN\n#define CTRL_EN BIT(3)'],
+    ['textual substitution', '#define N 1 + 1\n#define CTRL_EN BIT(N * 2)'],
+    ['token pasting', '#define UNSIGNED(x) x ## u\n#define CTRL_EN (UNSIGNED(1) << 3)'],
+    ['enumerators', 'enum { A = 2, B };\n#define CTRL_EN BIT(B)'],
+  ])('handles %s', (_, text) => {
+    const result = parseCHeader(text);
+    expect(getLayouts(result)).toEqual({ CTRL: 'EN[3]' });
+    expect(getMessages(result, 'EN')).toEqual([]);
+  });
+
+  test('a conditional redefinition uses the default branch, and is listed on each field that depends on it', () => {
+    const result = parseDefinitions(
+      '#ifdef REV_B',
+      'FIRST 4',
+      '#else',
+      'FIRST 2',
+      '#endif',
+      'CTRL_EN BIT(FIRST)',
+    );
+    expect(getField(result, 'EN').lsb).toBe(2);
+    expect(getMessages(result, 'EN')).toEqual([
+      'FIRST is defined differently on line 2. The definition on line 4 is used.',
+    ]);
+  });
+});
+
+test.each([
+  ['an unclosed include guard', '#ifndef H\n#define CTRL_MODE_MASK 0x7', 'the #if on line 1 never ends'],
+  ['an unclosed comment', '#define CTRL_EN BIT(0)\n/* Mode', 'the comment on line 2 never ends'],
+  ['no field macros', '#define VERSION 3', 'No fields were found in this header. It needs macros such as'],
+  ['only a bad field', '#define CTRL_X_MASK 0x5', 'its mask 0x5 is not contiguous'],
+  ['more than 25 MB', ' '.repeat(25_000_001), 'larger than the 25 MB limit'],
+])('a header with %s is refused with the cause', (_, text, expectedCause) => {
+  expect(getThrownUserMessage(() => parseCHeader(text))).toContain(expectedCause);
+});
+
+test.each([
+  ['/* Pump */\r\n  # define CTRL_EN BIT(0)', true],
+  ['enum flags {\n  CTRL_EN = BIT(0),\n};', true],
+  ['Name,Bits,Description\nEN,0,See #define EN', false],
+])('isCHeader(%j) is %s', (text, expected) => {
+  expect(isCHeader(text)).toBe(expected);
+});
+
+test('the task reports progress that never decreases', () => {
+  const text = Array.from({ length: 500 }, (_, index) => `#define R${index}_CTRL_EN BIT(0)`).join('\n');
+  const percentages = [...createCHeaderTask(text)].map((progress) => Math.round(progress * 100));
+  expect(new Set(percentages).size).toBeGreaterThan(50);
+  expect(percentages).toEqual([...percentages].sort((first, second) => first - second));
+});

@@ -1,0 +1,27 @@
+import { extractChoices } from './extractChoices';
+
+test.each([
+  ['Mode. 00: Off 01: Slow 10: Fast', 2, '0=Off, 1=Slow, 2=Fast'],
+  ['Parity (0 = even, 1 = odd)', 1, '0=even, 1=odd'],
+  ['0h = Off; Fh = Full. Wait after a change.', 4, '0=Off, 15=Full'],
+  ['2 = two\n10 = ten', 4, '2=two, 10=ten'],
+  ['00 = 1:1\n01 = 1:2', 2, '0=1:1, 1=1:2'],
+  ['0b - Off\n1b - On, with a\nwrapped label', 1, '0=Off, 1=On, with a wrapped label'],
+  ['‘0’: Off ‘1’: On', 1, '0=Off, 1=On'],
+])('extractChoices reads %j', (text, fieldWidth, expected) => {
+  expect(
+    extractChoices(text, fieldWidth)
+      .map(({ value, label }) => `${value}=${label}`)
+      .join(', '),
+  ).toBe(expected);
+});
+
+test.each([
+  ['bit ranges', 'Copies bits 7:4 and 3:0', 4],
+  ['one value', '1 = enabled', 1],
+  ['separate lists for reads and writes', 'Read 0: idle 1: busy. Write 0: none 1: start', 1],
+  ['a value that does not fit', '0 = off, 4 = on', 2],
+  ['values that are valid in binary and in decimal', '0 = off, 1 = slow, 10 = fast', 4],
+])('extractChoices ignores %s', (_, text, fieldWidth) => {
+  expect(extractChoices(text, fieldWidth)).toEqual([]);
+});
