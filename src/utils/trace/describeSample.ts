@@ -17,8 +17,14 @@ type SampleDescription = {
   anomalies: Anomaly[];
 };
 
-/** `label` fits in a list row, and `description` is read by screen readers. */
-export type SampleNote = { label: string; description: string; isAnomaly: boolean; field?: Field };
+/** `shortLabel` has no number, so it may be cut off. Screen readers read `description`. */
+export type SampleNote = {
+  label: string;
+  shortLabel: string;
+  description: string;
+  isAnomaly: boolean;
+  field?: Field;
+};
 
 export function describeSample(analysis: TraceAnalysis, sampleIndex: number): SampleDescription {
   const { trace, lanes, anomalyRules } = analysis;
@@ -47,10 +53,15 @@ export function getSampleNotes(sample: SampleDescription, filteredField: Field |
     .filter((field) => !anomalies.some((anomaly) => anomaly.field === field))
     .map((field) => {
       const label = `${field.name} ${formatDecodedField(field, registerValue)}`;
-      return { label, description: label, isAnomaly: false, field };
+      return { label, shortLabel: field.name, description: label, isAnomaly: false, field };
     });
   return [
-    ...anomalies.map(({ label, message }) => ({ label, description: message, isAnomaly: true })),
+    ...anomalies.map(({ field, label, message }) => ({
+      label,
+      shortLabel: field?.name ?? 'Unused bits',
+      description: message,
+      isAnomaly: true,
+    })),
     ...fieldNotes,
   ];
 }

@@ -7,7 +7,10 @@ import { getBucketSize, getSampleCenter, getViewportFraction, type Viewport } fr
 /** The area in which a lane is drawn, in points. */
 export type LaneFrame = { viewport: Viewport; width: number; height: number };
 
-/** A run of one value, that of `sampleIndex`. If `isMixed`, the value changes too often to draw each run. */
+/**
+ * A run of one value, that of `sampleIndex`. If `isMixed`, the value changes too often to draw each run.
+ * The first and last segments may extend past the frame.
+ */
 export type Segment = { left: number; right: number; sampleIndex: number; isMixed: boolean };
 
 export type LanePlot = Omit<LaneSummary, 'buckets'> & { path: string };
@@ -76,13 +79,14 @@ export function segmentLane(lane: Lane, frame: LaneFrame): Segment[] {
   const segments: Segment[] = [];
   const appendRun = (startIndex: number, endIndex: number, isMixed: boolean): void => {
     const previous = segments[segments.length - 1];
-    const left = Math.max(getX(frame, startIndex), 0);
-    const right = Math.min(getX(frame, endIndex), frame.width);
+    const left = getX(frame, startIndex);
+    const right = getX(frame, endIndex);
     const isSameRun =
       previous?.isMixed === isMixed &&
       (isMixed || subtractSamples(lane.reader, previous.sampleIndex, startIndex) === 0);
     if (isSameRun) previous.right = right;
-    else if (left < right) segments.push({ left, right, sampleIndex: startIndex, isMixed });
+    else if (right > 0 && left < frame.width)
+      segments.push({ left, right, sampleIndex: startIndex, isMixed });
   };
 
   const bucketSize = getBucketSize(frame.viewport, getMaxBucketCount(frame));

@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import truncate from 'lodash/truncate';
 import { Fragment, memo, type ReactNode } from 'react';
 import Svg, { Path, Rect, Text } from 'react-native-svg';
@@ -16,10 +17,10 @@ const { fontFamily, fontSize } = TEXT_VARIANTS.monoTinyStrong;
 const SEGMENT_GAP = 2;
 const MIN_LABELLED_WIDTH = 12;
 const MIN_BAR_WIDTH = 1.5;
-const FILL_OPACITY = 0.15;
+const FILL_OPACITY = 0.13;
 
-function isLabelled({ left, right, isMixed }: Segment): boolean {
-  return !isMixed && right - left >= MIN_LABELLED_WIDTH;
+function isLabelled({ left, right, isMixed }: Segment, width: number): boolean {
+  return !isMixed && (right - left >= MIN_LABELLED_WIDTH || left < 0 || right > width);
 }
 
 /** Runs too narrow for a label are solid bars, all in one path, so a one-sample state stands out. */
@@ -29,42 +30,47 @@ export const ChoiceSegments = memo(function ChoiceSegments(
   const { trace, lane, width, height } = props;
   const theme = useTheme();
   const fieldColor = getFieldColor(theme, lane.field);
-  const segments = segmentLane(lane, props);
-  const bars = segments
-    .filter((segment) => !isLabelled(segment))
-    .map(({ left, right }) => {
-      const barWidth = Math.max(MIN_BAR_WIDTH, Math.round(right - left) - 1);
-      return `M${Math.min(Math.round(left), width - barWidth)} 0h${barWidth}v${height}h${-barWidth}z`;
-    });
+  const [labelledSegments, barSegments] = partition(segmentLane(lane, props), (segment) =>
+    isLabelled(segment, width),
+  );
+  const bars = barSegments.map(({ left, right }) => {
+    const barWidth = Math.max(MIN_BAR_WIDTH, Math.round(right - left) - 1);
+    return `M${Math.min(Math.round(left), width - barWidth)} 0h${barWidth}v${height}h${-barWidth}z`;
+  });
 
   return (
     <Svg width={width} height={height}>
-      {segments.filter(isLabelled).map(({ left, right, sampleIndex }, index) => {
-        const fieldValue = extractFieldValue(getSampleValue(trace, sampleIndex), lane.field);
+      {labelledSegments.map((segment, index) => {
+        const left = Math.max(segment.left, 0);
+        const right = Math.min(segment.right, width);
+        const fieldValue = extractFieldValue(getSampleValue(trace, segment.sampleIndex), lane.field);
         const isDefined = findChoice(lane.field, fieldValue) !== undefined;
         const color = isDefined ? fieldColor : theme.colors.warning;
         const label = formatTracedValue(lane.field, fieldValue) + (isDefined ? '' : '?');
         const maxLength = Math.floor((right - left - 2 * SEGMENT_GAP) / (fontSize * MONO_CHARACTER_WIDTH_EM));
+        const shortLabel = isDefined ? truncate(label, { length: maxLength, omission: '…' }) : '?';
         return (
           <Fragment key={index}>
             <Rect
               x={left + SEGMENT_GAP / 2}
-              width={right - left - SEGMENT_GAP}
+              width={Math.max(0, right - left - SEGMENT_GAP)}
               height={height}
               rx={5}
               fill={color}
               fillOpacity={FILL_OPACITY}
             />
-            <Text
-              x={(left + right) / 2}
-              y={height / 2 + 4}
-              textAnchor="middle"
-              fontFamily={fontFamily}
-              fontSize={fontSize}
-              fill={color}
-            >
-              {truncate(label, { length: maxLength, omission: '…' })}
-            </Text>
+            {maxLength > 0 && (
+              <Text
+                x={(left + right) / 2}
+                y={height / 2 + 4}
+                textAnchor="middle"
+                fontFamily={fontFamily}
+                fontSize={fontSize}
+                fill={color}
+              >
+                {label.length <= maxLength ? label : shortLabel}
+              </Text>
+            )}
           </Fragment>
         );
       })}

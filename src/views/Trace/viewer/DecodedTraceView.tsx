@@ -23,6 +23,8 @@ import { TraceHeaderActions, type TraceMenuActions } from './TraceHeaderActions'
 
 type DecodedTraceViewProps = TraceMenuActions & { loadedTrace: LoadedTrace; analysis: TraceAnalysis };
 
+const MIN_REGULAR_WIDTH = 350;
+
 export function DecodedTraceView({
   loadedTrace,
   analysis,
@@ -45,7 +47,8 @@ export function DecodedTraceView({
   );
 
   const isSideBySide = windowWidth > windowHeight;
-  const sampleActions = <SampleActions projectId={projectId} analysis={analysis} isCompact={isSideBySide} />;
+  const isCompact = isSideBySide || windowWidth < MIN_REGULAR_WIDTH;
+  const sampleActions = <SampleActions projectId={projectId} analysis={analysis} isCompact={isCompact} />;
   return (
     <AppScreen
       title="Trace"

@@ -6,6 +6,7 @@ import { AppText } from '../../../component/AppText';
 import { getFieldColor } from '../../../component/theme/colors';
 import { useTheme } from '../../../component/theme/ThemeProvider';
 import { MAX_COMPACT_FONT_SCALE, SPACING } from '../../../component/theme/tokens';
+import { MONO_CHARACTER_WIDTH_EM, TEXT_VARIANTS } from '../../../component/theme/typography';
 import { formatCount } from '../../../utils/text/formatCount';
 import { describeValueRange, formatDecodedField } from '../../../utils/trace/describeSample';
 import type { Lane } from '../../../utils/trace/lanes/lane';
@@ -19,6 +20,7 @@ type LaneAreaProps = { viewport: Viewport; width: number };
 type LaneRowProps = { title: string; value: string; color: string; children?: ReactNode };
 
 const STROKE_WIDTH = 2;
+const TITLE_CHARACTER_WIDTH = TEXT_VARIANTS.monoTinyStrong.fontSize * MONO_CHARACTER_WIDTH_EM;
 
 function LaneRow({ title, value, color, children }: LaneRowProps): ReactNode {
   // The background keeps the text readable where the cursor passes behind it.
@@ -85,9 +87,11 @@ export function FieldLane(
           getSampleValue(trace, plot.topIndex),
         )
       : null;
+  const rangeTitle = `${field.name} · ${valueRange}`;
+  const hasRoomForRange = `${rangeTitle}  ${cursorValue}`.length * TITLE_CHARACTER_WIDTH <= width;
   return (
     <LaneRow
-      title={valueRange === null ? field.name : `${field.name} · ${valueRange}`}
+      title={valueRange !== null && hasRoomForRange ? rangeTitle : field.name}
       value={kind === 'constant' ? `always ${cursorValue}` : cursorValue}
       color={color}
     >
@@ -126,5 +130,5 @@ const styles = StyleSheet.create({
     height: LANE_TITLE_HEIGHT,
   },
   title: { flexShrink: 1 },
-  value: { maxWidth: '70%' },
+  value: { flexShrink: 0, maxWidth: '70%' },
 });

@@ -31,15 +31,16 @@ const BADGE_SPACING = 2 * SPACING.sm + SPACING.xs;
 const BADGE_ICON_WIDTH = 17;
 const OVERFLOW_LABEL_WIDTH = 28;
 
-/** The row has a fixed height, so notes that do not fit are counted. The first is always shown. */
-function countFittingNotes(notes: SampleNote[], availableWidth: number, fontScale: number): number {
+/** The row has a fixed height, so it shows the notes that fit, or else the short label of the first. */
+function fitNotes(notes: SampleNote[], availableWidth: number, fontScale: number): SampleNote[] {
   let usedWidth = 0;
   const overflowIndex = notes.findIndex(({ label, isAnomaly }, index) => {
     usedWidth +=
       label.length * BADGE_CHARACTER_WIDTH * fontScale + BADGE_SPACING + (isAnomaly ? BADGE_ICON_WIDTH : 0);
     return usedWidth + (index < notes.length - 1 ? OVERFLOW_LABEL_WIDTH : 0) > availableWidth;
   });
-  return overflowIndex === -1 ? notes.length : Math.max(1, overflowIndex);
+  if (overflowIndex === 0) return notes.slice(0, 1).map((note) => ({ ...note, label: note.shortLabel }));
+  return overflowIndex === -1 ? notes : notes.slice(0, overflowIndex);
 }
 
 export const SampleRow = memo(function SampleRow(props: SampleRowProps): ReactNode {
@@ -58,7 +59,7 @@ export const SampleRow = memo(function SampleRow(props: SampleRowProps): ReactNo
       valueText.length * TEXT_VARIANTS[valueVariant].fontSize,
       lineText.length * TEXT_VARIANTS.monoSmall.fontSize,
     );
-  const shownCount = countFittingNotes(notes, rowWidth - 2 * CARD_PADDING - textWidth * fontScale, fontScale);
+  const shownNotes = fitNotes(notes, rowWidth - 2 * CARD_PADDING - textWidth * fontScale, fontScale);
 
   return (
     <Touchable
@@ -80,18 +81,16 @@ export const SampleRow = memo(function SampleRow(props: SampleRowProps): ReactNo
           {lineText}
         </AppText>
       </View>
-      {notes
-        .slice(0, shownCount)
-        .map(({ label, field, isAnomaly }) =>
-          isAnomaly ? (
-            <Badge key={label} label={label} numberOfLines={1} tone="warning" icon="alert-outline" />
-          ) : (
-            <Badge key={label} label={label} numberOfLines={1} field={field} />
-          ),
-        )}
-      {shownCount < notes.length && (
+      {shownNotes.map(({ label, field, isAnomaly }) =>
+        isAnomaly ? (
+          <Badge key={label} label={label} numberOfLines={1} tone="warning" icon="alert-outline" />
+        ) : (
+          <Badge key={label} label={label} numberOfLines={1} field={field} />
+        ),
+      )}
+      {shownNotes.length < notes.length && (
         <AppText variant="smallStrong" color="textMuted">
-          +{notes.length - shownCount}
+          +{notes.length - shownNotes.length}
         </AppText>
       )}
       {isSelected && (
