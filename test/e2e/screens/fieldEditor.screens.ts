@@ -1,0 +1,47 @@
+import { test } from '../support/fixtures';
+
+test('field editor', { tag: '@main' }, async ({ app, page, captureScreen }) => {
+  await app.open('sample');
+  await app.tap('DMA control');
+  await app.tap('Edit MODE');
+  await page.getByRole('textbox', { name: 'Reset value' }).fill('0x9');
+  await captureScreen('field-edit');
+  await app.tap(/^Access/);
+  await captureScreen('field-access');
+});
+
+test('field editor errors', async ({ app, page, captureScreen }) => {
+  await app.open('sample');
+  await app.tap('DMA control');
+  await app.tap('Add field');
+  await page.getByRole('textbox', { name: 'Name' }).fill('mode');
+  await app.tap('Increase MSB');
+  await captureScreen('field-errors');
+  await app.tap('Close');
+  await captureScreen('field-discard');
+});
+
+test('number format', async ({ app, page, captureScreen }) => {
+  await app.open('sample');
+  await app.tap('Thermal status');
+  await app.tap('Edit TEMP');
+  await app.tap('Number format');
+  await page.getByText('Value = raw').scrollIntoViewIfNeeded();
+  await captureScreen('field-number-format');
+  await app.tap('Delete field');
+  await captureScreen('field-deleted');
+});
+
+test('diagnostics', { tag: '@main' }, async ({ app, captureScreen }) => {
+  await app.open('sample');
+  await app.tap('Timer control');
+  await app.tap(/^Diagnostics/);
+  await captureScreen('diagnostics');
+});
+
+test('diagnostics without issues', async ({ app, captureScreen }) => {
+  await app.open('sample');
+  await app.tap('Power control');
+  await app.tap('Diagnostics');
+  await captureScreen('diagnostics-clean');
+});
