@@ -16,7 +16,10 @@ type BitCanvasProps = {
   outlinedMask?: bigint;
 };
 
-const BITS_PER_ROW = 16;
+/** Short rows leave room for field names, and long ones keep a wide register compact. */
+function getBitsPerRow({ width }: Layout): number {
+  return width <= 16 ? 8 : 16;
+}
 
 /** A read-only picture of a value on a layout. */
 export function BitCanvas({
@@ -26,7 +29,10 @@ export function BitCanvas({
   outlinedMask = 0n,
 }: BitCanvasProps): ReactNode {
   const [canvasWidth, handleLayout] = useMeasuredWidth();
-  const geometry = useMemo(() => getCanvasGeometry(layout, BITS_PER_ROW, canvasWidth), [layout, canvasWidth]);
+  const geometry = useMemo(
+    () => getCanvasGeometry(layout, getBitsPerRow(layout), canvasWidth),
+    [layout, canvasWidth],
+  );
   return (
     <View
       accessible

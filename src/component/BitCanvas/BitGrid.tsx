@@ -7,7 +7,7 @@ import type { Field } from '../../utils/model/field';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { BitCell } from './BitCell';
 import { getCellRadius, getRangeFrames, type CanvasGeometry } from './canvasGeometry';
-import { FieldTrack } from './FieldTrack';
+import { FieldTrack, isValueShownOnTrack } from './FieldTrack';
 
 type BitGridProps = {
   geometry: CanvasGeometry;
@@ -47,7 +47,7 @@ export function BitGrid({
         <FieldTrack
           key={`${track.field.id}:${track.bitRange.msb}`}
           track={track}
-          fieldValue={extractFieldValue(registerValue, track.field)}
+          fieldValue={isValueShownOnTrack(track.field) ? extractFieldValue(registerValue, track.field) : null}
           onPress={onFieldPress}
         />
       ))}

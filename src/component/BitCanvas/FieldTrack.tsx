@@ -11,15 +11,20 @@ import { MONO_CHARACTER_WIDTH_EM, TEXT_VARIANTS } from '../theme/typography';
 import { Touchable } from '../Touchable';
 import type { TrackGeometry } from './canvasGeometry';
 
-type FieldTrackProps = { track: TrackGeometry; fieldValue: bigint; onPress?: (field: Field) => void };
+type FieldTrackProps = { track: TrackGeometry; fieldValue: bigint | null; onPress?: (field: Field) => void };
 
 const CHARACTER_WIDTH = TEXT_VARIANTS.monoTiny.fontSize * MONO_CHARACTER_WIDTH_EM;
 
 /** Extends over the next row's index labels, not over cells: a near miss must not toggle a bit. */
 const HIT_SLOP = { bottom: 20 };
 
-function getValueText(field: Field, fieldValue: bigint, maxLength: number): string | undefined {
-  if (isReserved(field) || getFieldWidth(field) === 1) return undefined;
+/** A flag's value is its one cell, and reserved bits have no value to read. */
+export function isValueShownOnTrack(field: Field): boolean {
+  return getFieldWidth(field) > 1 && !isReserved(field);
+}
+
+function getValueText(field: Field, fieldValue: bigint | null, maxLength: number): string | undefined {
+  if (fieldValue === null) return undefined;
   const candidates = [getValueLabel(field, fieldValue), formatFieldValue(field, fieldValue)];
   return candidates.find((text): text is string => text !== null && text.length <= maxLength);
 }

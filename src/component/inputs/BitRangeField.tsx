@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { BitRangeText } from '../../utils/bits/parseBitRange';
 import { Columns } from '../layout/Columns';
-import { InlineError } from './InlineError';
+import { WithError } from './InlineError';
 import { Stepper } from './Stepper';
 
 type BitRangeFieldProps = {
@@ -20,7 +20,7 @@ export function BitRangeField({
 }: BitRangeFieldProps): ReactNode {
   const stepperProps = { min: 0, max: width - 1, isInvalid: error !== undefined };
   return (
-    <>
+    <WithError message={error}>
       <Columns>
         <Stepper
           label="MSB"
@@ -35,7 +35,6 @@ export function BitRangeField({
           {...stepperProps}
         />
       </Columns>
-      <InlineError message={error} />
-    </>
+    </WithError>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../AppText';
@@ -6,8 +6,10 @@ import { Icon } from '../Icon';
 import { SPACING } from '../theme/tokens';
 import { useAnnouncement } from '../useAnnouncement';
 
+type InlineErrorProps = { message: string | null | undefined };
+
 /** Renders nothing without a `message`. */
-export function InlineError({ message }: { message: string | null | undefined }): ReactNode {
+export function InlineError({ message }: InlineErrorProps): ReactNode {
   useAnnouncement(message);
   if (!message) return null;
   return (
@@ -20,7 +22,18 @@ export function InlineError({ message }: { message: string | null | undefined })
   );
 }
 
+/** Puts one error under a group of inputs. */
+export function WithError({ message, children }: PropsWithChildren<InlineErrorProps>): ReactNode {
+  return (
+    <View style={styles.group}>
+      {children}
+      <InlineError message={message} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  group: { gap: 6 },
   row: { flexDirection: 'row', gap: SPACING.xs },
   icon: { marginTop: 1.5 },
   message: { flex: 1 },

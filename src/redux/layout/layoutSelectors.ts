@@ -1,5 +1,7 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
+import { extractFieldValue } from '../../utils/bits/fieldMath';
+import { getValidFields } from '../../utils/layout/coverage';
 import { diagnoseLayout } from '../../utils/layout/diagnostics/diagnoseLayout';
 import { countDiagnostics } from '../../utils/layout/diagnostics/diagnostic';
 import type { Field } from '../../utils/model/field';
@@ -43,6 +45,17 @@ export const selectLayout = createSelector([selectFields, selectWidth], (fields,
   width,
   fields,
 }));
+
+/**
+ * The value of each field with a valid range, by field id. Every row of the field list reads it. Only the last
+ * result is kept, because the default cache would keep one for each value ever shown.
+ */
+export const selectFieldValues = createSelector(
+  [selectLayout, selectRegisterValue],
+  (layout, registerValue) =>
+    new Map(getValidFields(layout).map((field) => [field.id, extractFieldValue(registerValue, field)])),
+  { memoize: lruMemoize },
+);
 
 export const selectDiagnostics = createSelector([selectLayout], diagnoseLayout);
 

@@ -37,7 +37,7 @@ export type EvaluatedFieldForm = {
 };
 
 /** Stands for an invalid name in the messages of live diagnostics. */
-const UNNAMED_FIELD_LABEL = 'This field';
+const UNNAMED_FIELD_LABEL = '(unnamed)';
 
 export function createFieldForm(field: Field): FieldForm {
   return {
@@ -53,8 +53,9 @@ export function createFieldForm(field: Field): FieldForm {
   };
 }
 
-export function createBlankField(layout: Layout, { lsb, msb }: BitRange): Field {
-  return createField({ name: '', lsb, msb, color: pickFieldColor(layout.fields, { lsb, msb }) });
+/** Its color is empty, so that it follows the range until the user picks one. */
+export function createBlankField({ lsb, msb }: BitRange): Field {
+  return createField({ name: '', lsb, msb, color: '' });
 }
 
 /** Words a reset value that is too wide for the input that it was typed in. */
@@ -64,10 +65,8 @@ export function describeResetOverflow(field: Field): string | undefined {
 }
 
 export function evaluateFieldForm(form: FieldForm, fieldId: string, layout: Layout): EvaluatedFieldForm {
-  const name = parseFieldName(
-    form.name,
-    layout.fields.filter(({ id }) => id !== fieldId),
-  );
+  const otherFields = layout.fields.filter(({ id }) => id !== fieldId);
+  const name = parseFieldName(form.name, otherFields);
   const rangeResult = parseBitRange(form, layout.width);
   const bitRange = rangeResult.status === 'valid' ? rangeResult.value : null;
   const reset = parseOptional(form.resetValue, (text) => parseHexValue(text, MAX_REGISTER_WIDTH));
@@ -93,7 +92,7 @@ export function evaluateFieldForm(form: FieldForm, fieldId: string, layout: Layo
     name: name.status === 'valid' ? name.value : UNNAMED_FIELD_LABEL,
     ...bitRange,
     description: form.description.trim(),
-    color: form.color,
+    color: form.color || pickFieldColor(otherFields, bitRange),
     access: form.access,
     resetValue: reset.status === 'valid' && reset.value !== null ? formatHex(reset.value) : null,
     choices,

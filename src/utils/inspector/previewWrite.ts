@@ -38,7 +38,7 @@ export function isWritable(field: Field): boolean {
 }
 
 /** Models the hardware. Read-only, reserved and unassigned bits ignore the write. */
-function simulateReadThenWrite(fields: Field[], readValue: bigint, writeValue: bigint): bigint {
+export function simulateReadThenWrite(fields: Field[], readValue: bigint, writeValue: bigint): bigint {
   const getMask = (...accessKinds: Access[]): bigint =>
     combineMasks(fields.filter(({ access }) => accessKinds.includes(access)));
   const clearedBits =

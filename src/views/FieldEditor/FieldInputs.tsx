@@ -3,7 +3,7 @@ import type { TextInput } from 'react-native';
 
 import { BitRangeField } from '../../component/inputs/BitRangeField';
 import { Dropdown } from '../../component/inputs/Dropdown';
-import { InlineError } from '../../component/inputs/InlineError';
+import { InlineError, WithError } from '../../component/inputs/InlineError';
 import { NumberField } from '../../component/inputs/NumberField';
 import { TextField } from '../../component/inputs/TextField';
 import { Columns } from '../../component/layout/Columns';
@@ -24,7 +24,9 @@ function summarizeDiagnostics(
   property: Diagnostic['property'],
 ): string | undefined {
   const [first, ...others] = diagnostics.filter((diagnostic) => diagnostic.property === property);
-  return first && others.length > 0 ? `${first.message} ${others.length} more like it.` : first?.message;
+  if (!first) return undefined;
+  const summary = `${first.title}: ${first.message}`;
+  return others.length > 0 ? `${summary} ${others.length} more like it.` : summary;
 }
 
 export function FieldInputs({ editor }: { editor: FieldEditor }): ReactNode {
@@ -60,24 +62,27 @@ export function FieldInputs({ editor }: { editor: FieldEditor }): ReactNode {
         error={errors.bitRange ?? summarizeDiagnostics(diagnostics, 'bitRange')}
         onChange={changeForm}
       />
-      <Columns>
-        <Dropdown
-          label="Access"
-          options={ACCESS_OPTIONS}
-          value={form.access}
-          onChange={(access) => changeForm({ access })}
-        />
-        <NumberField
-          label="Reset value"
-          placeholder="Unknown"
-          radix={16}
-          value={form.resetValue}
-          isInvalid={resetError !== undefined}
-          onChangeText={(resetValue) => changeForm({ resetValue })}
-        />
-      </Columns>
-      <InlineError message={resetError} />
-      {!isReserved(form) && <ColorPicker value={form.color} onChange={(color) => changeForm({ color })} />}
+      <WithError message={resetError}>
+        <Columns>
+          <Dropdown
+            label="Access"
+            options={ACCESS_OPTIONS}
+            value={form.access}
+            onChange={(access) => changeForm({ access })}
+          />
+          <NumberField
+            label="Reset value"
+            placeholder="Unknown"
+            radix={16}
+            value={form.resetValue}
+            isInvalid={resetError !== undefined}
+            onChangeText={(resetValue) => changeForm({ resetValue })}
+          />
+        </Columns>
+      </WithError>
+      {!isReserved(form) && (
+        <ColorPicker value={field?.color ?? form.color} onChange={(color) => changeForm({ color })} />
+      )}
       <TextField
         label="Description"
         multiline

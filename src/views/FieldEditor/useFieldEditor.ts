@@ -50,7 +50,7 @@ function getInitialState(state: RootState, params: RouteParams['FieldEditor']): 
   const layout = selectLayout(state, params.ownerId);
   const storedField = layout.fields.find((field) => field.id === params.fieldId);
   const initialField =
-    storedField ?? createBlankField(layout, params.bitRange ?? suggestBitRange(layout) ?? FIRST_BIT);
+    storedField ?? createBlankField(params.bitRange ?? suggestBitRange(layout) ?? FIRST_BIT);
   const editorState = createEditorState(initialField, !storedField);
   const draft = params.isDraftResumed ? selectDraft(state) : null;
   return draft?.kind === 'field' ? { ...editorState, form: draft.form } : editorState;
@@ -106,9 +106,7 @@ export function useFieldEditor(params: RouteParams['FieldEditor']): FieldEditor 
     const bitRange = suggestBitRange(savedLayout, savedField);
     showToast({ message: bitRange ? `Added ${formatFieldLabel(savedField)}` : 'Every bit is assigned' });
     if (!bitRange) return closeForm();
-    setEditorState(
-      createEditorState({ ...createBlankField(savedLayout, bitRange), access: savedField.access }, true),
-    );
+    setEditorState(createEditorState({ ...createBlankField(bitRange), access: savedField.access }, true));
   }
 
   function deleteAndClose(): void {

@@ -12,10 +12,11 @@ import { getMaxValue } from '../../utils/bits/fieldMath';
 import { formatHex } from '../../utils/bits/formatValue';
 import { evaluateBytesForm, type BytesForm } from '../../utils/inspector/bytesForm';
 import { evaluateOperation, type OperationForm } from '../../utils/inspector/operations';
-import { previewWrite, type WriteRequests } from '../../utils/inspector/previewWrite';
+import { isWritable, previewWrite, type WriteRequests } from '../../utils/inspector/previewWrite';
 import type { RouteProps } from '../navigation/routes';
 import { AppScreen } from '../shared/AppScreen';
 import { BytesTab } from './BytesTab';
+import { CopyRow } from './CopyRow';
 import { OperationsTab } from './OperationsTab';
 import { WriteTab } from './WriteTab';
 
@@ -51,10 +52,11 @@ export function InspectorScreen({ navigation, route }: RouteProps<'Inspector'>):
 
   const operationResult = evaluateOperation(operationForm, registerValue, layout);
   const writePreview = previewWrite(layout, registerValue, writeRequests);
+  const writePlan = tab === 'write' && layout.fields.some(isWritable) ? writePreview.plan : null;
   const resultValuesByTab: Record<Tab, bigint | null> = {
     operations: operationResult.status === 'valid' ? operationResult.value : null,
     bytes: evaluateBytesForm(bytesForm, layout.width).resultValue,
-    write: writePreview.plan?.stateAfter ?? null,
+    write: writePlan?.stateAfter ?? null,
   };
   const resultValue = resultValuesByTab[tab];
 
@@ -70,13 +72,16 @@ export function InspectorScreen({ navigation, route }: RouteProps<'Inspector'>):
       title="Inspector"
       subtitle={ownerName}
       footer={
-        <BottomBar>
-          <Button
-            label="Apply to canvas"
-            isExpanded
-            isDisabled={resultValue === null}
-            onPress={applyResult}
-          />
+        <BottomBar variant="panel">
+          {writePlan && (
+            <CopyRow
+              label="Safe value to write"
+              noun="value"
+              variant="monoLarge"
+              text={formatHex(writePlan.writeValue, layout.width)}
+            />
+          )}
+          <Button label="Apply to canvas" isDisabled={resultValue === null} onPress={applyResult} />
         </BottomBar>
       }
     >

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { InlineError } from '../../component/inputs/InlineError';
+import { WithError } from '../../component/inputs/InlineError';
 import { NumberField } from '../../component/inputs/NumberField';
 import { SegmentedControl, type Segment } from '../../component/inputs/SegmentedControl';
 import { Stepper } from '../../component/inputs/Stepper';
@@ -93,7 +93,7 @@ export function OperationsTab({
         />
       )}
       {isShiftOperator(form.operator) && (
-        <>
+        <WithError message={error}>
           <Stepper
             label="Shift"
             min={0}
@@ -102,8 +102,7 @@ export function OperationsTab({
             isInvalid={error !== undefined}
             onChangeText={(shiftText) => onChange({ ...form, shiftText })}
           />
-          <InlineError message={error} />
-        </>
+        </WithError>
       )}
       {form.operator === 'reset' && <ResetNotice layout={layout} />}
       <ValueChange

@@ -1,17 +1,17 @@
 import omit from 'lodash/omit';
 import type { ReactNode } from 'react';
 
-import { RowGroup } from '../../component/layout/Card';
+import { Card, RowGroup } from '../../component/layout/Card';
 import { Section } from '../../component/layout/Section';
 import { Notice } from '../../component/Notice';
-import { listWriteNotes } from '../../utils/inspector/describeWrite';
+import { formatWriteStatement, listWriteNotes } from '../../utils/inspector/describeWrite';
 import { isWritable, type WritePreview, type WriteRequests } from '../../utils/inspector/previewWrite';
 import { getValidFields } from '../../utils/layout/coverage';
 import { sortFields } from '../../utils/layout/sortFields';
 import type { Layout } from '../../utils/model/register';
+import { CopyRow } from './CopyRow';
 import { ValueChange } from './ValueChange';
 import { WriteFieldRow } from './WriteFieldRow';
-import { WritePlanCard } from './WritePlanCard';
 
 type WriteTabProps = {
   layout: Layout;
@@ -34,7 +34,16 @@ export function WriteTab({ layout, registerValue, requests, preview, onChange }:
 
   return (
     <>
-      {preview.plan && <WritePlanCard plan={preview.plan} width={layout.width} />}
+      {preview.plan && (
+        <Card>
+          <CopyRow
+            label="In C, safe for any value read"
+            noun="C statement"
+            variant="monoCaption"
+            text={formatWriteStatement(preview.plan, layout.width)}
+          />
+        </Card>
+      )}
       {listWriteNotes(preview, layout).map((note) => (
         <Notice key={note.title} {...note} />
       ))}

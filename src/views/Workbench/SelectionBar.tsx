@@ -7,7 +7,7 @@ import { IconButton } from '../../component/IconButton';
 import { BottomBar } from '../../component/layout/BottomBar';
 import { SPACING } from '../../component/theme/tokens';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { selectRegisterValue, selectWidth } from '../../redux/layout/layoutSelectors';
+import { selectLayout, selectRegisterValue } from '../../redux/layout/layoutSelectors';
 import { editBitRange } from '../../redux/layout/valueThunks';
 import type { BitRange } from '../../utils/bits/bitRange';
 import { extractFieldValue, getFieldMask, type RangeOperation } from '../../utils/bits/fieldMath';
@@ -17,7 +17,7 @@ import { formatFieldLabel } from '../../utils/layout/formatFieldLabel';
 import type { Field } from '../../utils/model/field';
 import { useAppNavigation } from '../navigation/routes';
 
-/** `field` is set when the selection was made by tapping a track. */
+/** `field` is set when the selection was made by tapping a track, which tells overlapping fields apart. */
 export type Selection = { bitRange: BitRange; field?: Field };
 
 type SelectionBarProps = { ownerId: string; selection: Selection; onClose: () => void };
@@ -34,10 +34,12 @@ function describeSelection({ bitRange: { lsb, msb }, field }: Selection): string
 }
 
 export function SelectionBar({ ownerId, selection, onClose }: SelectionBarProps): ReactNode {
-  const { bitRange, field } = selection;
+  const { bitRange } = selection;
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const width = useAppSelector((state) => selectWidth(state, ownerId));
+  const { width, fields } = useAppSelector((state) => selectLayout(state, ownerId));
+  const field =
+    selection.field ?? fields.find(({ lsb, msb }) => lsb === bitRange.lsb && msb === bitRange.msb);
   const selectedValue = useAppSelector((state) =>
     extractFieldValue(selectRegisterValue(state, ownerId), bitRange),
   );
@@ -47,7 +49,7 @@ export function SelectionBar({ ownerId, selection, onClose }: SelectionBarProps)
       <View style={styles.header}>
         <View style={styles.summary}>
           <AppText variant="bodyStrong" style={styles.title}>
-            {describeSelection(selection)}
+            {describeSelection({ bitRange, field })}
           </AppText>
           <AppText variant="monoSmall" color="textMuted" style={styles.title}>
             {`mask ${formatHex(getFieldMask(bitRange), width)} · value\u00A0${formatFieldValue(bitRange, selectedValue)}`}

@@ -8,7 +8,7 @@ import { Card, CARD_PADDING } from '../../../component/layout/Card';
 import { useMeasuredWidth } from '../../../component/layout/useMeasuredWidth';
 import { useTheme } from '../../../component/theme/ThemeProvider';
 import { SPACING } from '../../../component/theme/tokens';
-import { useAppSelector } from '../../../redux/hooks';
+import { useAppSelector, useAppStore } from '../../../redux/hooks';
 import { selectRegisterValue, selectWidth } from '../../../redux/layout/layoutSelectors';
 import { formatHex, formatLiteral, RADIX_NAMES, RADIXES, type Radix } from '../../../utils/bits/formatValue';
 import { useCopyText } from '../../shared/useCopyText';
@@ -23,7 +23,7 @@ const COPY_BUTTON_WIDTH = 28;
 export function ValueCard({ ownerId, controller }: ValueCardProps): ReactNode {
   const { colors } = useTheme();
   const copyText = useCopyText();
-  const registerValue = useAppSelector((state) => selectRegisterValue(state, ownerId));
+  const store = useAppStore();
   const width = useAppSelector((state) => selectWidth(state, ownerId));
   const [cardWidth, handleLayout] = useMeasuredWidth();
   const { session } = controller;
@@ -32,6 +32,7 @@ export function ValueCard({ ownerId, controller }: ValueCardProps): ReactNode {
   const activeColor = problem ? colors.error : colors.text;
 
   function copyValue(radix: Radix): void {
+    const registerValue = selectRegisterValue(store.getState(), ownerId);
     copyText(formatLiteral(registerValue, radix, width), `${RADIX_NAMES[radix]} value`);
   }
 
@@ -41,7 +42,7 @@ export function ValueCard({ ownerId, controller }: ValueCardProps): ReactNode {
         <ValueRow
           key={radix}
           radix={radix}
-          registerValue={registerValue}
+          ownerId={ownerId}
           width={width}
           rowWidth={cardWidth - 2 * CARD_INSET - (radix === 16 ? COPY_BUTTON_WIDTH : 0)}
           isActive={session?.radix === radix}

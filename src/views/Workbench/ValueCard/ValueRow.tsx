@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../../../component/AppText';
+import { createThemedStyles } from '../../../component/theme/createThemedStyles';
 import { Touchable } from '../../../component/Touchable';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectRegisterValue } from '../../../redux/layout/layoutSelectors';
 import {
   formatDigits,
   formatLiteral,
@@ -14,7 +17,7 @@ import { DigitGroups } from './DigitGroups';
 
 type ValueRowProps = {
   radix: Radix;
-  registerValue: bigint;
+  ownerId: string;
   width: number;
   rowWidth: number;
   isActive: boolean;
@@ -28,7 +31,7 @@ const LABEL_WIDTH = 34;
 
 export function ValueRow({
   radix,
-  registerValue,
+  ownerId,
   width,
   rowWidth,
   isActive,
@@ -36,6 +39,8 @@ export function ValueRow({
   onPress,
   onLongPress,
 }: ValueRowProps): ReactNode {
+  const styles = useStyles();
+  const registerValue = useAppSelector((state) => selectRegisterValue(state, ownerId));
   const digits = formatDigits(registerValue, radix, width);
   const spokenValue = radix === 16 ? formatLiteral(registerValue, radix, width) : digits;
   return (
@@ -60,13 +65,22 @@ export function ValueRow({
           {invalidText}
         </AppText>
       )}
+      {isActive && invalidText === null && <View style={styles.caret} />}
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', minHeight: 23 },
   hexRow: { minHeight: 38 },
   label: { width: LABEL_WIDTH },
   invalidText: { flex: 1 },
-});
+  caret: {
+    alignSelf: 'stretch',
+    width: 2,
+    marginLeft: -3,
+    marginVertical: 4,
+    borderRadius: 1,
+    backgroundColor: colors.text,
+  },
+}));
