@@ -6,7 +6,10 @@ test('workbench', { tag: '@main' }, async ({ app, page, touch, captureScreen }) 
   await captureScreen('workbench');
   await app.tap('Back');
   await app.tap('Thermal status');
-  await touch.drag(page.getByRole('switch', { name: 'Bit 3,' }), page.getByRole('switch', { name: 'Bit 2,' }));
+  await touch.drag(
+    page.getByRole('switch', { name: 'Bit 3,' }),
+    page.getByRole('switch', { name: 'Bit 2,' }),
+  );
   await captureScreen('workbench-selection');
 });
 
