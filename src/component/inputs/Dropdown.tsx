@@ -6,8 +6,10 @@ import DropDownPicker from 'react-native-dropdown-picker';
 import { Icon } from '../Icon';
 import { Section } from '../layout/Section';
 import { createThemedStyles } from '../theme/createThemedStyles';
+import { useTheme } from '../theme/ThemeProvider';
 import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/tokens';
 import { TEXT_VARIANTS } from '../theme/typography';
+import { useStableCallback } from '../useStableCallback';
 import { useInputStyles } from './useInputStyles';
 
 type DropdownProps<Value> = {
@@ -33,6 +35,9 @@ export function Dropdown<Value extends string>({
   const styles = useStyles();
   const inputStyles = useInputStyles();
   const [isOpen, setIsOpen] = useState(false);
+  const { isDark } = useTheme();
+  // The library's memoized rows keep the callback of their first render.
+  const handleChange = useStableCallback(onChange);
   const items = useMemo(() => [...options], [options]);
   const selectedLabel = options.find((option) => option.value === value)?.label ?? '';
   return (
@@ -44,13 +49,19 @@ export function Dropdown<Value extends string>({
         items={items}
         value={value}
         setValue={noop}
-        onSelectItem={(item) => item.value && onChange(item.value)}
+        onSelectItem={(item) => item.value && handleChange(item.value)}
+        theme={isDark ? 'DARK' : 'LIGHT'}
         listMode="SCROLLVIEW"
         dropDownDirection="BOTTOM"
         disableBorderRadius={false}
         maxHeight={options.length * MIN_TOUCH_SIZE + 2}
-        props={{ role: 'button', 'aria-label': `${label}, ${selectedLabel}`, 'aria-expanded': isOpen }}
-        itemProps={{ role: 'button' }}
+        // The library's TouchableOpacity does not pass `role` to its native view.
+        props={{
+          accessibilityRole: 'button',
+          'aria-label': `${label}, ${selectedLabel}`,
+          'aria-expanded': isOpen,
+        }}
+        itemProps={{ accessibilityRole: 'button' }}
         labelProps={LABEL_PROPS}
         ArrowDownIconComponent={ExpandIcon}
         ArrowUpIconComponent={CollapseIcon}

@@ -7,7 +7,7 @@ import { Section } from '../../component/layout/Section';
 import { createNextChoiceForm, type ChoiceForm } from '../../utils/forms/choicesForm';
 import { MAX_CHOICE_COUNT } from '../../utils/model/limits';
 import { formatCount } from '../../utils/text/formatCount';
-import { useStableCallback } from '../shared/useStableCallback';
+import { useStableCallback } from '../../component/useStableCallback';
 import { ChoiceRow } from './ChoiceRow';
 
 type ChoicesSectionProps = {

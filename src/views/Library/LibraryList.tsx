@@ -11,7 +11,7 @@ import { findMatchedFieldName } from '../../utils/library/searchEntries';
 import { isTemplate, type LayoutOwner } from '../../utils/model/layoutOwner';
 import { formatRelativeTime } from '../../utils/text/formatRelativeTime';
 import { useAppNavigation } from '../navigation/routes';
-import { useStableCallback } from '../shared/useStableCallback';
+import { useStableCallback } from '../../component/useStableCallback';
 import { LibraryCard } from './LibraryCard';
 import { useOwnerMenu } from './useOwnerMenu';
 

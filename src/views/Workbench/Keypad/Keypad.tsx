@@ -5,7 +5,7 @@ import { SegmentedControl } from '../../../component/inputs/SegmentedControl';
 import { CODE_INPUT_PROPS } from '../../../component/inputs/TextField';
 import { RADIX_LABELS, RADIXES } from '../../../utils/bits/formatValue';
 import { appendDigit, getEmptyEntryText } from '../../../utils/bits/valueEntry';
-import { useStableCallback } from '../../shared/useStableCallback';
+import { useStableCallback } from '../../../component/useStableCallback';
 import type { EntrySession, ValueEntryController } from '../useValueEntry';
 import { KeypadKey } from './KeypadKey';
 
