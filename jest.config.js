@@ -5,7 +5,6 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   'expo-checkbox',
   'immer',
-  'marked',
   'react-redux',
   'uuid',
 ];

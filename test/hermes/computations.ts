@@ -21,6 +21,7 @@ import { deriveSymbolPrefix } from '../../src/utils/model/symbolPrefix';
 import { parseScaledValue } from '../../src/utils/numberFormat/parseScaledValue';
 import { getScaledValue } from '../../src/utils/numberFormat/scaledValue';
 import { lexMarkdownBlock } from '../../src/utils/preview/lexMarkdownBlock';
+import { parsePreview } from '../../src/utils/preview/parsePreview';
 import { RECIPES } from '../../src/utils/recipes/recipes';
 import { runTaskSync } from '../../src/utils/tasks/runTask';
 import { analyzeTrace } from '../../src/utils/trace/analyzeTrace';
@@ -99,7 +100,10 @@ function* convertTraceToCsv(text) {
 }
 
 const COMPUTATIONS = {
-  'Markdown lexing': () => exportProjects('handoff').map(lexMarkdownBlock),
+  'Markdown lexing': () =>
+    exportProjects('handoff')
+      .flatMap((text) => parsePreview({ kind: 'handoff', text }).content.blocks)
+      .map(lexMarkdownBlock),
   'field extraction': () => VALUES.map((value) => BIT_RANGES.map((range) => extractFieldValue(value, range))),
   'field insertion': () =>
     VALUES.map((value) => BIT_RANGES.map((range) => insertFieldValue(value, range, ~value))),

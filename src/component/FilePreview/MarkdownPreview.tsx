@@ -74,9 +74,7 @@ function MarkdownElement({ node }: { node: MarkdownNode }): ReactNode {
 const MarkdownBlock = memo(function MarkdownBlock({ markdown }: { markdown: string }): ReactNode {
   return (
     <View style={useStyles().block}>
-      {lexMarkdownBlock(markdown).map((node, index) => (
-        <MarkdownElement key={index} node={node} />
-      ))}
+      <MarkdownElement node={lexMarkdownBlock(markdown)} />
     </View>
   );
 });

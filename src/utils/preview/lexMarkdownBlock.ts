@@ -1,4 +1,6 @@
-import { Lexer, type MarkedToken, type Token } from 'marked';
+import chunk from 'lodash/chunk';
+import once from 'lodash/once';
+import MarkdownIt, { type Token } from 'markdown-it';
 
 export type TextSpan = { text: string; style?: 'code' | 'strong' | 'emphasis' };
 
@@ -12,57 +14,56 @@ export type MarkdownNode =
   | { type: 'list'; items: MarkdownListItem[] }
   | { type: 'table'; titles: TextSpan[][]; rows: TextSpan[][][] };
 
-function convertToSpans(tokens: Token[], style?: TextSpan['style']): TextSpan[] {
-  return (tokens as MarkedToken[]).flatMap((token): TextSpan[] => {
-    switch (token.type) {
-      case 'checkbox':
-        return [];
-      case 'codespan':
-        return [{ text: token.text, style: 'code' }];
-      case 'strong':
-        return convertToSpans(token.tokens, 'strong');
-      case 'em':
-        return convertToSpans(token.tokens, 'emphasis');
-      case 'escape':
-        return [{ text: token.text, style }];
-      case 'text':
-        return token.tokens ? convertToSpans(token.tokens, style) : [{ text: token.text, style }];
-      default:
-        return [{ text: token.type === 'br' || token.raw === '<br>' ? '\n' : token.raw, style }];
-    }
-  });
-}
+const CHECKBOX_PATTERN = /^\[([ x])\] /;
+const STYLES_BY_TOKEN_TYPE: Record<string, TextSpan['style']> = {
+  strong_open: 'strong',
+  em_open: 'emphasis',
+};
 
-function convertToNode(token: MarkedToken): MarkdownNode {
-  const convertCell = ({ tokens }: { tokens: Token[] }): TextSpan[] => convertToSpans(tokens);
-  switch (token.type) {
-    case 'heading':
-      return { type: 'heading', depth: token.depth, spans: convertToSpans(token.tokens) };
-    case 'code':
-      return { type: 'code', text: token.text };
-    case 'list':
-      return {
-        type: 'list',
-        items: token.items.map(({ tokens, checked }) => ({
-          spans: convertToSpans(tokens),
-          isChecked: checked,
-        })),
-      };
-    case 'table':
-      return {
-        type: 'table',
-        titles: token.header.map(convertCell),
-        rows: token.rows.map((row) => row.map(convertCell)),
-      };
-    default:
-      return {
-        type: 'paragraph',
-        spans: convertToSpans(token.type === 'paragraph' ? token.tokens : [token]),
-      };
+// Not marked: React Native's Babel preset renumbers the backreferences of the patterns that it composes.
+const getParser = once(() => new MarkdownIt({ html: true }));
+
+function convertToSpans({ children }: Token): TextSpan[] {
+  const spans: TextSpan[] = [];
+  let style: TextSpan['style'];
+  for (const { type, tag, nesting, content } of children ?? []) {
+    if (nesting !== 0) style = STYLES_BY_TOKEN_TYPE[type];
+    else if (tag === 'br' || (type === 'html_inline' && content === '<br>')) spans.push({ text: '\n' });
+    else if (content !== '') spans.push({ text: content, style: type === 'code_inline' ? 'code' : style });
   }
+  return spans;
 }
 
-/** Syntax that no exporter writes, such as a link, stays visible as its source text. */
-export function lexMarkdownBlock(markdown: string): MarkdownNode[] {
-  return (Lexer.lex(markdown) as MarkedToken[]).filter(({ type }) => type !== 'space').map(convertToNode);
+function convertToListItem(token: Token): MarkdownListItem {
+  const spans = convertToSpans(token);
+  const mark = CHECKBOX_PATTERN.exec(token.content)?.[1];
+  if (mark === undefined) return { spans, isChecked: undefined };
+  const text = spans.shift()?.text.replace(CHECKBOX_PATTERN, '');
+  return { spans: text ? [{ text }, ...spans] : spans, isChecked: mark === 'x' };
+}
+
+/** `markdown` is one heading, paragraph, code fence, list or table. */
+export function lexMarkdownBlock(markdown: string): MarkdownNode {
+  const tokens = getParser().parse(markdown, {});
+  const [firstToken] = tokens;
+  const inlineTokens = tokens.filter(({ type }) => type === 'inline');
+  switch (firstToken?.type) {
+    case 'heading_open':
+      return {
+        type: 'heading',
+        depth: firstToken.markup.length,
+        spans: inlineTokens.flatMap(convertToSpans),
+      };
+    case 'fence':
+      return { type: 'code', text: firstToken.content.trimEnd() };
+    case 'bullet_list_open':
+      return { type: 'list', items: inlineTokens.map(convertToListItem) };
+    case 'table_open': {
+      const columnCount = tokens.filter(({ type }) => type === 'th_open').length;
+      const [titles = [], ...rows] = chunk(inlineTokens.map(convertToSpans), columnCount);
+      return { type: 'table', titles, rows };
+    }
+    default:
+      return { type: 'paragraph', spans: inlineTokens.flatMap(convertToSpans) };
+  }
 }

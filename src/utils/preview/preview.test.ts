@@ -53,7 +53,9 @@ test.each([
   ['.h', '#define A1 0x7UL /* if */', ['keyword #define', 'number 0x7UL', 'comment /* if */']],
   ['.h', ' * return 1', ['comment  * return 1']],
   ['.rs', 'pub const A: u8 = 4;', ['keyword pub', 'keyword const', 'number 4']],
-  ['.py', '    """Return A."""', ['string """Return A."""']],
+  ['.py', '    """Return A."""', ['string     """Return A."""']],
+  ['.py', 'Line 2 of a docstring', ['string Line 2 of a docstring']],
+  ['.py', 'A = 0x1  # a', ['number 0x1', 'comment # a']],
   ['.svd', '<size>16</size>', ['keyword <size', 'keyword >', 'number 16', 'keyword </size', 'keyword >']],
   ['.txt', '#define 1', []],
 ])('highlightLine tokenizes the %s line %j without changing its text', (extension, line, expected) => {
@@ -65,13 +67,13 @@ test.each([
 
 describe('lexMarkdownBlock', () => {
   test('resolves escapes and line breaks in a table cell', () => {
-    const [{ rows }] = lexMarkdownBlock('| A |\n| - |\n| \\<b\\> \\| \\&amp;<br>x |');
+    const { rows } = lexMarkdownBlock('| A |\n| - |\n| \\<b\\> \\| \\&amp;<br>x |');
 
     expect(rows[0][0].map(({ text }) => text).join('')).toBe('<b> | &amp;\nx');
   });
 
   test('reads the state of checklist items', () => {
-    expect(lexMarkdownBlock('- [x] `EN`\n- [ ] **Fail**')[0].items).toEqual([
+    expect(lexMarkdownBlock('- [x] `EN`\n- [ ] **Fail**').items).toEqual([
       { isChecked: true, spans: [{ text: 'EN', style: 'code' }] },
       { isChecked: false, spans: [{ text: 'Fail', style: 'strong' }] },
     ]);

@@ -33,6 +33,7 @@ test('a register without fields has no empty fields element', async () => {
 });
 
 test.each([
+  ['RSVD', { access: 'read-only', description: 'Reserved.' }],
   ['WO', { access: 'write-only' }],
   ['RC', { access: 'read-only', readAction: 'clear' }],
   ['W0C', { access: 'read-write', modifiedWriteValues: 'zeroToClear' }],

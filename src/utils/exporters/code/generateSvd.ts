@@ -31,6 +31,9 @@ const SVD_ACCESS: Record<Access, SvdAccess> = {
   RSVD: { access: 'read-only' },
 };
 
+/** Starts the description of a reserved field, which is otherwise indistinguishable from a read-only one. */
+const RESERVED_MARKER = 'Reserved.';
+
 const DEVICE_START_TAG =
   '<device schemaVersion="1.3" xmlns:xs="http://www.w3.org/2001/XMLSchema-instance" ' +
   'xs:noNamespaceSchemaLocation="CMSIS-SVD.xsd">';
@@ -53,7 +56,8 @@ function createChoiceElement({ identifier, label, value }: NamedChoice): SvdElem
 }
 
 function describeField(field: Field): string {
-  const description = field.description || (isReserved(field) ? 'Reserved.' : '');
+  const isMarkerMissing = isReserved(field) && !field.description.startsWith(RESERVED_MARKER);
+  const description = isMarkerMissing ? `${RESERVED_MARKER} ${field.description}` : field.description;
   return field.numberFormat ? `${description} (${describeNumberFormat(field.numberFormat)})` : description;
 }
 

@@ -9,7 +9,8 @@ import { appendSvgRow, BIT_WIDTH, ROW_X } from './appendSvgRow';
 import { createDiagramRows, wrapLabel } from './diagramRows';
 import { CHARACTER_WIDTH, drawText, FONT_SIZE, SVG_COLORS } from './svgElements';
 
-const MAX_BITS_PER_ROW = 16;
+const MIN_BITS_PER_ROW = 8;
+const MAX_ROW_COUNT = 4;
 const MARGIN = 20;
 const ROW_GAP = 8;
 const TITLE_FONT_SIZE = 18;
@@ -52,7 +53,7 @@ function createNotes(register: Register): Paragraph[] {
 }
 
 export function generateSvgDiagram(register: Register): string {
-  const bitsPerRow = Math.min(register.width, MAX_BITS_PER_ROW);
+  const bitsPerRow = Math.max(MIN_BITS_PER_ROW, register.width / MAX_ROW_COUNT);
   const width = ROW_X + bitsPerRow * BIT_WIDTH + MARGIN;
   const textWidth = width - 2 * MARGIN;
   const title = { text: register.name, color: SVG_COLORS.ink, fontSize: TITLE_FONT_SIZE };
