@@ -5,7 +5,7 @@ import { quoteText } from '../shortenText';
 /** Space-separated spellings, in lower case and without punctuation. */
 type Spellings = Partial<Record<Access, string>>;
 
-export type AccessMatch = { access: Access; isExact: boolean };
+type AccessMatch = { access: Access; isExact: boolean };
 
 const EXACT_SPELLINGS: Spellings = {
   RW: 'rw wr readwrite readandwrite rdwr',

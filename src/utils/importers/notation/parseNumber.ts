@@ -3,7 +3,7 @@ import type { Radix } from '../../bits/formatValue';
 /** One way to read a number. "10" has three readings; "0x10" has one. */
 export type NumberReading = { radix: Radix; value: bigint };
 
-export type ParsedNumber = { readings: NumberReading[]; hasExplicitRadix: boolean };
+type ParsedNumber = { readings: NumberReading[]; hasExplicitRadix: boolean };
 
 type Notation = { radix: Radix; pattern: RegExp };
 

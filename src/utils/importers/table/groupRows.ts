@@ -1,4 +1,5 @@
 import { getFieldMask } from '../../bits/fieldMath';
+import { MAX_FIELD_COUNT } from '../../model/limits';
 import type { Task } from '../../tasks/runTask';
 import { scaleProgress, visitItems } from '../../tasks/taskSteps';
 import type { RawAdjustment } from '../rawRegister';
@@ -73,7 +74,7 @@ export function* groupRows(
   function addRow(row: TableRow, caption: Caption): void {
     register = findRegister(row, caption);
     if (row === register.firstRow && isRegisterRow(row)) return;
-    const position = readRowPosition(row, maskColumn);
+    const position = register.fieldRows.length < MAX_FIELD_COUNT ? readRowPosition(row, maskColumn) : { skipReason: `a layout holds at most ${MAX_FIELD_COUNT} fields` };
     if ('skipReason' in position) {
       const message = `Row ${row.rowNumber} skipped: ${position.skipReason}.`;
       register.adjustments.push({ fieldName: row.cells.name ?? '', message });

@@ -1,7 +1,7 @@
 import { getMaxValue, truncateValue } from '../../../bits/fieldMath';
 import { createSyntaxError, ExpressionError } from './ExpressionError';
 
-export type IntegerType = { bitCount: number; isSigned: boolean };
+type IntegerType = { bitCount: number; isSigned: boolean };
 
 /** `value` is always within the range of `type`. */
 export type CInteger = { value: bigint; type: IntegerType };

@@ -21,6 +21,11 @@ export type ExpressionNode =
 /** A number, or the parenthesized type name of a cast. */
 const C_TOKEN_PATTERN = /(\d[\w.']*)|\(([\w\s]+(?:\*\s*(?:const\s*)?)?)\)/y;
 
+/** A typedef such as `reg_t` has an unknown size, which matters only to a complement or a negation. */
+function isTypeName(text: string, expression: string): boolean {
+  return text.includes('*') || parseIntegerType(text) !== null || (text.trimEnd().endsWith('_t') && !/[~-]/.test(expression));
+}
+
 /** Teaches jsep the two parts of C that JavaScript lacks. */
 function parseCToken(this: jsep.HookScope, result: { node?: jsep.Expression }): void {
   C_TOKEN_PATTERN.lastIndex = this.index;
@@ -32,7 +37,7 @@ function parseCToken(this: jsep.HookScope, result: { node?: jsep.Expression }): 
   if (literal) {
     this.index += match[0].length;
     result.node = { type: 'IntegerLiteral', literal: literal.replace(/'/g, '') };
-  } else if (typeName.includes('*') || parseIntegerType(typeName)) {
+  } else if (isTypeName(typeName, this.expr)) {
     this.index += match[0].length;
     const argument = this.gobbleToken() || this.throwError('Expected an operand after the cast');
     result.node = { type: 'CastExpression', typeName, argument };

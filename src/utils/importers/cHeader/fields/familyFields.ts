@@ -4,7 +4,7 @@ import type { Constant } from '../evaluateConstants';
 import { findLongestPrefix, getLastWord, removeLastWord } from '../macroNames';
 import { containsMask } from '../masks';
 import { resolveFamilyMask } from './familyMask';
-import { assignRoles, ROLE_SUFFIXES, type Family } from './familyRoles';
+import { assignRoles, findDoubtfulPosition, ROLE_SUFFIXES, type Family } from './familyRoles';
 import { createHeaderField, getConstantMask, markMacrosAsUsed, type HeaderField } from './headerField';
 import { isLoneFieldMask } from './loneMasks';
 
@@ -12,7 +12,10 @@ function createFamilyField(stem: string, family: Family, constants: readonly Con
   const { position, mask, width, msb } = assignRoles(family);
   if (!position) {
     if (!mask || !isLoneFieldMask(mask, stem, constants)) return null;
-    return createHeaderField('family', stem, [mask], getConstantMask(mask));
+    const field = createHeaderField('family', stem, [mask], getConstantMask(mask));
+    const doubtfulName = findDoubtfulPosition(family, mask)?.macro.name;
+    if (doubtfulName) field.adjustmentMessages.push(`${doubtfulName} isn’t read as its bit position.`);
+    return field;
   }
   const definitions: HeaderField['definitions'] = mask ? [mask, position] : [position];
   if (width) definitions.push(width);
@@ -57,6 +60,15 @@ export function* collectFamilyFields(constants: readonly Constant[]): Task<Map<s
     family.set('', constant);
   }
 
+  /** `EN_BIT_POS` is the position of `EN_MASK`, unless it has its own family, as `STOP_BIT_POS` may. */
+  function mergeBitPosition([stem, family]: [string, Family]): void {
+    const parentFamily = stem.endsWith('_BIT') && family.size === 1 ? families.get(removeLastWord(stem)) : undefined;
+    const position = parentFamily && (family.get('POS') ?? family.get('SHIFT') ?? family.get('OFFSET'));
+    if (!position || assignRoles(parentFamily).position) return;
+    parentFamily.set('BITPOS', position);
+    family.clear();
+  }
+
   function addField([stem, family]: [string, Family]): void {
     const field = createFamilyField(stem, family, constants);
     if (!field) return;
@@ -77,7 +89,9 @@ export function* collectFamilyFields(constants: readonly Constant[]): Task<Map<s
 
   yield* scaleProgress(visitItems(constants, addRoleMacro), 0, 0.3);
   yield* scaleProgress(visitItems(constants, addStemMacro), 0.3, 0.4);
-  yield* scaleProgress(visitItems(Array.from(families), addField), 0.4, 0.9);
+  const familyEntries = Array.from(families);
+ yield* scaleProgress(visitItems(familyEntries, mergeBitPosition), 0.4, 0.45);
+ yield* scaleProgress(visitItems(familyEntries, addField), 0.45, 0.9);
   yield* scaleProgress(visitItems(Array.from(fieldsByStem.values()), removeRegisterMask), 0.9, 1);
   return fieldsByStem;
 }

@@ -9,7 +9,7 @@ export type Family = Map<string, Constant>;
 // Each list is in order of precedence. A weak suffix is also a common last word of a field, choice or
 // address, so it counts only beside a macro in another role.
 const POSITION_SUFFIXES = ['POS', 'SHIFT', 'SHFT', 'SFT', 'POSN', 'POSITION', 'BITPOS', 'BP', 'GP'];
-const WEAK_POSITION_SUFFIXES = ['S', 'LSB', 'OFS', 'OFFSET', 'BIT'];
+const WEAK_POSITION_SUFFIXES = ['S', 'SH', 'LSB', 'OFS', 'OFFSET', 'BIT', 'OFF', 'START'];
 const MASK_SUFFIXES = ['MSK', 'M', 'MASK', 'BMSK', 'BITMASK', 'BM', 'GM'];
 const WEAK_MASK_SUFFIXES = ['V', 'BITS'];
 const WIDTH_SUFFIXES = ['WIDTH', 'W'];
@@ -41,6 +41,30 @@ function isBitCount({ value, notation }: Constant): boolean {
   return value !== null && value <= MAX_REGISTER_WIDTH && notation === 'decimal';
 }
 
+/** Alone, `CTRL_SHIFT BIT(3)` is a flag and `GAIN_SHIFT 0x10` is an address. */
+function findStrongPosition(family: Family, mask: Constant | undefined): Constant | undefined {
+  return findRole(family, POSITION_SUFFIXES, ({ name, notation, macro }) => {
+    if (notation === 'decimal' || name.endsWith('_Pos')) return true;
+    return notation === 'hex' ? family.size > 1 : mask !== undefined && !/BIT|GENMASK/.test(macro.body);
+  });
+}
+
+function findWeakPosition(family: Family, mask: Constant | undefined): Constant | undefined {
+  return findRole(family, WEAK_POSITION_SUFFIXES, (constant, suffix) => {
+    const { value, notation } = constant;
+    // These two are choices, unless the mask cannot hold their value.
+    if (suffix === 'OFF' || suffix === 'START') return isBitCount(constant) && (value ?? 0n) > (mask?.value ?? value ?? 0n);
+    if (suffix === 'OFFSET' || suffix === 'BIT' || !(mask ?? family.get('V'))) return isBitCount(constant);
+    return notation !== 'shift' && (value === null || value <= MAX_REGISTER_WIDTH);
+  });
+}
+
+/** Returns a macro that would shift a lone mask if it were read as its position. */
+export function findDoubtfulPosition(family: Family, { value: mask }: Constant): Constant | undefined {
+  if (mask === null || getLowestBit(mask) !== 1n) return undefined;
+  return findRole(family, WEAK_POSITION_SUFFIXES, ({ value, notation }) => notation !== 'shift' && (value === null || (value > 0n && value < MAX_REGISTER_WIDTH)));
+}
+
 /** `CTRL_EN`, defined as `1 << CTRL_EN_SHIFT`, is the mask of its own family. */
 function findWeakMask(family: Family, { value: lsb }: Constant): Constant | undefined {
   if (lsb === null || lsb >= MAX_REGISTER_WIDTH) return undefined;
@@ -70,12 +94,8 @@ export function assignRoles(family: Family): FamilyRoles {
     MASK_SUFFIXES,
     ({ notation }) => notation !== 'address' && notation !== 'pointer',
   );
-  const strongPosition = findRole(
-    family,
-    POSITION_SUFFIXES,
-    ({ notation }) => notation === 'decimal' || (notation === 'hex' && family.size > 1),
-  );
-  const position = strongPosition ?? findRole(family, WEAK_POSITION_SUFFIXES, isBitCount);
+  const strongPosition = findStrongPosition(family, strongMask);
+  const position = strongPosition ?? findWeakPosition(family, strongMask);
   if (!position) return { mask: strongMask };
 
   const mask = strongMask?.failure === null ? strongMask : (findWeakMask(family, position) ?? strongMask);

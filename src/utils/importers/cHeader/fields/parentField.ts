@@ -13,11 +13,12 @@ function isPositionedValue({ notation, macro }: Constant): boolean {
 }
 
 /** A member's value lies within the mask, either as it is written or after a shift to the field's position. */
-function hasMemberValue(constant: Constant, { mask }: HeaderField): boolean {
+function hasMemberValue(constant: Constant, { mask, definitions }: HeaderField): boolean {
   const { value, notation } = constant;
   if (notation === 'pointer' || notation === 'address') return false;
   if (value === null) return notation !== 'shift';
-  if (containsMask(mask, value)) return true;
+  // The bits of a skipped field are not fields either.
+  if (containsMask(mask || (definitions[0].value ?? 0n), value)) return true;
   return mask !== 0n && !isPositionedValue(constant) && containsMask(mask, value * getLowestBit(mask));
 }
 

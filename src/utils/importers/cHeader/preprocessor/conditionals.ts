@@ -10,7 +10,7 @@ import { expandMacros, type FindMacro } from './expandMacros';
  * - `optional`: it takes the branch in another configuration.
  * - `dead`: it never takes the branch, as with `#if 0`.
  */
-export type BranchState = 'default' | 'optional' | 'dead';
+type BranchState = 'default' | 'optional' | 'dead';
 
 /** An `#if` whose `#endif` has not been reached. */
 export type Conditional = {

@@ -5,7 +5,7 @@ import { parseMacroDefinition, type Macro, type MacroDefinition } from './macro'
 import { readSourceLines, type SourceLine } from './readSourceLines';
 import { createTruncatedHeaderError } from './truncatedHeaderError';
 
-export type Header = {
+type Header = {
   /** In source order. Enumerators are included. */
   macros: Map<string, Macro>;
   /** Every line of code that is not a `#define`. */

@@ -3,6 +3,7 @@ import { isAlias, type Constant } from '../evaluateConstants';
 import { parseIntegerType } from '../expression/integerTypes';
 import { hasPrefix } from '../macroNames';
 import { isContiguousMask } from '../masks';
+import { findHeading } from './headings';
 import type { RegisterFacts } from './registerFacts';
 
 const ADDRESS_SUFFIX_PATTERN = /_(?:REG_)?(?:OFFSET|OFFS|OFST|OFS|ADDR)$|_(?:ADDRESS|REG)$/;
@@ -30,6 +31,7 @@ export function isExplicitAddress(constant: Constant, constants: readonly Consta
   if (notation === 'pointer' || notation === 'address') return true;
   if (!ADDRESS_SUFFIX_PATTERN.test(name)) return name.includes('_O_');
   if (/int\d+_t/.test(macro.body) && isContiguousMask(value ?? 0n)) return false;
+  if (findHeading(macro.precedingComments)) return true;
   const previousName = constants[index - 1]?.name ?? '';
   return !hasPrefix(previousName, getRegisterName(constant)) || ADDRESS_SUFFIX_PATTERN.test(previousName);
 }

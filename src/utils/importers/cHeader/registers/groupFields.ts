@@ -51,6 +51,11 @@ function splitAtOverlaps(fields: readonly HeaderField[]): HeaderField[][] {
   return parts;
 }
 
+/** Only names of the form PERIPHERAL_REGISTER_FIELD, or shorter, leave no doubt. */
+function hasOtherSplit(prefix: string, fields: readonly HeaderField[]): boolean {
+  return prefix !== '' && (prefix.split('_').length > 2 || fields.some(({ name }) => name.includes('_')));
+}
+
 function addInferredGroup(context: GroupingContext, { prefix, fields }: PrefixGroup): void {
   const isPeripheralPrefix = !prefix.includes('_') && !isRegisterWord(prefix) && hasOverlap(fields);
   const parts = isPeripheralPrefix ? splitAtOverlaps(fields) : [fields];
@@ -65,7 +70,7 @@ function addInferredGroup(context: GroupingContext, { prefix, fields }: PrefixGr
         group,
         'The header doesn’t name its registers. A new one starts where bits repeat.',
       );
-    } else if (prefix !== '' && part.some(({ name }) => name.includes('_'))) {
+    } else if (hasOtherSplit(prefix, part)) {
       reportGroupAdjustment(group, 'Named by the prefix that its macros share: the header doesn’t name it.');
     }
   });

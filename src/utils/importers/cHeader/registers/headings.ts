@@ -31,7 +31,7 @@ const IDENTIFIER_PATTERNS = [
 const MICROCHIP_PATTERN =
   /^(\w+) : \((\w+) Offset: (?:(0x[\dA-Fa-f]+)|[^)]*)\)(?: \((R?[ /]+W?) *(\d+)\))? *(.*)/;
 const PROSE_PATTERN =
-  /^(?!Bits? \d).*\bregister(?: (?:bits|fields|bit fields|definitions?))*[ .:]*(?:\([^)]*\))?$/i;
+  /^(?!Bits? \d|\w+ the ).*\bregister(?: (?:bits|fields|bit fields|definitions?))*[ .:]*(?:\([^)]*\))?$/i;
 const GENERATED_TITLE_PATTERN = /^(.*): (\d+)-bit register(?: of (.*?))??(?: at 0x[\dA-F]+)?\.$/;
 
 function parseGeneratedHeading(lines: string[]): Heading | null {

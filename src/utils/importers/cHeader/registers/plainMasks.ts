@@ -24,6 +24,8 @@ const NON_REGISTER_PREFIX_PATTERN = /(?:^|_)(?:REG|ADDR|CMD)$/;
 /** The share of a declared register's numbers that must be valid masks. The rest are usually choices. */
 const MIN_VALID_MASK_RATIO = 0.5;
 
+const PLAIN_MASKS_MESSAGE = 'Plain numbers are read as masks: they share its prefix and don’t overlap.';
+
 function isCandidate(constant: Constant, constants: readonly Constant[]): boolean {
   if (constant.isUsed || constant.value === null || NON_MASK_NAME_PATTERN.test(constant.name)) return false;
   if (isExplicitAddress(constant, constants) || constant.macro.body.includes('|')) return false;
@@ -61,7 +63,11 @@ function addCertainMasks(context: GroupingContext, prefixGroup: PrefixGroup): vo
   const validFields = new Set(selectValidMasks(context, prefixGroup));
   const isNonContiguous = ({ mask, definitions }: HeaderField): boolean => mask !== definitions[0].value;
   const fields = prefixGroup.fields.filter((field) => validFields.has(field) || isNonContiguous(field));
-  if (fields.length > 0) addToGroup(context, { prefix: prefixGroup.prefix, fields });
+  if (fields.length === 0) return;
+
+  const group = addToGroup(context, { prefix: prefixGroup.prefix, fields });
+  // Beside fields that have role suffixes, a plain number may be something else.
+  if (group.fields.length > fields.length) reportGroupAdjustment(group, PLAIN_MASKS_MESSAGE);
 }
 
 function addProbableMasks(context: GroupingContext, prefixGroup: PrefixGroup, minValidRatio: number): void {
@@ -71,7 +77,7 @@ function addProbableMasks(context: GroupingContext, prefixGroup: PrefixGroup, mi
   if (!(hasOtherFields || hasFlags) || fields.length < prefixGroup.fields.length * minValidRatio) return;
 
   const group = addToGroup(context, { prefix: prefixGroup.prefix, fields });
-  reportGroupAdjustment(group, 'Plain numbers are read as masks: they share its prefix and don’t overlap.');
+  reportGroupAdjustment(group, PLAIN_MASKS_MESSAGE);
 }
 
 /** Adds the fields that are written as a plain number, or as an alias of another register's field. */

@@ -1,7 +1,7 @@
 import { createBitRange, type BitRange } from '../../../bits/bitRange';
 import { MAX_REGISTER_WIDTH } from '../../../model/limits';
 import { parseBitsCell } from '../parseBitsCell';
-import { isColumnTitle, parseTableHeader, type TableHeader } from '../tableColumns';
+import { isColumnTitle, parseTableHeader, type Column, type TableHeader } from '../tableColumns';
 import type { TableCells } from '../tableSections';
 import { matchCell } from './matchCell';
 
@@ -53,6 +53,13 @@ function getEvidence({ bits = '', name = '', access, description }: TableCells):
   return hasIdentifier ? 'identifier' : 'word';
 }
 
+/** A name can have spaces where the titles show that an access cell ends it. */
+function matchSpacedName(text: string, column: Column, header: TableHeader): string | undefined {
+  const { columns } = header;
+  if (column !== 'name' || header === DEFAULT_HEADER || columns[columns.indexOf(column) + 1] !== 'access') return undefined;
+  return /^[A-Z]\w*(?: [A-Z\d]\w*){0,3}?(?= (?:R\/W\w*|R[WO]?|WO)(?: |$))/.exec(text)?.[0];
+}
+
 /** Reads the cells that come before the description. The rest of `line` is the description. */
 export function parseRowStart(line: string, header: TableHeader): RowStart | null {
   if (CHOICE_PATTERN.test(line)) return null;
@@ -61,7 +68,7 @@ export function parseRowStart(line: string, header: TableHeader): RowStart | nul
   for (const column of header.columns) {
     if (column === 'description') break;
     if (column === null || cells[column] !== undefined) continue;
-    const cell = matchCell(rest, column, header !== DEFAULT_HEADER || /\w/.test(cells.access ?? ''));
+    const cell = matchSpacedName(rest, column, header) ?? matchCell(rest, column, header !== DEFAULT_HEADER || /\w/.test(cells.access ?? ''));
     if (cell === undefined) {
       if (column === 'bits' || column === 'lsb') return null;
       continue;

@@ -92,3 +92,8 @@ test('a line that may be a field is listed if it is read as a description', () =
     'Row 3 starts like a field, but is read as part of this description.',
   ]);
 });
+
+test('a name can have spaces before an access cell', () => {
+  const result = parseFieldTable('Bits Name Access Reset\n7:4 MODE SEL R/W 0x3');
+  expect(getField(result, 'MODE_SEL').resetValue).toBe('0x3');
+});
