@@ -16,10 +16,10 @@ describe('field bits', () => {
     ['a shifted mask', ['CTRL_MODE_SHIFT 4', 'CTRL_MODE_MASK 0x70']],
     ['an unshifted mask', ['CTRL_MODE_SHIFT 4', 'CTRL_MODE_MASK 0x7']],
     ['a position in hex', ['CTRL_MODE_LSB (0x4)', 'CTRL_MODE_MASK 0x7']],
-['a computed position', ['CTRL_MODE_SHIFT (0x2 + 2)', 'CTRL_MODE_MASK 0x7']],
-['a two-word position suffix', ['CTRL_MODE_BIT_POS 4', 'CTRL_MODE_MASK 0x7']],
-['a cast to a typedef', ['CTRL_MODE_MASK ((reg_t)7 << 4)']],
-['a mask alone', ['CTRL_MODE_MASK 0x70']],
+    ['a computed position', ['CTRL_MODE_SHIFT (0x2 + 2)', 'CTRL_MODE_MASK 0x7']],
+    ['a two-word position suffix', ['CTRL_MODE_BIT_POS 4', 'CTRL_MODE_MASK 0x7']],
+    ['a cast to a typedef', ['CTRL_MODE_MASK ((reg_t)7 << 4)']],
+    ['a mask alone', ['CTRL_MODE_MASK 0x70']],
     ['an octal mask', ['CTRL_MODE_MASK 0160']],
     ['a shift expression', ['CTRL_MODE (7 << 4)']],
     ['an offset and a width', ['CTRL_MODE_OFFSET 4', 'CTRL_MODE_WIDTH 3']],
@@ -32,8 +32,14 @@ describe('field bits', () => {
   });
 
   test.each([
-    [['CTRL_BAD_S OTHER', 'CTRL_BAD_M 0x3'], 'Skipped: CTRL_BAD_S needs OTHER, which this text doesn’t define.'],
-[['CTRL_BAD_MASK 0x50', 'CTRL_BAD_0 (1 << 4)', 'CTRL_BAD_1 (1 << 6)'], 'Skipped: its mask 0x50 is not contiguous.'],
+    [
+      ['CTRL_BAD_S OTHER', 'CTRL_BAD_M 0x3'],
+      'Skipped: CTRL_BAD_S needs OTHER, which this text doesn’t define.',
+    ],
+    [
+      ['CTRL_BAD_MASK 0x50', 'CTRL_BAD_0 (1 << 4)', 'CTRL_BAD_1 (1 << 6)'],
+      'Skipped: its mask 0x50 is not contiguous.',
+    ],
     [['CTRL_BAD GENMASK(2, 5)'], 'Skipped: its mask is 0.'],
     [['CTRL_BAD BIT(OTHER)'], 'Skipped: CTRL_BAD needs OTHER, which this text doesn’t define.'],
     [['CTRL_BAD_MASK (1 << 4000000)'], 'Skipped: CTRL_BAD_MASK shifts a 32-bit value by 4000000.'],
@@ -48,7 +54,7 @@ describe('field bits', () => {
 
   test.each([
     [['CTRL_X_MASK 0x3', 'CTRL_X_OFF 2'], 'X[1:0]', 'CTRL_X_OFF isn’t read as its bit position.'],
-[['CTRL_X_SHIFT 4'], 'X[4]', 'Imported as one bit: no mask or width is given.'],
+    [['CTRL_X_SHIFT 4'], 'X[4]', 'Imported as one bit: no mask or width is given.'],
     [
       ['CTRL_X_SHIFT 2', 'CTRL_X_MASK 0x30'],
       'X[5:4]',

@@ -74,7 +74,10 @@ export function* groupRows(
   function addRow(row: TableRow, caption: Caption): void {
     register = findRegister(row, caption);
     if (row === register.firstRow && isRegisterRow(row)) return;
-    const position = register.fieldRows.length < MAX_FIELD_COUNT ? readRowPosition(row, maskColumn) : { skipReason: `a layout holds at most ${MAX_FIELD_COUNT} fields` };
+    const position =
+      register.fieldRows.length < MAX_FIELD_COUNT
+        ? readRowPosition(row, maskColumn)
+        : { skipReason: `a layout holds at most ${MAX_FIELD_COUNT} fields` };
     if ('skipReason' in position) {
       const message = `Row ${row.rowNumber} skipped: ${position.skipReason}.`;
       register.adjustments.push({ fieldName: row.cells.name ?? '', message });

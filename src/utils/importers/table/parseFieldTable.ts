@@ -14,13 +14,13 @@ import { createNumberColumn } from './numberColumns';
 import { readTableSections } from './readers/readTableSections';
 import type { TableAnswers, TableQuestion } from './tableQuestions';
 
-type TableOptions = {
+export type TableOptions = {
   answers?: TableAnswers;
   /** For a register that the table does not name. */
   defaultRegisterName?: string;
 };
 
-type TableImportResult = ImportResult & {
+export type TableImportResult = ImportResult & {
   /**
    * The questions that `answers` leaves open. Until they are answered, an ambiguous number is skipped and bit 0
    * is the least significant bit; both are listed as adjustments.

@@ -23,7 +23,11 @@ const C_TOKEN_PATTERN = /(\d[\w.']*)|\(([\w\s]+(?:\*\s*(?:const\s*)?)?)\)/y;
 
 /** A typedef such as `reg_t` has an unknown size, which matters only to a complement or a negation. */
 function isTypeName(text: string, expression: string): boolean {
-  return text.includes('*') || parseIntegerType(text) !== null || (text.trimEnd().endsWith('_t') && !/[~-]/.test(expression));
+  return (
+    text.includes('*') ||
+    parseIntegerType(text) !== null ||
+    (text.trimEnd().endsWith('_t') && !/[~-]/.test(expression))
+  );
 }
 
 /** Teaches jsep the two parts of C that JavaScript lacks. */

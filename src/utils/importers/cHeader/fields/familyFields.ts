@@ -62,7 +62,8 @@ export function* collectFamilyFields(constants: readonly Constant[]): Task<Map<s
 
   /** `EN_BIT_POS` is the position of `EN_MASK`, unless it has its own family, as `STOP_BIT_POS` may. */
   function mergeBitPosition([stem, family]: [string, Family]): void {
-    const parentFamily = stem.endsWith('_BIT') && family.size === 1 ? families.get(removeLastWord(stem)) : undefined;
+    const parentFamily =
+      stem.endsWith('_BIT') && family.size === 1 ? families.get(removeLastWord(stem)) : undefined;
     const position = parentFamily && (family.get('POS') ?? family.get('SHIFT') ?? family.get('OFFSET'));
     if (!position || assignRoles(parentFamily).position) return;
     parentFamily.set('BITPOS', position);
@@ -90,8 +91,8 @@ export function* collectFamilyFields(constants: readonly Constant[]): Task<Map<s
   yield* scaleProgress(visitItems(constants, addRoleMacro), 0, 0.3);
   yield* scaleProgress(visitItems(constants, addStemMacro), 0.3, 0.4);
   const familyEntries = Array.from(families);
- yield* scaleProgress(visitItems(familyEntries, mergeBitPosition), 0.4, 0.45);
- yield* scaleProgress(visitItems(familyEntries, addField), 0.45, 0.9);
+  yield* scaleProgress(visitItems(familyEntries, mergeBitPosition), 0.4, 0.45);
+  yield* scaleProgress(visitItems(familyEntries, addField), 0.45, 0.9);
   yield* scaleProgress(visitItems(Array.from(fieldsByStem.values()), removeRegisterMask), 0.9, 1);
   return fieldsByStem;
 }

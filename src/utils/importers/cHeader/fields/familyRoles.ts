@@ -53,7 +53,8 @@ function findWeakPosition(family: Family, mask: Constant | undefined): Constant 
   return findRole(family, WEAK_POSITION_SUFFIXES, (constant, suffix) => {
     const { value, notation } = constant;
     // These two are choices, unless the mask cannot hold their value.
-    if (suffix === 'OFF' || suffix === 'START') return isBitCount(constant) && (value ?? 0n) > (mask?.value ?? value ?? 0n);
+    if (suffix === 'OFF' || suffix === 'START')
+      return isBitCount(constant) && (value ?? 0n) > (mask?.value ?? value ?? 0n);
     if (suffix === 'OFFSET' || suffix === 'BIT' || !(mask ?? family.get('V'))) return isBitCount(constant);
     return notation !== 'shift' && (value === null || value <= MAX_REGISTER_WIDTH);
   });
@@ -62,7 +63,12 @@ function findWeakPosition(family: Family, mask: Constant | undefined): Constant 
 /** Returns a macro that would shift a lone mask if it were read as its position. */
 export function findDoubtfulPosition(family: Family, { value: mask }: Constant): Constant | undefined {
   if (mask === null || getLowestBit(mask) !== 1n) return undefined;
-  return findRole(family, WEAK_POSITION_SUFFIXES, ({ value, notation }) => notation !== 'shift' && (value === null || (value > 0n && value < MAX_REGISTER_WIDTH)));
+  return findRole(
+    family,
+    WEAK_POSITION_SUFFIXES,
+    ({ value, notation }) =>
+      notation !== 'shift' && (value === null || (value > 0n && value < MAX_REGISTER_WIDTH)),
+  );
 }
 
 /** `CTRL_EN`, defined as `1 << CTRL_EN_SHIFT`, is the mask of its own family. */

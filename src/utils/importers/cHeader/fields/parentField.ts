@@ -28,12 +28,18 @@ function hasMemberPosition(constant: Constant, constants: readonly Constant[], f
   const maskIndex = field.definitions[0].index;
   // A register with one field can share its stem: `COUNT_OFFSET`, then `COUNT_MASK`.
   if (index < maskIndex && isExplicitAddress(constant, constants)) return false;
-  if (field.definitions.length > 1 || isDirectlyBefore(field, constant)) return true;
+  if (isDirectlyBefore(field, constant)) return true;
+  if (field.definitions.length > 1 && (index > maskIndex || notation !== 'hex')) return true;
   if (notation === 'shift' && value !== field.mask && removeLastWord(name) === field.stem) return true;
 
   const isShortlyBefore = index < maskIndex && maskIndex - index <= MAX_CHOICE_COUNT;
   return (
-    isShortlyBefore && constants.slice(index, maskIndex).every((other) => hasPrefix(other.name, field.stem))
+    isShortlyBefore &&
+    constants
+      .slice(index, maskIndex)
+      .every(
+        (other) => field.definitions.includes(other) || (!other.isUsed && hasPrefix(other.name, field.stem)),
+      )
   );
 }
 

@@ -56,7 +56,8 @@ function getEvidence({ bits = '', name = '', access, description }: TableCells):
 /** A name can have spaces where the titles show that an access cell ends it. */
 function matchSpacedName(text: string, column: Column, header: TableHeader): string | undefined {
   const { columns } = header;
-  if (column !== 'name' || header === DEFAULT_HEADER || columns[columns.indexOf(column) + 1] !== 'access') return undefined;
+  if (column !== 'name' || header === DEFAULT_HEADER || columns[columns.indexOf(column) + 1] !== 'access')
+    return undefined;
   return /^[A-Z]\w*(?: [A-Z\d]\w*){0,3}?(?= (?:R\/W\w*|R[WO]?|WO)(?: |$))/.exec(text)?.[0];
 }
 
@@ -68,7 +69,9 @@ export function parseRowStart(line: string, header: TableHeader): RowStart | nul
   for (const column of header.columns) {
     if (column === 'description') break;
     if (column === null || cells[column] !== undefined) continue;
-    const cell = matchSpacedName(rest, column, header) ?? matchCell(rest, column, header !== DEFAULT_HEADER || /\w/.test(cells.access ?? ''));
+    const cell =
+      matchSpacedName(rest, column, header) ??
+      matchCell(rest, column, header !== DEFAULT_HEADER || /\w/.test(cells.access ?? ''));
     if (cell === undefined) {
       if (column === 'bits' || column === 'lsb') return null;
       continue;
