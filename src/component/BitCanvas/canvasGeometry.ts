@@ -3,6 +3,7 @@ import minBy from 'lodash/minBy';
 import range from 'lodash/range';
 
 import { intersectRanges, type BitRange } from '../../utils/bits/bitRange';
+import { combineMasks } from '../../utils/bits/fieldMath';
 import { getBitClaims, type BitClaim } from '../../utils/layout/bitClaims';
 import { getValidFields } from '../../utils/layout/coverage';
 import type { Field } from '../../utils/model/field';
@@ -16,13 +17,15 @@ export type TrackGeometry = { field: Field; bitRange: BitRange; frame: Frame };
 type Row = BitRange & { top: number };
 type CellSize = { cellWidth: number; cellHeight: number };
 
-/** Positions relative to the canvas. Drawing and hit testing both use it, so they cannot disagree. */
-export type CanvasGeometry = CellSize & {
-  height: number;
-  rows: Row[];
+export type RowGeometry = Row & {
   cells: CellGeometry[];
   tracks: TrackGeometry[];
+  /** The bits whose values the row shows: its own, and those of fields that continue in other rows. */
+  shownMask: bigint;
 };
+
+/** Positions relative to the canvas. Drawing and hit testing both use it, so they cannot disagree. */
+export type CanvasGeometry = CellSize & { height: number; rows: RowGeometry[] };
 
 export const INDEX_LABEL_HEIGHT = 17;
 
@@ -73,7 +76,7 @@ export function getCanvasGeometry(layout: Layout, bitsPerRow: number, canvasWidt
   const cellSize = getCellSize(canvasWidth, columnCount);
   const claims = getBitClaims(layout);
   const fields = getValidFields(layout);
-  const geometry: CanvasGeometry = { ...cellSize, height: 0, rows: [], cells: [], tracks: [] };
+  const geometry: CanvasGeometry = { ...cellSize, height: 0, rows: [] };
 
   for (let msb = layout.width - 1; msb >= 0; msb -= columnCount) {
     const row = { msb, lsb: msb - columnCount + 1, top: geometry.height };
@@ -83,9 +86,9 @@ export function getCanvasGeometry(layout: Layout, bitsPerRow: number, canvasWidt
       claim: claims[bitIndex] ?? 'unassigned',
       frame: getRangeFrame(cellSize, row, { lsb: bitIndex, msb: bitIndex }),
     }));
-    geometry.rows.push(row);
-    geometry.cells.push(...cells);
-    geometry.tracks.push(...lanes.flat());
+    const tracks = lanes.flat();
+    const shownMask = combineMasks([row, ...tracks.map(({ field }) => field)]);
+    geometry.rows.push({ ...row, cells, tracks, shownMask });
     geometry.height +=
       INDEX_LABEL_HEIGHT + cellSize.cellHeight + Math.max(lanes.length, 1) * TRACK_HEIGHT + ROW_GAP;
   }
@@ -101,10 +104,9 @@ export function getRangeFrames(geometry: CanvasGeometry, bitRange: BitRange): Fr
 }
 
 /** Returns the bit nearest to a point, which may be outside the canvas. */
-export function findNearestBit({ rows, cells }: CanvasGeometry, x: number, y: number): number {
-  const rowTop = findLast(rows, (row) => row.top <= y)?.top ?? 0;
-  const rowCells = cells.filter(({ frame }) => frame.top === rowTop + INDEX_LABEL_HEIGHT);
-  return minBy(rowCells, ({ frame }) => Math.abs(frame.left + frame.width / 2 - x))?.bitIndex ?? 0;
+export function findNearestBit({ rows }: CanvasGeometry, x: number, y: number): number {
+  const row = findLast(rows, ({ top }) => top <= y) ?? rows[0];
+  return minBy(row?.cells, ({ frame }) => Math.abs(frame.left + frame.width / 2 - x))?.bitIndex ?? 0;
 }
 
 export function getCellRadius(cellWidth: number): number {

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import omit from 'lodash/omit';
 
 import { EMPTY_WORKSPACE } from '../../utils/model/workspace';
@@ -25,8 +25,12 @@ const projectsSlice = createSlice({
         for (const projectId of payload.projectIds) delete projects[projectId];
       })
       .addMatcher(isLayoutEditAction, (projects, { payload }) => {
-        const project = projects[payload.ownerId];
-        if (project) Object.assign(project, omit(payload.changes, 'fields'), { updatedAt: payload.editedAt });
+        // Every toggled bit comes here. A spread is several times faster than Immer's copy of a large table.
+        const currentProjects = original(projects) ?? projects;
+        const project = currentProjects[payload.ownerId];
+        if (!project) return;
+        const editedProject = { ...project, ...omit(payload.changes, 'fields'), updatedAt: payload.editedAt };
+        return Object.freeze({ ...currentProjects, [project.id]: Object.freeze(editedProject) });
       });
   },
 });

@@ -13,7 +13,7 @@ import {
   RADIX_NAMES,
   type Radix,
 } from '../../../utils/bits/formatValue';
-import { DigitGroups } from './DigitGroups';
+import { ValueDigits } from './ValueDigits';
 
 type ValueRowProps = {
   radix: Radix;
@@ -27,7 +27,8 @@ type ValueRowProps = {
   onLongPress: () => void;
 };
 
-const LABEL_WIDTH = 34;
+const LABEL_WIDTH = 32;
+const CARET_SPACE = 4;
 
 export function ValueRow({
   radix,
@@ -59,7 +60,7 @@ export function ValueRow({
         {RADIX_LABELS[radix]}
       </AppText>
       {invalidText === null ? (
-        <DigitGroups digits={digits} radix={radix} availableWidth={rowWidth - LABEL_WIDTH} />
+        <ValueDigits digits={digits} radix={radix} availableWidth={rowWidth - LABEL_WIDTH - CARET_SPACE} />
       ) : (
         <AppText variant="monoStrong" color="error" numberOfLines={3} style={styles.invalidText}>
           {invalidText}
@@ -78,7 +79,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   caret: {
     alignSelf: 'stretch',
     width: 2,
-    marginLeft: -3,
+    marginLeft: 2,
     marginVertical: 4,
     borderRadius: 1,
     backgroundColor: colors.text,
