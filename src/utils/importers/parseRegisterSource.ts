@@ -35,6 +35,8 @@ function isXml(text: string, prefix: string): boolean {
 
 /** Recognizes the format of `text` by its content, and parses it. */
 export function* parseRegisterSource(text: string, options: SourceOptions): Task<ParsedSource> {
+  if (!/\S/.test(text)) throw new UserFacingError('text is blank', 'This file is empty.');
+
   const prefix = text.slice(0, PREFIX_LENGTH).trimStart();
   if (prefix.includes('\0')) {
     throw new UserFacingError(

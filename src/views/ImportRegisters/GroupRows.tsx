@@ -43,7 +43,7 @@ export function SectionHeading({ section: { group, entries }, selection }: Secti
   const actionLabel = isAllSelected ? 'Deselect all' : 'Select all';
   return (
     <View style={styles.heading}>
-      <AppText role="heading" variant="label" color="textMuted" style={styles.fill}>
+      <AppText role="heading" variant="label" color="textMuted" style={[styles.fill, styles.headingTitle]}>
         {group.address === null ? group.name : `${group.name} · ${formatAddress(group.address)}`}
       </AppText>
       {entries.length > 1 && (
@@ -65,5 +65,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
   details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 22 },
   heading: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_SIZE },
+  headingTitle: { paddingVertical: SPACING.xs },
   headingAction: { alignSelf: 'stretch', justifyContent: 'center', paddingLeft: SPACING.md },
 });

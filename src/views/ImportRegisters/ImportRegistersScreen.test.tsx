@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { EXAMPLE_SVD_FILE } from '../../../test/support/exampleSvdFile';
 import {
@@ -88,6 +88,17 @@ describe('an SVD file', () => {
     await pressButton('Select all in DMA1');
     await pressButton('Back');
     expect(screen.getByRole('button', { name: 'DMA1, 5 selected' })).toBeOnTheScreen();
+  });
+
+  test('selects nothing when a long selection is cancelled', async () => {
+    await openPeripheral('DMA1');
+    let timeMs = Date.now();
+    const slowClock = jest.spyOn(Date, 'now').mockImplementation(() => (timeMs += 20));
+    fireEvent.press(screen.getByRole('button', { name: 'Select all in DMA1' }));
+    slowClock.mockRestore();
+
+    await pressButton('Cancel');
+    expect(screen.getByRole('button', { name: 'Select registers to import' })).toBeDisabled();
   });
 
   test('asks before a selection is discarded', async () => {
@@ -188,6 +199,11 @@ describe('choosing a source', () => {
     expect(screen.getByText(/^This file isn’t UTF-8 text/)).toBeOnTheScreen();
     await chooseFile();
     expect(screen.getByRole('button', { name: 'DMA1' })).toBeOnTheScreen();
+  });
+
+  test('reports an empty file', async () => {
+    await chooseFile({ text: '' });
+    expect(screen.getByText('This file is empty.')).toBeOnTheScreen();
   });
 
   test('reports a file that cannot be read', async () => {

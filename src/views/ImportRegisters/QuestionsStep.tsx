@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../component/AppText';
 import { Button } from '../../component/Button';
@@ -9,7 +10,7 @@ import { BottomBar } from '../../component/layout/BottomBar';
 import { RowGroup } from '../../component/layout/Card';
 import { ListRow } from '../../component/layout/ListRow';
 import { ScrollContent } from '../../component/layout/ScrollContent';
-import { Section } from '../../component/layout/Section';
+import { SPACING } from '../../component/theme/tokens';
 import type { ParsedSource, SourceOptions } from '../../utils/importers/parseRegisterSource';
 import { MAX_NAME_LENGTH } from '../../utils/model/limits';
 import { parseName } from '../../utils/text/names';
@@ -36,10 +37,11 @@ export function QuestionsStep({
   const [answers, setAnswers] = useState(options.answers ?? {});
   const [isSubmitted, setIsSubmitted] = useState(false);
   const name = parseName(nameText);
+  const unansweredQuestion = questions.find(({ id }) => answers[id] === undefined);
 
   function handleContinue(): void {
     setIsSubmitted(true);
-    if (questions.some(({ id }) => answers[id] === undefined)) return;
+    if (unansweredQuestion) return;
     if (name.status === 'valid') onSubmit({ answers, defaultRegisterName: name.value });
     else if (!isNameNeeded) onSubmit({ ...options, answers });
   }
@@ -49,8 +51,12 @@ export function QuestionsStep({
       subtitle={sourceName}
       onBack={onBack}
       footer={
-        <BottomBar>
-          <Button label="Continue" isExpanded onPress={handleContinue} />
+        <BottomBar variant="panel">
+          {/* The question itself can be scrolled out of view. */}
+          <InlineError
+            message={isSubmitted && unansweredQuestion ? `Answer “${unansweredQuestion.title}”` : null}
+          />
+          <Button label="Continue" onPress={handleContinue} />
         </BottomBar>
       }
     >
@@ -70,8 +76,13 @@ export function QuestionsStep({
           />
         )}
         {questions.map(({ id, title, message, options: answerOptions }) => (
-          <Section key={id} title={title}>
-            <AppText>{message}</AppText>
+          <View key={id} style={styles.question}>
+            <AppText role="heading" variant="headline">
+              {title}
+            </AppText>
+            <AppText variant="caption" color="textMuted">
+              {message}
+            </AppText>
             <RowGroup role="radiogroup" aria-label={title}>
               {answerOptions.map(({ value, label, detail }) => (
                 <ListRow
@@ -86,9 +97,13 @@ export function QuestionsStep({
               ))}
             </RowGroup>
             <InlineError message={isSubmitted && answers[id] === undefined ? 'Choose one.' : null} />
-          </Section>
+          </View>
         ))}
       </ScrollContent>
     </StepScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  question: { gap: 6, paddingTop: SPACING.sm },
+});

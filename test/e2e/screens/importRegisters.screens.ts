@@ -81,3 +81,11 @@ test('import registers: long names', { tag: '@main' }, async ({ app, captureScre
   await app.tap(/^Select all/);
   await captureScreen('registers-long-names');
 });
+
+test('import registers: reading', async ({ app, page, captureScreen }) => {
+  await openImport(app);
+  await app.setFaults({ readDelayMs: 60_000 });
+  await chooseFile(app);
+  await expect(page.getByRole('progressbar', { name: 'Reading' })).toBeVisible();
+  await captureScreen('registers-reading');
+});
