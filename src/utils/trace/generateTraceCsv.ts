@@ -13,7 +13,7 @@ import type { Task } from '../tasks/runTask';
 import { formatByteSize } from '../text/byteSize';
 import type { TraceAnalysis } from './analyzeTrace';
 import { describeAnomalies } from './anomalies';
-import { createIntegerReader, subtractSamples } from './fieldReader';
+import { createIntegerReader } from './fieldReader';
 import { findTimestamp } from './reader/logTokens';
 import { getLineText } from './reader/sourceLines';
 import { findNextRow } from './sampleRows';
@@ -23,28 +23,27 @@ import { getTracedFields } from './tracedFields';
 /** The file is written from one string. */
 const MAX_CSV_LENGTH = 50 * BYTES_PER_MB;
 const CELLS_PER_STEP = 400;
+const MAX_CACHED_FIELD_WIDTH = 16;
 /** Spreadsheets round decimal numbers of more than 15 digits, so wider fields are written in hex. */
 const MAX_DECIMAL_FIELD_WIDTH = 49;
 
 type CsvColumn = { title: string; getCell: (sampleIndex: number) => string };
 
-/** Formats a cell again only when the field's bits differ from those of the previous row. */
+/** Formats each value of a narrow field once, since exact decimal scaling is slow. */
 function createFieldColumn(
   trace: Trace,
   field: Field,
   title: string,
   formatCell: (fieldValue: bigint) => string,
 ): CsvColumn {
-  const reader = createIntegerReader(trace, field);
-  let previous: { sampleIndex: number; cell: string } | undefined;
+  if (getFieldWidth(field) > MAX_CACHED_FIELD_WIDTH) {
+    return { title, getCell: (index) => formatCell(extractFieldValue(getSampleValue(trace, index), field)) };
+  }
+  const { readLow } = createIntegerReader(trace, field);
+  const cellsByValue: Record<number, string> = {};
   const getCell = (sampleIndex: number): string => {
-    if (!previous || subtractSamples(reader, sampleIndex, previous.sampleIndex) !== 0) {
-      previous = {
-        sampleIndex,
-        cell: formatCell(extractFieldValue(getSampleValue(trace, sampleIndex), field)),
-      };
-    }
-    return previous.cell;
+    const fieldValue = readLow(sampleIndex);
+    return (cellsByValue[fieldValue] ??= formatCell(BigInt(fieldValue)));
   };
   return { title, getCell };
 }

@@ -13,7 +13,7 @@ export type LaneFrame = { viewport: Viewport; width: number; height: number };
  */
 export type Segment = { left: number; right: number; sampleIndex: number; isMixed: boolean };
 
-export type LanePlot = Omit<LaneSummary, 'buckets'> & { path: string };
+type LanePlot = Omit<LaneSummary, 'buckets'> & { path: string };
 
 /** A bucket is 1.5 to 3 points wide, unless it holds a single sample. */
 const MIN_BUCKET_WIDTH = 1.5;

@@ -70,7 +70,7 @@ export function* iterateDumpRows(lines: Iterable<SourceLine>, column: DumpColumn
   }
 }
 
-export type DumpMatch = {
+type DumpMatch = {
   match: ColumnMatch;
   /** Whether addresses advance by each line's size, or are written as only a dump writes them. */
   isLikely: boolean;

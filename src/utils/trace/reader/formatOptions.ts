@@ -3,7 +3,7 @@ import { REGISTER_WIDTHS } from '../../model/register';
 import type { ColumnCandidate } from './surveyTrace';
 import type { BytePacking, TraceFormat, TraceRadix } from './traceFormat';
 
-export type PackingOption = { label: string; detail: string; packing: BytePacking | null };
+type PackingOption = { label: string; detail: string; packing: BytePacking | null };
 
 /** What the user has chosen so far. `packingLabel` is the label of a `PackingOption`. */
 export type FormatAnswers = {

@@ -82,11 +82,11 @@ function* findTextColumns(allLines: SourceLine[], filteredLines: SourceLine[]): 
     return [...(table?.matches ?? []), ...(yield* findLogColumns(filteredLines))];
   }
 
-  // A cell can hold a log message such as "STATUS=0x1D84".
-  const messageMatches = (yield* findLogColumns(table.messageLines)).filter(
-    ({ column }) => column.kind === 'log' && column.label !== '',
+  // A cell can hold a log message such as "STATUS=0x1D84", and rows without a header can be one long list.
+  const logMatches = (yield* findLogColumns(table.hasHeader ? table.messageLines : filteredLines)).filter(
+    ({ column }) => column.kind === 'log' && (column.label !== '' || column.numberIndex === 'all'),
   );
-  return [...table.matches, ...messageMatches];
+  return [...table.matches, ...logMatches];
 }
 
 /** Finds the columns that could hold the register, the most likely first, from a bounded share of `text`. */

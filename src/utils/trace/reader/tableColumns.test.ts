@@ -67,6 +67,11 @@ test('a table at the end of a log does not hide the registers above it', () => {
   expect(readTrace('SR=0x1D84\nSR=0xFF09\nreads,errors\n2,0').values).toEqual(VALUES);
 });
 
+test('rows without a header can be read as one list', () => {
+  const { values } = readTrace('0x1, 0x2,\n0x3, 0x4,', { column: 'Every number' });
+  expect(values).toEqual(['0x1', '0x2', '0x3', '0x4']);
+});
+
 test('a row with an extra cell is skipped', () => {
   expect(readTrace('Time,Value\n1,0x1D84\n1,0x5,0x7\n2,0xFF09', { column: 'Value' })).toEqual({
     values: VALUES,

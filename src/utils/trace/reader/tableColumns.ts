@@ -11,12 +11,14 @@ import type { CellColumn, ChannelsColumn, ColumnMatch, TableShape } from './trac
 
 /** Comma is last: where it is the decimal separator, it also occurs in every row. */
 const DELIMITERS = ['\t', ';', ','];
+/** A longer row is a list of values. */
+const MAX_CELL_COUNT = 128;
 
 type TableRow = { line: SourceLine; cells: string[] };
 type Table = { shape: TableShape; headings: string[]; rows: TableRow[] };
 
 /** `messageLines` are the rows in which one cell holds both a word and a number. */
-export type TableSurvey = { matches: ColumnMatch[]; messageLines: SourceLine[] };
+type TableSurvey = { matches: ColumnMatch[]; messageLines: SourceLine[]; hasHeader: boolean };
 
 function removeQuotes(cell: string): string {
   return cell[0] === '"' && cell.length > 1 && cell.endsWith('"') ? cell.slice(1, -1) : cell;
@@ -81,7 +83,7 @@ function* detectTable(lines: readonly SourceLine[], delimiter: string): Task<Tab
   const delimitedLines = lines.filter(({ text }) => text.includes(delimiter));
   const allRows = yield* mapLines(delimitedLines, (line) => {
     const row = { line, cells: splitCells(line.text, delimiter) };
-    return { ...row, isData: hasNumericCell(row) };
+    return { ...row, isData: row.cells.length <= MAX_CELL_COUNT && hasNumericCell(row) };
   });
   const dataRows = allRows.filter(({ isData }) => isData);
   const rowCounts = countBy(dataRows, ({ cells }) => cells.length);
@@ -103,25 +105,29 @@ function* detectTable(lines: readonly SourceLine[], delimiter: string): Task<Tab
   return { shape: { delimiter, cellCount, dataOffset }, headings: headerRow?.cells ?? [], rows };
 }
 
-function matchColumn({ rows }: Table, column: CellColumn | ChannelsColumn, title: string): ColumnMatch {
-  const matchingRows = rows.filter(({ cells }) => selectTokens(cells, column).some(isIntegerToken));
-  return {
-    column,
-    title,
-    tokens: matchingRows.flatMap(({ cells }) => selectTokens(cells, column)),
-    lineCount: matchingRows.length,
-    firstOffset: matchingRows[0]?.line.offset ?? 0,
-    isAmbiguous: true,
-  };
+function* matchColumn(
+  { rows }: Table,
+  column: CellColumn | ChannelsColumn,
+  title: string,
+): Task<ColumnMatch> {
+  const tokens: string[] = [];
+  let firstOffset = 0;
+  yield* visitItems(rows, ({ line, cells }) => {
+    const [token = ''] = selectTokens(cells, column);
+    if (!isIntegerToken(token)) return;
+    if (tokens.length === 0) firstOffset = line.offset;
+    tokens.push(token);
+  });
+  return { column, title, tokens, lineCount: tokens.length, firstOffset, isAmbiguous: true };
 }
 
-function matchChannels(table: Table, cellIndexes: number[]): ColumnMatch[] {
+function* matchChannels(table: Table, cellIndexes: number[]): Task<ColumnMatch[]> {
   if (cellIndexes.length < 2) return [];
-  const matchOrder = (orderedIndexes: number[], lsbPosition: string): ColumnMatch => {
+  const matchOrder = (orderedIndexes: number[], lsbPosition: string): Task<ColumnMatch> => {
     const column: ChannelsColumn = { kind: 'channels', table: table.shape, cellIndexes: orderedIndexes };
     return matchColumn(table, column, `${cellIndexes.length} channels, ${lsbPosition} is bit 0`);
   };
-  return [matchOrder([...cellIndexes].reverse(), 'first'), matchOrder(cellIndexes, 'last')];
+  return [yield* matchOrder([...cellIndexes].reverse(), 'first'), yield* matchOrder(cellIndexes, 'last')];
 }
 
 function* matchColumns(table: Table): Task<ColumnMatch[]> {
@@ -132,13 +138,13 @@ function* matchColumns(table: Table): Task<ColumnMatch[]> {
     const heading = headings[cellIndex] ?? '';
     const isDistinct = hasContent(heading) && headings.indexOf(heading) === headings.lastIndexOf(heading);
     const title = isDistinct ? heading.trim() : `Column ${cellIndex + 1}`;
-    const match = matchColumn(table, { kind: 'cell', table: shape, cellIndex }, title);
+    const match = yield* matchColumn(table, { kind: 'cell', table: shape, cellIndex }, title);
     if (match.lineCount > 0) cellMatches.push(match);
     if (match.lineCount > table.rows.length / 2 && match.tokens.every(isBitToken))
       channelIndexes.push(cellIndex);
     yield cellIndex / shape.cellCount;
   }
-  return [...matchChannels(table, channelIndexes), ...cellMatches];
+  return [...(yield* matchChannels(table, channelIndexes)), ...cellMatches];
 }
 
 /** Returns `null` unless most of `lines` are rows of one table. */
@@ -150,7 +156,7 @@ export function* surveyTable(lines: readonly SourceLine[]): Task<TableSurvey | n
     yield* visitItems(table.rows, ({ line, cells }) => {
       if (cells.some((cell) => /[a-z_][\d"]*[ =:]+[\da-f]/i.test(cell))) messageLines.push(line);
     });
-    return { matches: yield* matchColumns(table), messageLines };
+    return { matches: yield* matchColumns(table), messageLines, hasHeader: table.headings.length > 0 };
   }
   return null;
 }
