@@ -11,6 +11,8 @@ export type Segment<Value> = {
   label: string;
   accessibilityLabel?: string;
   isDisabled?: boolean;
+  /** Takes more of the width, for a label that would wrap on a small phone. */
+  isWide?: boolean;
 };
 
 type SegmentedControlProps<Value> = {
@@ -47,7 +49,11 @@ export function SegmentedControl<Value extends string | number>({
             disabled={segment.isDisabled}
             hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
             onPress={() => onChange(segment.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              segment.isWide && styles.wideSegment,
+              isSelected && styles.selectedSegment,
+            ]}
           >
             <AppText
               variant="label"
@@ -78,6 +84,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.input - TRACK_PADDING,
   },
+  wideSegment: { flex: 1.6 },
   selectedSegment: { backgroundColor: colors.text },
   label: { fontSize: 14, textAlign: 'center' },
 }));

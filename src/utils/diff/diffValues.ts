@@ -7,7 +7,7 @@ import type { Layout } from '../model/register';
 
 export type FieldValueChange = { field: Field; before: bigint; after: bigint };
 
-export type ValueDiff = {
+type ValueDiff = {
   changedMask: bigint;
   /** The runs of `changedMask`, least significant first. */
   changedRanges: BitRange[];

@@ -1,4 +1,4 @@
-export type ItemMatches<Item> = { pairs: [before: Item, after: Item][]; removed: Item[]; added: Item[] };
+type ItemMatches<Item> = { pairs: [before: Item, after: Item][]; removed: Item[]; added: Item[] };
 
 /** Pairs items by the first key, then the remaining items by each later key. An item is paired at most once. */
 export function matchItems<Item>(

@@ -21,7 +21,7 @@ export type MergeItem = {
   mergedField: Field | null;
 };
 
-export type MergePlan = {
+type MergePlan = {
   /** Keyed by the id of the selected field. */
   items: Map<string, MergeItem>;
   addedFields: Field[];

@@ -31,7 +31,7 @@ export function decodeExpectedValues(layout: Layout, rawValue: bigint): Expected
   return decodeFields(fields, rawValue);
 }
 
-export type MigratedValues = { expected: ExpectedValues; droppedFieldNames: string[] };
+type MigratedValues = { expected: ExpectedValues; droppedFieldNames: string[] };
 
 /** Keys the expected values by the fields' current names, and drops those that no field can decode. */
 export function migrateExpectedValues(reference: ReferenceInput, layout: Layout): MigratedValues {

@@ -55,7 +55,7 @@ export function parseExpectedValue(text: string, field: Field): ValueParseResult
   return text.trim() === '' ? null : parseValue(text, 10, getFieldWidth(field));
 }
 
-export type ParsedReferenceForm = {
+type ParsedReferenceForm = {
   /** `null` while the form has any error. */
   values: ReferenceValues | null;
   nameError: string | null;

@@ -52,6 +52,7 @@ function ConflictResolution({
             {
               value: 'rename',
               label: 'Rename and keep',
+              isWide: true,
               accessibilityLabel: `Rename and keep ${field.name}`,
             },
           ]}

@@ -53,7 +53,11 @@ export function ReferencesScreen({ navigation, route }: RouteProps<'References'>
           segmentRole="tab"
           segments={[
             { value: 'inputs', label: 'Inputs' },
-            { value: 'mappings', label: `Changed mappings${changeCount > 0 ? ` · ${changeCount}` : ''}` },
+            {
+              value: 'mappings',
+              label: `Changed mappings${changeCount > 0 ? ` · ${changeCount}` : ''}`,
+              isWide: true,
+            },
           ]}
           value={tab}
           onChange={setTab}

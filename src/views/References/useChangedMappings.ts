@@ -7,7 +7,7 @@ import { selectProjectReferences } from '../../redux/references/referenceSelecto
 import { selectProjectVersions } from '../../redux/versions/versionSelectors';
 import type { FieldChange } from '../../utils/diff/change';
 import { diffMappings } from '../../utils/diff/diffMappings';
-import { createVersionOption } from '../Versions/createVersionOption';
+import { createVersionOption } from '../Versions/describeVersion';
 
 // A record id cannot start with a colon.
 const REFERENCES_OPTION: SelectOption<string> = {

@@ -42,7 +42,7 @@ export function ReviewsScreen({ navigation, route }: RouteProps<'Reviews'>): Rea
         <EmptyState
           icon="clipboard-check-outline"
           title="No reviews yet"
-          message="Record why the layout is the way it is, what is left to check, and the references that back it up."
+          message="Keep design decisions, a checklist and the references that support them."
         >
           {addButton}
         </EmptyState>

@@ -12,7 +12,7 @@ import { selectProjectVersions } from '../../redux/versions/versionSelectors';
 import type { Version } from '../../utils/model/version';
 import type { RouteProps } from '../navigation/routes';
 import { AppScreen } from '../shared/AppScreen';
-import { createVersionOption } from '../Versions/createVersionOption';
+import { createVersionOption } from '../Versions/describeVersion';
 import { useRestoreVersion } from '../Versions/useRestoreVersion';
 import { SnapshotChanges } from './SnapshotChanges';
 

@@ -11,7 +11,7 @@ import { countChanges } from '../../utils/diff/change';
 import { diffLayouts } from '../../utils/diff/diffLayouts';
 import type { Snapshot, Version } from '../../utils/model/version';
 import { formatCount } from '../../utils/text/formatCount';
-import { describeVersion } from './createVersionOption';
+import { describeVersion } from './describeVersion';
 
 function ChangeBadge({ before, after }: { before: Snapshot; after: Snapshot }): ReactNode {
   const { breaking, additive, documentation } = useMemo(

@@ -42,7 +42,13 @@ export function VersionsScreen({ navigation, route }: RouteProps<'Versions'>): R
       subtitle={projectName}
       footer={
         <BottomBar>
-          <Button label="Merge from project" variant="secondary" isExpanded onPress={openMerge} />
+          <Button
+            label="Merge"
+            accessibilityLabel="Merge from project"
+            icon="source-merge"
+            variant="secondary"
+            onPress={openMerge}
+          />
           <Button label="Save version" isExpanded onPress={() => void promptSave()} />
         </BottomBar>
       }

@@ -4,7 +4,7 @@ import { versionDeleted } from '../../redux/versions/versionsSlice';
 import { renameVersion, saveVersion } from '../../redux/versions/versionThunks';
 import type { Version } from '../../utils/model/version';
 import { useAppNavigation } from '../navigation/routes';
-import { describeVersion } from './createVersionOption';
+import { describeVersion } from './describeVersion';
 import { useRestoreVersion } from './useRestoreVersion';
 
 type VersionActions = { promptSave: () => Promise<void>; showVersionMenu: (version: Version) => void };
