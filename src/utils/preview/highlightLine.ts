@@ -1,9 +1,9 @@
 const TOKEN_TYPES = ['comment', 'keyword', 'string', 'number'] as const;
 
-export type CodeTokenType = (typeof TOKEN_TYPES)[number];
+type CodeTokenType = (typeof TOKEN_TYPES)[number];
 
 /** `type` is `undefined` for text without highlighting. */
-export type CodeToken = { type: CodeTokenType | undefined; text: string };
+type CodeToken = { type: CodeTokenType | undefined; text: string };
 
 const STRING_PATTERN = /"(?:[^"\\]|\\.)*"/;
 /** Every line of a generated Python module that is not a statement or a comment. */

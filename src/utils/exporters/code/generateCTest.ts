@@ -42,13 +42,13 @@ function formatCheck(
   return `CHECK(${expression} == ${expected[row.fieldName]}${suffix});`;
 }
 
-function formatReference(register: Register, reference: ReferenceInput): string[] {
+function formatReference(register: Register, reference: ReferenceInput): string {
   const { rows, overflowMessage } = compareReference(reference, register);
   const statements =
     overflowMessage === null
       ? rows.map((row) => formatCheck(register, reference, row))
       : [`FAIL("${overflowMessage}");`];
-  return [formatCComment([flattenText(reference.name)]), ...statements].map((line) => `    ${line}`);
+  return [`    ${formatCComment([flattenText(reference.name)])}`].concat(statements).join('\n    ');
 }
 
 /** The compiled test fails exactly when a recheck in the app fails. */
@@ -69,7 +69,7 @@ export function generateCTest({ register, references }: ExportSource): string {
     [`${signature};`],
     [signature, '{', '    int failure_count = 0;'],
     hasReferences ? [] : ['    /* The project has no saved references. */'],
-    ...references.map((reference) => formatReference(register, reference)),
+    ...references.map((reference) => [formatReference(register, reference)]),
     ['    return failure_count;', '}'],
     [
       '#ifndef OMIT_MAIN',
