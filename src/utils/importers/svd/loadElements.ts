@@ -3,10 +3,11 @@ import type { Task } from '../../tasks/runTask';
 import { quoteText } from '../shortenText';
 import {
   convertNode,
-  copyNodeContent,
   createElement,
+  getTextContent,
   isPropertyName,
   parseNode,
+  setProperty,
   type SvdElement,
 } from './svdElement';
 import { XmlCursor, type StartTag } from './XmlCursor';
@@ -15,24 +16,35 @@ import { scanXmlDocument } from './xmlDocument';
 const ADDRESSABLE_TAG_NAMES = new Set(['peripheral', 'cluster', 'register']);
 const DEFERRED_TAG_NAMES = new Set(['registers', 'cluster', 'register', 'fields']);
 
-/** Parses the attributes of `tag`, and the child elements in `propertySource`, into `element`. */
-function parseProperties(element: SvdElement, tag: StartTag, propertySource: string): void {
-  const tagSource = element.document.text.slice(tag.start, tag.end);
-  const source = tag.isEmpty ? tagSource : `${tagSource}${propertySource}</${tag.name}>`;
-  copyNodeContent(parseNode(element.document, tag, source), element);
+/** Moves past the child that `tag` starts, and stores its text in `element` if it is a property. */
+function readChild(cursor: XmlCursor, tag: StartTag, element: SvdElement): void {
+  if (tag.isEmpty || !isPropertyName(tag.name)) return cursor.skipElement(tag);
+
+  const source = cursor.readSource(tag);
+  const content = source.slice(tag.end - tag.start, source.lastIndexOf('<'));
+  const hasMarkup = content.includes('<') || content.includes('&');
+  setProperty(
+    element,
+    tag.name,
+    hasMarkup ? getTextContent(parseNode(cursor.document, tag, source)) : content,
+  );
+}
+
+function convertStartTag(tag: StartTag, parent: SvdElement): SvdElement {
+  const { document } = parent;
+  const source = document.text.slice(tag.start, tag.end);
+  if (!source.includes('=')) return createElement(document, tag.name, parent);
+  return convertNode(parseNode(document, tag, tag.isEmpty ? source : `${source}</${tag.name}>`), parent);
 }
 
 /** Reads the properties of a peripheral, cluster or register, and defers the rest of its content. */
 function readElement(cursor: XmlCursor, tag: StartTag, parent: SvdElement): SvdElement {
-  const element = createElement(cursor.document, tag.name, parent);
+  const element = convertStartTag(tag, parent);
   const deferredTags: StartTag[] = [];
-  let propertySource = '';
   for (let child = cursor.readChildTag(tag); child; child = cursor.readChildTag(tag)) {
-    if (isPropertyName(child.name)) propertySource += cursor.readSource(child);
-    else cursor.skipElement(child);
+    readChild(cursor, child, element);
     if (DEFERRED_TAG_NAMES.has(child.name)) deferredTags.push(child);
   }
-  parseProperties(element, tag, propertySource);
   element.sourceRange = { start: tag.start, end: cursor.offset };
   element.deferredTags = deferredTags;
   return element;
@@ -74,13 +86,10 @@ export function* loadDevice(text: string): Task<SvdElement> {
   }
 
   const device = createElement(document, tag.name, null);
-  let propertySource = '';
   for (let child = cursor.readChildTag(tag); child; child = cursor.readChildTag(tag)) {
     if (child.name === 'peripherals') yield* readMembers(cursor, child, device, device.children);
-    else if (isPropertyName(child.name)) propertySource += cursor.readSource(child);
-    else cursor.skipElement(child);
+    else readChild(cursor, child, device);
   }
-  parseProperties(device, tag, propertySource);
   return device;
 }
 

@@ -55,30 +55,30 @@ export function createElement(document: XmlDocument, tagName: string, parent: Sv
   };
 }
 
-function getTextContent(node: TNode | string): string {
+export function getTextContent(node: TNode | string): string {
   if (typeof node === 'string') return node;
   const firstChild = node.children[0];
   const isPlainText = node.children.length === 1 && typeof firstChild === 'string';
   return isPlainText ? firstChild : node.children.map(getTextContent).join('');
 }
 
-export function copyNodeContent(node: TNode, element: SvdElement): void {
+export function setProperty(element: SvdElement, name: SvdPropertyName, text: string): void {
+  const trimmedText = text.trim();
+  if (trimmedText !== '') element.properties[name] = trimmedText;
+}
+
+export function convertNode(node: TNode, parent: SvdElement): SvdElement {
+  const element = createElement(parent.document, node.tagName, parent);
   element.derivedFrom = node.attributes.derivedFrom?.trim() || null;
   node.children.forEach((childNode) => {
     if (typeof childNode === 'string') return;
     const { tagName } = childNode;
     if (isPropertyName(tagName)) {
-      const text = getTextContent(childNode).trim();
-      if (text !== '') element.properties[tagName] = text;
+      setProperty(element, tagName, getTextContent(childNode));
     } else if (tagName === 'enumeratedValue' || tagName === 'field' || tagName === 'enumeratedValues') {
       element.children.push(convertNode(childNode, element));
     }
   });
-}
-
-export function convertNode(node: TNode, parent: SvdElement): SvdElement {
-  const element = createElement(parent.document, node.tagName, parent);
-  copyNodeContent(node, element);
   return element;
 }
 
