@@ -8,7 +8,7 @@ const SEPARATOR = String.raw`(?:[:~…‐‑‒–—−-]|\.{2,3}|(?:down)?to)`
 export const BIT_RANGE_SOURCE = String.raw`[[<(]? ?${BIT}(?: ?${SEPARATOR} ?${BIT})?(?: ?[\]>)])?`;
 
 const RANGE_PATTERN = new RegExp(String.raw`^(?:bits? ?)?${BIT_RANGE_SOURCE}(?:\.00?)?$`, 'i');
-const LIST_PATTERN = /^\d\d?(?: ?, ?\d\d?)+$/;
+const LIST_PATTERN = /^(?:bits? )?(\d\d?(?: ?, ?\d\d?)+)$/i;
 const TIME_PATTERN = /^(\d\d?):(\d\d)(?::00)? ?(?:([AP])M)?$/i;
 const DAY_FRACTION_PATTERN = /^[0-2][.,]\d{3,}$/;
 const NAMED_MONTH_PATTERN = /^(?:(\d\d?)[-. ]+([a-z]{3})|([a-z]{3})[-. ]+(\d\d?))(?:[-, ]+(?:20)?\d\d)?$/i;
@@ -73,5 +73,6 @@ export function parseBitsCell(cell: string): WrittenRange | null {
     .trim();
   const match = RANGE_PATTERN.exec(text);
   if (match) return { first: Number(match[1]), last: Number(match[2] ?? match[1]), conversion: null };
-  return LIST_PATTERN.test(text) ? parseList(text) : (parseTime(text) ?? parseDate(text));
+  const listText = LIST_PATTERN.exec(text)?.[1];
+  return listText ? parseList(listText) : (parseTime(text) ?? parseDate(text));
 }

@@ -201,6 +201,11 @@ describe('other cells', () => {
     expect(getChoices(result, 'MODE')).toBe('0x0=Off 0x2=Fast');
   });
 
+  test('choices that a web page wrapped onto their own rows stay with their field', () => {
+    const result = parseFieldTable('Bit\tField\tDescription\n1:0\tMODE\tMode\n0h = Off\n2h = Fast');
+    expect(getChoices(result, 'MODE')).toBe('0x0=Off 0x2=Fast');
+  });
+
   test('without a name column, the description gives the name', () => {
     const text = 'Bit,Description\n7:2,Reserved\n1,Pump Enable (PE): starts it\n0,DRY: no water';
     expect(getLayouts(parseFieldTable(text))).toEqual({ Register: 'RSVD_7_2[7:2] PE[1] DRY[0]' });

@@ -11,15 +11,21 @@ export function splitAccessAndReset(text: string): { access: string; resetValue?
   return { access, resetValue };
 }
 
+/** Finds the name in "MODE: Selects the mode", or in Intel's "Bus Master Enable (BME): Controls…". */
+export function splitNameAndDescription(text: string): { name?: string; description: string } {
+  const match = NAMED_DESCRIPTION_PATTERN.exec(text);
+  return {
+    name: match?.[1] ?? PARENTHESIZED_NAME_PATTERN.exec(text)?.[1],
+    description: text.slice(match?.[0].length),
+  };
+}
+
 /** Moves a reset value out of the access cell, and a name out of the description, where they have no column. */
 export function splitCombinedCells(cells: TableCells, { columns }: TableHeader): void {
   if (cells.access !== undefined && cells.resetValue === undefined) {
     Object.assign(cells, splitAccessAndReset(cells.access));
   }
-  if (cells.description === undefined || columns.includes('name')) return;
-
-  // "MODE: Selects the mode", or Intel's "Bus Master Enable (BME): Controls…".
-  const match = NAMED_DESCRIPTION_PATTERN.exec(cells.description);
-  cells.name = match?.[1] ?? PARENTHESIZED_NAME_PATTERN.exec(cells.description)?.[1];
-  cells.description = cells.description.slice(match?.[0].length);
+  if (cells.description !== undefined && !columns.includes('name')) {
+    Object.assign(cells, splitNameAndDescription(cells.description));
+  }
 }

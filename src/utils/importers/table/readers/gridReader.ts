@@ -16,6 +16,9 @@ import type { VisitCells } from './readCsvRows';
 
 const TEXT_COLUMNS: readonly Column[] = ['description', 'choices', 'unit'];
 
+/** A table copied from a web page has each line of a description, such as "1h = On", as a row of its own. */
+const CHOICE_LINE_PATTERN = /^\d\w* ?[=:] /;
+
 function hasText(cell: string): boolean {
   return cell.trim() !== '';
 }
@@ -81,6 +84,7 @@ export function createGridReader(sections: TableSection[], delimiter: string): V
   /** Handles a row that does not start a field in the usual way. */
   function addOtherRow(rawCells: string[], row: TableRow): void {
     const { cells } = row;
+    const [firstCell = ''] = rawCells;
     const previousRow = sections.at(-1)?.rows.at(-1);
     const isContinuation = Object.keys(cells).every(
       (column) => column === 'description' || column === 'choices',
@@ -90,6 +94,8 @@ export function createGridReader(sections: TableSection[], delimiter: string): V
       cells.register === undefined &&
       !parseBitsCell(cells.bits ?? '');
     if (previousRow && isContinuation) continueRow(previousRow, cells);
+    else if (previousRow && isLoneText && CHOICE_LINE_PATTERN.test(firstCell))
+      continueRow(previousRow, { description: firstCell.trim() });
     else if (isLoneText) addCaptionLine(rawCells, row.rowNumber);
     else addRow(row);
   }

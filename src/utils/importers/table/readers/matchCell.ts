@@ -7,7 +7,11 @@ import { splitAccessAndReset } from './combinedCells';
 
 // Text copied from a PDF file has single spaces between cells, so each cell is recognized by its content.
 
-const BITS_PATTERN = new RegExp(String.raw`^(?:• ?)?(?:bits? ?)?${BIT_RANGE_SOURCE}(?= |:|$)`, 'i');
+const BIT_LIST_SOURCE = String.raw`bits? [\d:]+(?:, ?\d\d?(?::\d\d?)?)+`;
+const BITS_PATTERN = new RegExp(
+  String.raw`^(?:• ?)?(?:${BIT_LIST_SOURCE}|(?:bits? ?)?${BIT_RANGE_SOURCE})(?= |:|$)`,
+  'i',
+);
 const NAME_PATTERN = /^(?:not used|[-–—]+|\d*[A-Za-z_][\w/#]*(?: ?[[<][\d:–-]+[\]>])?)(?=[ ,:.]|$)/i;
 const ACCESS_PATTERN = /^(?:(?:read|write) only|\S+)/i;
 const NUMBER_PATTERN = /^(?:(?:0x)?[\dA-F]{2,4}(?: [\dA-F]{4})+[bh]?|\S+)(?= |$)(?! ?[=:])/;

@@ -3,6 +3,7 @@ import { MAX_REGISTER_WIDTH } from '../../../model/limits';
 import { parseBitsCell } from '../parseBitsCell';
 import { isColumnTitle, parseTableHeader, type Column, type TableHeader } from '../tableColumns';
 import type { TableCells } from '../tableSections';
+import { splitNameAndDescription } from './combinedCells';
 import { matchCell } from './matchCell';
 
 /**
@@ -83,13 +84,15 @@ export function parseRowStart(line: string, header: TableHeader): RowStart | nul
       .replace(/bit/i.test(cell) && column === 'bits' ? /^(?: [-–—]|:)? ?/ : /^(?: ?:|[,.])? ?/, '');
   }
 
-  const range = parseBitsCell(cells.bits ?? `${cells.msb ?? cells.lsb}:${cells.lsb}`);
+  const bitsText = cells.bits ?? `${cells.msb ?? cells.lsb}:${cells.lsb}`;
+  // "Bits 16, 2:0" is a row too, so that it is reported as skipped.
+  const range = parseBitsCell(bitsText) ?? parseBitsCell(bitsText.split(',', 1)[0] ?? '');
   if (!range) return null;
   const bitRange = createBitRange(range.first, range.last);
   if (rest !== '') cells.description = rest;
-  const evidence = getEvidence(cells);
-  const isPlainNumber =
-    range.first === range.last && cells.name === undefined && header.columns.includes('name');
+  const hasNameColumn = header.columns.includes('name');
+  const evidence = getEvidence(hasNameColumn ? cells : { ...cells, ...splitNameAndDescription(rest) });
+  const isPlainNumber = range.first === range.last && cells.name === undefined && hasNameColumn;
   if (evidence !== 'cells' && (isPlainNumber || bitRange.msb >= MAX_REGISTER_WIDTH)) return null;
 
   return { cells, bitRange, evidence };

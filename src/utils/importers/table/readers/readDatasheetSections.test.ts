@@ -57,6 +57,9 @@ Bit 5 M: Manual mode
 
 test.each([
   ['rows without titles', '7:1 GAIN RO 0x3 Gain\n0 EN R/W 1 Enable'],
+  ['Markdown rows without titles', '| 7:1 | **GAIN** | RO | 0x3 | Gain |\n| 0 | EN | R/W | 1 | Enable |'],
+  ['rows joined into one line', 'Bit Field Type Reset Description 7-1 GAIN R 3h Gain 0 EN R/W 1h Enable'],
+  ['names inside the description', 'Bits Description Type Reset\n7:1 GAIN: Gain RO 0x3\n0 EN: Enable RW 0x1'],
   ['one cell per line', 'Bit\nField\n7:1\nGAIN\nR\n3\nGain\n0\nEN\nR/W\n1\nEnable'],
   ['the name first', 'Name Bits Reset Access Description\nGAIN 7:1 0x3 R Gain\nEN 0 0x1 RW Enable'],
   [
@@ -96,4 +99,24 @@ test('a line that may be a field is listed if it is read as a description', () =
 test('a name can have spaces before an access cell', () => {
   const result = parseFieldTable('Bits Name Access Reset\n7:4 MODE SEL R/W 0x3');
   expect(getField(result, 'MODE_SEL').resetValue).toBe('0x3');
+});
+
+test.each([
+  ['paragraphs joined into one line', 'Bits 7:5 GAIN[2:0]: Gain. Bit 0 EN: Enable'],
+  ['bits written as a list', 'Bit 7, 6, 5 GAIN[2:0] Gain\nBit 0 EN Enable'],
+  ['rows without access cells that leave a gap', '7-5 GAIN Gain\n0 EN Enable'],
+])('finds each field of %s', (_, text) => {
+  expect(getLayouts(parseFieldTable(text))).toEqual({ Register: 'GAIN[7:5] EN[0]' });
+});
+
+test('a field whose bits are not contiguous is listed', () => {
+  const result = parseFieldTable('Bit 3 EN: Enable\nBits 16, 2:0 MODE: Mode');
+  expect(getMessages(result, 'MODE')).toEqual([
+    'Row 2 skipped: “Bits 16, 2:0” isn’t a bit or a range of bits.',
+  ]);
+});
+
+test('a line that may be a field is listed if it is read as a caption', () => {
+  const result = parseFieldTable('7 EN Enable\nthe pump\n3:0 MODE R/W Mode');
+  expect(getMessages(result)).toContain('Row 1 skipped: “7 EN Enable” isn’t a field.');
 });

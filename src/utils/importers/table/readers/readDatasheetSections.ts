@@ -12,6 +12,7 @@ import {
   type TextLine,
 } from '../tableSections';
 import { splitCombinedCells } from './combinedCells';
+import { appendDatasheetLine } from './datasheetLines';
 import {
   DEFAULT_HEADER,
   extractTrailingCells,
@@ -26,16 +27,6 @@ type RowLine = { start: RowStart; row: TableRow; rowNumber: number };
 
 /** "7.4.1 …", "Table 8-3. …" or "Register 5-1: …" */
 const TITLE_PATTERN = /^(?:\d+(?:\.\d+)+\.? |(?:Table|Figure|Register) \d|Name:)/i;
-
-/** Some PDF viewers copy each cell as its own line. Those lines are joined into one row. */
-function appendLine(lines: TextLine[], rawText: string, rowNumber: number): void {
-  const text = rawText.replace(/\s+/g, ' ').trim();
-  if (text === '') return;
-  const previousLine = text.includes(' ') ? undefined : lines.at(-1);
-  const start = previousLine && parseRowStart(`${previousLine.text} ${text}`, DEFAULT_HEADER);
-  if (start && start.cells.description === undefined) previousLine.text += ` ${text}`;
-  else lines.push({ rowNumber, text });
-}
 
 /** Reads rows that are separated by spaces, and paragraphs such as "Bits 7:4 MODE[3:0]: Operating mode". */
 export function* readDatasheetSections(text: string): Task<TableSection[]> {
@@ -97,7 +88,7 @@ export function* readDatasheetSections(text: string): Task<TableSection[]> {
     const newHeader = parseDatasheetHeader(line.text);
     const isTitle = TITLE_PATTERN.test(line.text) && findRegisterName(line.text) !== undefined;
     if (openRow && !newHeader && !isTitle) {
-      const description = choiceLines.has(line) ? line.text.replace(/^\d+(?= \w)/, '$&:') : line.text;
+      const description = choiceLines.has(line) ? line.text.replace(/^\w+(?= \w)/, '$&:') : line.text;
       return appendCellLine(
         openRow.row,
         'description',
@@ -109,10 +100,11 @@ export function* readDatasheetSections(text: string): Task<TableSection[]> {
     closeTable();
     if (newHeader) header = newHeader;
     else openSection(sections).captionLines.push(line);
+    if (start?.evidence === 'identifier') openSection(sections).strayLines.push(line);
   }
 
   yield* scaleProgress(
-    readLines(text, (line, rowNumber) => appendLine(lines, line, rowNumber)),
+    readLines(text, (line, rowNumber) => appendDatasheetLine(lines, line, rowNumber)),
     0,
     0.3,
   );

@@ -9,6 +9,7 @@ import { createGridReader } from './gridReader';
 import { readCsvRows } from './readCsvRows';
 import { readDatasheetSections } from './readDatasheetSections';
 import { readMarkdownRows } from './readMarkdownRows';
+import { reinterpretBits } from './reinterpretBits';
 
 const DELIMITERS = [',', ';', '\t', '|', '│'];
 
@@ -52,5 +53,6 @@ export function* readTableSections(text: string): Task<TableSection[]> {
     const csvText = isPadded ? removeSpacesBeforeQuotes(text, delimiter) : text;
     yield* readCsvRows(csvText, delimiter, createGridReader(sections, delimiter));
   }
+  for (const { rows } of sections) reinterpretBits(rows);
   return sections;
 }

@@ -8,8 +8,10 @@ const LOOKAHEAD_LINE_COUNT = 3;
 /** The longest description of a first row. */
 const MAX_DESCRIPTION_LINE_COUNT = 20;
 
-function getLeadingBinaryDigits(line: TextLine | undefined): string | undefined {
-  return /^[01]+(?= )/.exec(line?.text ?? '')?.[0];
+/** Returns `NaN` unless the line starts with a number in binary, or in hex after "0x". */
+function parseLeadingValue({ text }: TextLine): number {
+  const [, binaryDigits = '', hexLiteral] = /^(?:([01]+)|(0x[\dA-F]+)) /.exec(text) ?? [];
+  return hexLiteral ? Number(hexLiteral) : Number.parseInt(binaryDigits, 2);
 }
 
 /** Returns the lines of a list such as "0 DMA off", "1 DMA on" that starts at `index`. They resemble rows. */
@@ -20,7 +22,7 @@ export function findChoiceLines(lines: readonly TextLine[], index: number): Text
   for (;;) {
     const offset = candidates.findIndex(({ text }) => /^\d/.test(text));
     const line = candidates[offset];
-    if (!line || Number.parseInt(getLeadingBinaryDigits(line) ?? '', 2) !== choiceLines.length) break;
+    if (!line || parseLeadingValue(line) !== choiceLines.length) break;
     choiceLines.push(line);
     startIndex += offset + 1;
     candidates = lines.slice(startIndex, startIndex + LOOKAHEAD_LINE_COUNT);
@@ -40,7 +42,12 @@ export function continuesTable(start: RowStart, previous: RowStart): boolean {
 
 /** Without column titles, prose such as "10 MHz clock" is a first row only if a second row adjoins it. */
 export function startsTable(start: RowStart, lines: readonly TextLine[], index: number): boolean {
-  if (start.evidence === 'identifier' && start.cells.bits?.includes(':')) return true;
+  if (start.evidence === 'identifier') {
+    const nextEvidence = parseRowStart(lines[index + 1]?.text ?? '', DEFAULT_HEADER)?.evidence ?? 'word';
+    const isUpperCase = !/[a-z]/.test(start.cells.name ?? '');
+    if (start.cells.bits?.includes(':') || (isUpperCase && (nextEvidence !== 'word' || lines.length === 1)))
+      return true;
+  }
   return lines.slice(index + 1, index + MAX_DESCRIPTION_LINE_COUNT).some(({ text }) => {
     const next = parseRowStart(text, DEFAULT_HEADER);
     const hasRange = next !== null && getFieldWidth(start.bitRange) + getFieldWidth(next.bitRange) > 2;
