@@ -22,3 +22,10 @@ export function* visitItems<Item>(
     if (index % ITEMS_PER_STEP === ITEMS_PER_STEP - 1) yield index / items.length;
   }
 }
+
+/** Runs the tasks in order, with an equal share of the progress. Each is created after the previous one ends. */
+export function* runPhases(...createTasks: (() => Task<void>)[]): Task<void> {
+  for (const [index, createTask] of createTasks.entries()) {
+    yield* scaleProgress(createTask(), index / createTasks.length, (index + 1) / createTasks.length);
+  }
+}

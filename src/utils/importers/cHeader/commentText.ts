@@ -2,6 +2,8 @@ import type { SourceLine } from './preprocessor/readSourceLines';
 
 const BOILERPLATE_PATTERN =
   /^[\s*!<]*(?:0x[\da-f]+\s*$|(?:Position|Bit mask) of \w+ field|(?:Shift value|Bit mask) for \w+\s*$)/i;
+/** SVDConv writes "EN (Bit 3)" and "EN (Bitfield-Mask: 0x01)". */
+const GENERATED_COMMENT_PATTERN = /^!< (?:\w+ \w+: )?[A-Z][A-Z\d_]\w* \(Bit(?: \d+|field-Mask: \w+)\)\s*$/;
 const RULE_PATTERN = /[-*=_#/]{4,}|\*{2,}/g;
 const DOXYGEN_PATTERN = /[@\\](?:brief\b|[{}])/g;
 const LINE_MARKER_PATTERN = /^[\s*!</]+/;
@@ -29,6 +31,11 @@ export function getCommentText(comment: string): string {
 
 /** Returns '' for a comment that only repeats the macro's value or role. Removes Microchip's "(WDT_CONFIG)". */
 export function getTrailingDescription({ trailingComment }: SourceLine): string {
-  if (trailingComment === '' || BOILERPLATE_PATTERN.test(trailingComment)) return '';
+  if (
+    trailingComment === '' ||
+    BOILERPLATE_PATTERN.test(trailingComment) ||
+    GENERATED_COMMENT_PATTERN.test(trailingComment)
+  )
+    return '';
   return getCommentText(trailingComment).replace(/^\([A-Z\d]+_[^)]*\) /, '');
 }

@@ -45,6 +45,15 @@ export function isAlias({ macro }: Constant): boolean {
   return /^[\w\s()|]+$/.test(macro.body) && !/\b(?:\d|BIT\d)|\w\s*\(/.test(macro.body);
 }
 
+/** Whether the body inverts a mask: `~(3 << 4)`, but not the all-ones value in `~0U << 4`. */
+export function isComplement({ macro }: Constant): boolean {
+  return /^[\w\s()]*~(?!0[ul]*\b)/i.test(macro.body);
+}
+
+export function isPicoHexLiteral({ macro }: Constant): boolean {
+  return macro.body.startsWith('_u(0x');
+}
+
 /** Returns the consecutive constants after `constant` that satisfy `isIncluded`. */
 export function takeFollowingConstants(
   constant: Constant,

@@ -1,3 +1,8 @@
+import { formatInteger } from '../../text/formatCount';
+import { formatList } from '../../text/formatList';
+
+const MAX_LISTED_NAME_COUNT = 12;
+
 /** Words that name a register much more often than a peripheral or a field. */
 const REGISTER_WORD_PATTERN =
   /^(?:\w*(?:CTRL|CTL|CFG)|CONTROL|CONF|CONFIG|STAT|STATUS|STS|FLAGS|REG|[A-Z]{0,3}[CS]R|I[EFM]R)\d*[A-D]?$/i;
@@ -8,6 +13,10 @@ export function isRegisterWord(word: string | undefined): boolean {
 
 export function getLastWord(name: string): string {
   return name.slice(name.lastIndexOf('_') + 1);
+}
+
+export function hasNumberSuffix(name: string): boolean {
+  return /^\d+$/.test(getLastWord(name));
 }
 
 /** Returns '' for a name of one word. */
@@ -35,4 +44,13 @@ export function findCommonPrefix(names: readonly string[]): string {
     while (prefix !== '' && !hasPrefix(name, prefix)) prefix = removeLastWord(prefix);
   }
   return prefix;
+}
+
+/** Lists `names` in a message: "A, B and 3 more". */
+export function formatNames(names: readonly string[]): string {
+  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT);
+  const unlistedCount = names.length - listedNames.length;
+  return formatList(
+    unlistedCount > 0 ? [...listedNames, `${formatInteger(unlistedCount)} more`] : listedNames,
+  );
 }

@@ -1,3 +1,5 @@
+import type { BitRange } from '../../bits/bitRange';
+
 export function isSingleBit(mask: bigint): boolean {
   return mask !== 0n && (mask & (mask - 1n)) === 0n;
 }
@@ -5,6 +7,13 @@ export function isSingleBit(mask: bigint): boolean {
 export function isContiguousMask(mask: bigint): boolean {
   // Filling the zeros below the run and adding 1 carries through the whole run.
   return mask !== 0n && (((mask | (mask - 1n)) + 1n) & mask) === 0n;
+}
+
+/** `mask` must be contiguous. */
+export function getContiguousRange(mask: bigint): BitRange {
+  const digits = mask.toString(2);
+  const msb = digits.length - 1;
+  return { lsb: msb - digits.lastIndexOf('1'), msb };
 }
 
 export function containsMask(outerMask: bigint, innerMask: bigint): boolean {

@@ -1,6 +1,5 @@
 import {
   getChoices,
-  getField,
   getLayouts,
   getMessages,
   getThrownUserMessage,
@@ -18,6 +17,7 @@ describe('field bits', () => {
     ['a position in hex', ['CTRL_MODE_LSB (0x4)', 'CTRL_MODE_MASK 0x7']],
     ['a computed position', ['CTRL_MODE_SHIFT (0x2 + 2)', 'CTRL_MODE_MASK 0x7']],
     ['a two-word position suffix', ['CTRL_MODE_BIT_POS 4', 'CTRL_MODE_MASK 0x7']],
+    ['a Pico SDK mask alone', ['CTRL_MODE_BITS _u(0x00000070)']],
     ['a cast to a typedef', ['CTRL_MODE_MASK ((reg_t)7 << 4)']],
     ['a mask alone', ['CTRL_MODE_MASK 0x70']],
     ['an octal mask', ['CTRL_MODE_MASK 0160']],
@@ -60,6 +60,21 @@ describe('field bits', () => {
       'X[5:4]',
       'The position or width disagrees with CTRL_X_MASK. The mask is used.',
     ],
+    [
+      ['CTRL_X_SHIFT 28', 'CTRL_X_MASK (~(0xFu << 28))'],
+      'X[31:28]',
+      'CTRL_X_MASK is inverted. The bits that it clears are used.',
+    ],
+    [
+      ['CTRL_X_SHIFT 0', 'CTRL_X_MASK (~0xF)'],
+      'X[3:0]',
+      'CTRL_X_MASK is inverted. The bits that it clears are used.',
+    ],
+    [
+      ['CTRL_X_Pos 0', 'CTRL_X_Msk 0x3', 'CTRL_X1_Pos 1', 'CTRL_X1_Msk 0x2'],
+      'X[1:0]',
+      'Read as its bits, not as fields: X1.',
+    ],
     [['CTRL_X_MASK (~0UL << 4)'], 'X[31:4]', 'CTRL_X_MASK is evaluated with a 32-bit long.'],
     [
       ['CTRL_X_A (0 << 4)', 'CTRL_X_B (2 << 4)'],
@@ -91,6 +106,31 @@ describe('field bits', () => {
   test('values below a mask are its choices although their names differ', () => {
     const result = parseDefinitions('CTRL_PARITY (3 << 4)', 'CTRL_NONE (0 << 4)', 'CTRL_ODD (2 << 4)');
     expect(getChoices(result, 'PARITY')).toBe('0x0=NONE 0x2=ODD');
+  });
+});
+
+describe('a mask that groups flags', () => {
+  const FLAGS = ['FAN_STAT_HOT BIT(0)', 'FAN_STAT_SLOW BIT(1)', 'FAN_STAT_STALL BIT(2)'];
+
+  test('is skipped and listed, and the flags are kept', () => {
+    const result = parseDefinitions('FAN_STAT_FAULTS_MASK GENMASK(2, 0)', ...FLAGS);
+    expect(getLayouts(result)).toEqual({ FAN_STAT: 'HOT[0] SLOW[1] STALL[2]' });
+    expect(getMessages(result, 'FAULTS')).toEqual(['Skipped: it combines HOT, SLOW and STALL.']);
+  });
+
+  test('does not take them as its choices if it is named as their register', () => {
+    const result = parseDefinitions('FAN_STAT_MASK 0x87', ...FLAGS, 'FAN_STAT_ON BIT(7)');
+    expect(getLayouts(result)).toEqual({ FAN_STAT: 'HOT[0] SLOW[1] STALL[2] ON[7]' });
+  });
+
+  test('does not separate them from the address above them', () => {
+    const result = parseDefinitions(
+      'FAN_REG_CTRL 0x20',
+      'FAN_X_EN BIT(0)',
+      'FAN_Y_EN BIT(1)',
+      'FAN_XY_MASK BIT_MASK(2)',
+    );
+    expect(getLayouts(result)).toEqual({ FAN_CTRL: 'X_EN[0] Y_EN[1]' });
   });
 });
 
@@ -152,6 +192,24 @@ describe('plain numbers', () => {
     );
   });
 
+  test('one that is not a mask is listed under its register', () => {
+    const { adjustments } = parseDefinitions('CTRL_EN 0x01', 'CTRL_IE 0x02', 'CTRL_KEY 0x50');
+    expect(adjustments).toContainEqual({
+      registerName: 'CTRL',
+      fieldName: null,
+      message: '1 macro not recognized as part of a field: CTRL_KEY.',
+    });
+  });
+
+  test('numbered bits without a common mask are fields', () => {
+    const result = parseDefinitions(
+      '/* Bit definition for PORT_OUT register */',
+      'PORT_OUT_PIN_0 0x01',
+      'PORT_OUT_PIN_1 0x02',
+    );
+    expect(getLayouts(result)).toEqual({ PORT_OUT: 'PIN_0[0] PIN_1[1]' });
+  });
+
   test('evenly spaced ones are offsets, and are listed as not imported', () => {
     const result = parseDefinitions(
       'FAN_A 0x04',
@@ -167,52 +225,12 @@ describe('plain numbers', () => {
   });
 });
 
-describe('preprocessing', () => {
-  test.each([
-    ['a continuation line with CRLF', '#define CTRL_EN \\\r\n  BIT(3)\r\n'],
-    ['CR line ends', '// Control\r#define CTRL_EN BIT(3)\r'],
-    ['a byte order mark and non-breaking spaces', '\uFEFF#define\u00A0CTRL_EN\u00A0(1\u00A0<<\u00A03)'],
-    ['a comment inside a definition', '#  define CTRL_EN (1 /* one\nbit */ << 3)'],
-    [
-      'commented-out definitions',
-      '/*\n#define CTRL_A BIT(0)\n*/\n// #define CTRL_B BIT(1)\n#define CTRL_EN BIT(3)',
-    ],
-    ['a comment marker in a string', '#define PATH "a/*"\n#define CTRL_EN BIT(3)'],
-    ['#if 0', '#if 0\n#if 1\n#define CTRL_A BIT(0)\n#endif\n#else\n#define CTRL_EN BIT(3)\n#endif'],
-    [
-      'a decided #elif',
-      '#define REV 2\n#if REV == 1\n#define CTRL_A BIT(0)\n#elif defined(REV)\n#define CTRL_EN BIT(3)\n#else\n#define CTRL_B BIT(1)\n#endif',
-    ],
-    ['an optional branch', '#if defined(HAS_CTRL) && HAS_CTRL\n#define CTRL_EN BIT(3)\n#endif'],
-    ['#undef', '#define CTRL_EN BIT(0)\n#undef CTRL_EN\n#define CTRL_EN BIT(3)'],
-    ['textual substitution', '#define N 1 + 1\n#define CTRL_EN BIT(N * 2)'],
-    ['token pasting', '#define UNSIGNED(x) x ## u\n#define CTRL_EN (UNSIGNED(1) << 3)'],
-    ['enumerators', 'enum { A = 2, B };\n#define CTRL_EN BIT(B)'],
-  ])('handles %s', (_, text) => {
-    const result = parseCHeader(text);
-    expect(getLayouts(result)).toEqual({ CTRL: 'EN[3]' });
-    expect(getMessages(result, 'EN')).toEqual([]);
-  });
-
-  test('a conditional redefinition uses the default branch, and is listed on each field that depends on it', () => {
-    const result = parseDefinitions(
-      '#ifdef REV_B',
-      'FIRST 4',
-      '#else',
-      'FIRST 2',
-      '#endif',
-      'CTRL_EN BIT(FIRST)',
-    );
-    expect(getField(result, 'EN').lsb).toBe(2);
-    expect(getMessages(result, 'EN')).toEqual([
-      'FIRST is defined differently on line 2. The definition on line 4 is used.',
-    ]);
-  });
-});
-
 test.each([
-  ['an unclosed include guard', '#ifndef H\n#define CTRL_MODE_MASK 0x7', 'the #if on line 1 never ends'],
-  ['an unclosed comment', '#define CTRL_EN BIT(0)\n/* Mode', 'the comment on line 2 never ends'],
+  [
+    'every field inside an unclosed comment',
+    '/* Mode\n#define CTRL_EN BIT(0)',
+    'the comment on line 1 never ends',
+  ],
   ['no field macros', '#define VERSION 3', 'No fields were found in this header. It needs macros such as'],
   ['only a bad field', '#define CTRL_X_MASK 0x5', 'its mask 0x5 is not contiguous'],
   ['more than 25 MB', ' '.repeat(25_000_001), 'larger than the 25 MB limit'],

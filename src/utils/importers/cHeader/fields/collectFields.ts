@@ -5,8 +5,9 @@ import { containsMask } from '../masks';
 import { collectFamilyFields } from './familyFields';
 import { getFirstDefinition, isDirectlyBefore, markMacrosAsUsed, type HeaderField } from './headerField';
 import { readLabeledField } from './labeledFields';
+import { isFlagGroup } from './loneMasks';
 import { findParentField } from './parentField';
-import { readBitNumberFields, readExpressionField } from './singleFields';
+import { createSingleField, readBitNumberFields, readExpressionField } from './singleFields';
 
 /** Each field, keyed by the first of its macros in the source. */
 export type FieldsByConstant = Map<Constant, HeaderField>;
@@ -66,6 +67,13 @@ export function* collectFields(constants: readonly Constant[]): Task<FieldsByCon
     previousField = fieldsByConstant.get(constant) ?? previousField;
   }
 
-  yield* scaleProgress(visitItems(constants, visitConstant), 0.8, 1);
+  function splitFlagGroup(field: HeaderField): void {
+    if (!isFlagGroup(field)) return;
+    fieldsByConstant.delete(getFirstDefinition(field));
+    field.members.map(createSingleField).forEach(addField);
+  }
+
+  yield* scaleProgress(visitItems(constants, visitConstant), 0.8, 0.95);
+  yield* scaleProgress(visitItems(Array.from(fieldsByConstant.values()), splitFlagGroup), 0.95, 1);
   return fieldsByConstant;
 }

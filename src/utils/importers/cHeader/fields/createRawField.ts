@@ -1,9 +1,12 @@
-import { getFieldWidth, getMaskRanges, type BitRange } from '../../../bits/bitRange';
+import uniq from 'lodash/uniq';
+
+import { getFieldWidth, type BitRange } from '../../../bits/bitRange';
 import type { Access } from '../../../model/access';
 import { extractChoices } from '../../notation/extractChoices';
 import { parseAccess } from '../../notation/parseAccess';
 import type { RawField, ReportAdjustment } from '../../rawRegister';
 import { joinCommentLines } from '../commentText';
+import { getContiguousRange } from '../masks';
 import { readFieldComments } from './fieldComments';
 import { readFieldMembers } from './fieldMembers';
 import type { FieldProperties, HeaderField } from './headerField';
@@ -27,11 +30,10 @@ function readVendorProperties(
 
 /** Returns `null` for a skipped field. */
 export function createRawField(field: HeaderField, registerAccess: Access | undefined): RawField | null {
-  const bitRange = getMaskRanges(field.mask)[0];
-  if (!bitRange) return null;
+  if (field.mask === 0n) return null;
+  const bitRange = getContiguousRange(field.mask);
 
-  const messages = new Set(field.adjustmentMessages);
-  const report: ReportAdjustment = (message) => messages.add(message);
+  const report: ReportAdjustment = (message) => field.adjustmentMessages.push(message);
   for (const constant of field.definitions.concat(field.members)) constant.adjustmentMessages.forEach(report);
 
   const { description, accessText, resetValue, choices } =
@@ -45,6 +47,6 @@ export function createRawField(field: HeaderField, registerAccess: Access | unde
     hasExactAccess: field.kind === 'labeled',
     resetValue,
     choices,
-    adjustmentMessages: Array.from(messages),
+    adjustmentMessages: uniq(field.adjustmentMessages),
   };
 }

@@ -1,12 +1,19 @@
 import type { Task } from '../../../tasks/runTask';
-import { scaleProgress, visitItems } from '../../../tasks/taskSteps';
-import type { Constant } from '../evaluateConstants';
+import { runPhases, visitItems } from '../../../tasks/taskSteps';
+import { isAlias, type Constant } from '../evaluateConstants';
 import { findLongestPrefix, getLastWord, removeLastWord } from '../macroNames';
 import { containsMask } from '../masks';
 import { resolveFamilyMask } from './familyMask';
 import { assignRoles, findDoubtfulPosition, ROLE_SUFFIXES, type Family } from './familyRoles';
-import { createHeaderField, getConstantMask, markMacrosAsUsed, type HeaderField } from './headerField';
+import {
+  createHeaderField,
+  getConstantMask,
+  hasPositionMacro,
+  markMacrosAsUsed,
+  type HeaderField,
+} from './headerField';
 import { isLoneFieldMask } from './loneMasks';
+import { findParentField } from './parentField';
 
 function createFamilyField(stem: string, family: Family, constants: readonly Constant[]): HeaderField | null {
   const { position, mask, width, msb } = assignRoles(family);
@@ -55,7 +62,7 @@ export function* collectFamilyFields(constants: readonly Constant[]): Task<Map<s
     if (!family) return;
     const parentFamily = families.get(removeLastWord(constant.name));
     const suffix = getLastWord(constant.name);
-    if (suffix === 'MASK' && parentFamily?.has('SHIFT')) return;
+    if (suffix === 'MASK' && parentFamily?.has('SHIFT') && !constant.macro.parameters) return;
     if (family.size > 1) parentFamily?.delete(suffix);
     family.set('', constant);
   }
@@ -70,9 +77,18 @@ export function* collectFamilyFields(constants: readonly Constant[]): Task<Map<s
     family.clear();
   }
 
+  /** ST gives some choices their own `_Pos` and `_Msk`, and then an alias that is named as the stem. */
+  function isChoiceFamily(family: Family): boolean {
+    const alias = family.has('POS') ? family.get('') : undefined;
+    const parent = alias && findParentField(alias, constants, fieldsByStem);
+    return parent ? parent.mask !== 0n && hasPositionMacro(parent) && isAlias(alias) : false;
+  }
+
   function addField([stem, family]: [string, Family]): void {
     const field = createFamilyField(stem, family, constants);
     if (!field) return;
+    // The alias stays unused, so that it becomes a member in source order.
+    if (isChoiceFamily(family)) return markMacrosAsUsed(field);
     // ESP-IDF and AVR.
     field.isPositional = (family.has('S') && family.has('V')) || family.has('BM') || family.has('GM');
     addRedundantDefinitions(field, family);
@@ -83,16 +99,17 @@ export function* collectFamilyFields(constants: readonly Constant[]): Task<Map<s
   /** A lone `CTRL_Msk` that covers `CTRL_EN_Msk` is the mask of the whole register. */
   function removeRegisterMask({ stem, mask }: HeaderField): void {
     const parent = fieldsByStem.get(findLongestPrefix(removeLastWord(stem), fieldsByStem) ?? '');
-    if (parent?.definitions.length !== 1 || mask === 0n) return;
+    if (!parent || hasPositionMacro(parent) || mask === 0n) return;
     if (containsMask(parent.mask || (parent.definitions[0].value ?? 0n), mask))
       fieldsByStem.delete(parent.stem);
   }
 
-  yield* scaleProgress(visitItems(constants, addRoleMacro), 0, 0.3);
-  yield* scaleProgress(visitItems(constants, addStemMacro), 0.3, 0.4);
-  const familyEntries = Array.from(families);
-  yield* scaleProgress(visitItems(familyEntries, mergeBitPosition), 0.4, 0.45);
-  yield* scaleProgress(visitItems(familyEntries, addField), 0.45, 0.9);
-  yield* scaleProgress(visitItems(Array.from(fieldsByStem.values()), removeRegisterMask), 0.9, 1);
+  yield* runPhases(
+    () => visitItems(constants, addRoleMacro),
+    () => visitItems(constants, addStemMacro),
+    () => visitItems(Array.from(families), mergeBitPosition),
+    () => visitItems(Array.from(families), addField),
+    () => visitItems(Array.from(fieldsByStem.values()), removeRegisterMask),
+  );
   return fieldsByStem;
 }

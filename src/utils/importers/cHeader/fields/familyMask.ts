@@ -1,7 +1,7 @@
 import { createBitRange } from '../../../bits/bitRange';
 import { getFieldMask, getMaxValue } from '../../../bits/fieldMath';
 import { MAX_REGISTER_WIDTH } from '../../../model/limits';
-import type { Constant } from '../evaluateConstants';
+import { isComplement, type Constant } from '../evaluateConstants';
 import { getLowestBit } from '../masks';
 import { getConstantMask, type MaskResult } from './headerField';
 
@@ -32,6 +32,11 @@ export function resolveFamilyMask(roles: FamilyRoles & { position: Constant }): 
   const lowestBit = 1n << lsb;
   const extentMask = getMaskFromExtent(roles, lsb);
   if (mask && mask.value !== null) {
+    if ((mask.value & lowestBit) === 0n && isComplement(mask)) {
+      const allBits = getMaxValue(mask.value > getMaxValue(32) || lsb >= 32n ? 64 : 32);
+      const adjustmentMessage = `${mask.macro.name} is inverted. The bits that it clears are used.`;
+      return { mask: allBits ^ mask.value, adjustmentMessage };
+    }
     // A mask that includes bit 0 has not been shifted to the position yet.
     const positionedMask = (mask.value & 1n) === 1n ? mask.value << lsb : mask.value;
     const isConsistent =

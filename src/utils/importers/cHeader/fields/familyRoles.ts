@@ -1,5 +1,5 @@
 import { MAX_REGISTER_WIDTH } from '../../../model/limits';
-import type { Constant } from '../evaluateConstants';
+import { isPicoHexLiteral, type Constant } from '../evaluateConstants';
 import { getLowestBit, isContiguousMask } from '../masks';
 import type { FamilyRoles } from './familyMask';
 
@@ -82,6 +82,11 @@ function findWeakMask(family: Family, { value: lsb }: Constant): Constant | unde
   });
 }
 
+/** In the Pico SDK, `_BITS` is always a mask. Beside `_OFFSET`, it is that of a whole register. */
+function findPicoMask(family: Family): Constant | undefined {
+  return family.has('OFFSET') ? undefined : findRole(family, ['BITS'], isPicoHexLiteral);
+}
+
 /** Beside a mask, `_LEN` is a width only if it agrees. Otherwise it is a choice or another field. */
 function findWidth(family: Family, mask: Constant | undefined): Constant | undefined {
   return (
@@ -102,7 +107,7 @@ export function assignRoles(family: Family): FamilyRoles {
   );
   const strongPosition = findStrongPosition(family, strongMask);
   const position = strongPosition ?? findWeakPosition(family, strongMask);
-  if (!position) return { mask: strongMask };
+  if (!position) return { mask: strongMask ?? findPicoMask(family) };
 
   const mask = strongMask?.failure === null ? strongMask : (findWeakMask(family, position) ?? strongMask);
   const width = findWidth(family, mask);

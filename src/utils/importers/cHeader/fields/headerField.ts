@@ -74,6 +74,15 @@ export function markMacrosAsUsed({ definitions, members }: HeaderField): void {
   for (const constant of members) constant.isUsed = true;
 }
 
+/** False for a field that only a mask defines, which is weaker evidence. */
+export function hasPositionMacro({ definitions }: HeaderField): boolean {
+  return definitions.length > 1;
+}
+
+export function getSourceIndex({ definitions }: HeaderField): number {
+  return definitions[0].index;
+}
+
 /** Returns the definition that comes first in the source, which has the field's leading comment. */
 export function getFirstDefinition({ definitions }: HeaderField): Constant {
   return definitions.reduce((first, constant) => (constant.index < first.index ? constant : first));
@@ -81,5 +90,9 @@ export function getFirstDefinition({ definitions }: HeaderField): Constant {
 
 /** Whether the last macro of `field` is the one before `constant`. */
 export function isDirectlyBefore({ definitions, members }: HeaderField, constant: Constant): boolean {
-  return [...definitions, members.at(-1)].some((other) => other?.index === constant.index - 1);
+  const previousIndex = constant.index - 1;
+  return (
+    members[members.length - 1]?.index === previousIndex ||
+    definitions.some(({ index }) => index === previousIndex)
+  );
 }

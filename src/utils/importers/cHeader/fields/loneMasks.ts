@@ -1,6 +1,7 @@
 import type { Constant } from '../evaluateConstants';
-import { getLastWord, hasPrefix } from '../macroNames';
+import { getLastWord, hasNumberSuffix, hasPrefix } from '../macroNames';
 import { containsMask, isSingleBit } from '../masks';
+import { getSourceIndex, hasPositionMacro, type HeaderField } from './headerField';
 import { findSequenceStarts } from './valueSequences';
 
 /** `CR1_M` beside `CR1_UE`, or `CTRL_MASK` beside `CTRL_EN`: the suffix is the field's name. */
@@ -37,4 +38,26 @@ function isRegisterOffset(mask: Constant, stem: string, constants: readonly Cons
 export function isLoneFieldMask(mask: Constant, stem: string, constants: readonly Constant[]): boolean {
   if (mask.name.endsWith('_M') && mask.notation === 'decimal') return false;
   return !isSuffixFieldName(mask, stem, constants) && !isRegisterOffset(mask, stem, constants);
+}
+
+function isNamedFlag({ name, notation, value, expandedBody }: Constant): boolean {
+  // `(2 << 4)` has one bit too, but is written as a value.
+  return (
+    notation === 'shift' &&
+    isSingleBit(value ?? 0n) &&
+    !hasNumberSuffix(name) &&
+    /^[\s(]*(?:0x0*)?1[ul\s)]*<</i.test(expandedBody)
+  );
+}
+
+/**
+ * Whether the members of `field` are flags that its mask only groups, as `IRQ_MASK` groups `IRQ_RX` and `IRQ_TX`.
+ * Two bits below a 2-bit mask are more often its choices.
+ */
+export function isFlagGroup(field: HeaderField): boolean {
+  const { members, definitions } = field;
+  const [, secondMember] = members;
+  if (!secondMember || hasPositionMacro(field) || !members.every(isNamedFlag)) return false;
+  if (members.reduce((sum, { value }) => sum + (value ?? 0n), 0n) !== definitions[0].value) return false;
+  return members.length > 2 || secondMember.index < getSourceIndex(field);
 }

@@ -1,5 +1,5 @@
 import { getMaxValue } from '../../../bits/fieldMath';
-import { isAlias, takeFollowingConstants, type Constant } from '../evaluateConstants';
+import { isAlias, isComplement, takeFollowingConstants, type Constant } from '../evaluateConstants';
 import { findCommonPrefix } from '../macroNames';
 import { createHeaderField, getConstantMask, type HeaderField } from './headerField';
 
@@ -9,6 +9,10 @@ const SHIFTED_VALUE_PATTERN = /^[\s(]*(0x[\da-f]+|\d+)[ul]*\)?\s*<<\s*\(?([1-5]?
 const NON_FIELD_NAME_PATTERN = /(?:BUF|BUFFER|PAGE|MAX|MIN)_(?:SIZE|LEN)$|_gc$/;
 
 const MAX_AVR_REGISTER_WIDTH = 16;
+
+export function createSingleField(mask: Constant): HeaderField {
+  return createHeaderField('single', mask.name, [mask], getConstantMask(mask));
+}
 
 function getShiftCount({ isUsed, value, macro }: Constant): string | undefined {
   return isUsed || value === null ? undefined : SHIFTED_VALUE_PATTERN.exec(macro.body)?.[2];
@@ -45,8 +49,8 @@ function readEnumeratedField(first: Constant, constants: readonly Constant[]): H
 /** Reads a field whose only macro is a mask expression, such as `BIT(3)` or `(0x7 << 4)`. */
 export function readExpressionField(constant: Constant, constants: readonly Constant[]): HeaderField | null {
   const { name, value, macro } = constant;
-  if (macro.parameters || isAlias(constant) || /^[\w\s()]*~(?!0)/.test(macro.body)) return null;
-  const field = createHeaderField('single', name, [constant], getConstantMask(constant));
+  if (macro.parameters || isAlias(constant) || isComplement(constant)) return null;
+  const field = createSingleField(constant);
   if (/GENMASK|\bBIT/.test(macro.body)) return field;
   if (NON_FIELD_NAME_PATTERN.test(name)) return null;
 

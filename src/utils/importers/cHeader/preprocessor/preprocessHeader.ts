@@ -2,14 +2,14 @@ import type { Task } from '../../../tasks/runTask';
 import { applyConditionalDirective, getBranchState, type Conditional } from './conditionals';
 import { createEnumReader } from './enumReader';
 import { parseMacroDefinition, type Macro, type MacroDefinition } from './macro';
-import { readSourceLines, type SourceLine } from './readSourceLines';
-import { createTruncatedHeaderError } from './truncatedHeaderError';
+import { readSourceLines, type SourceLine, type Truncation } from './readSourceLines';
 
 type Header = {
   /** In source order. Enumerators are included. */
   macros: Map<string, Macro>;
   /** Every line of code that is not a `#define`. */
   codeLines: SourceLine[];
+  truncation: Truncation | null;
 };
 
 const DIRECTIVE_PATTERN = /^#\s*(\w*)\s*/;
@@ -61,7 +61,7 @@ export function* preprocessHeader(text: string): Task<Header> {
     if (body !== '') precedingComments = [];
   }
 
-  yield* readSourceLines(text, (line) => {
+  const lineTruncation = yield* readSourceLines(text, (line) => {
     const match = DIRECTIVE_PATTERN.exec(line.code);
     const directive = match?.[1];
     const operand = line.code.slice(match?.[0].length);
@@ -87,6 +87,8 @@ export function* preprocessHeader(text: string): Task<Header> {
   });
 
   const openConditional = conditionals.pop();
-  if (openConditional) throw createTruncatedHeaderError('#if', '#endif', openConditional.lineNumber);
-  return { macros, codeLines };
+  const truncation =
+    lineTruncation ??
+    (openConditional ? { construct: '#if' as const, lineNumber: openConditional.lineNumber } : null);
+  return { macros, codeLines, truncation };
 }

@@ -1,6 +1,5 @@
 import type { Task } from '../../../tasks/runTask';
 import { readLines } from '../../../text/readLines';
-import { createTruncatedHeaderError } from './truncatedHeaderError';
 
 /** One logical line of code: continuation lines are joined and comments are set apart. */
 export type SourceLine = {
@@ -12,6 +11,9 @@ export type SourceLine = {
   leadingComment: string;
   trailingComment: string;
 };
+
+/** A construct that starts at `lineNumber` and is still open at the end of the text. */
+export type Truncation = { construct: 'comment' | 'definition' | '#if'; lineNumber: number };
 
 type LineParts = { code: string; comment: string; isInBlockComment: boolean };
 
@@ -53,7 +55,10 @@ function createSourceLine(): SourceLine {
 }
 
 /** Visits each line of code in `text`. A later comment line can still extend its `trailingComment`. */
-export function* readSourceLines(text: string, visitLine: (line: SourceLine) => void): Task<void> {
+export function* readSourceLines(
+  text: string,
+  visitLine: (line: SourceLine) => void,
+): Task<Truncation | null> {
   let parts: LineParts = { code: '', comment: '', isInBlockComment: false };
   let continuedText = '';
   let startLineNumber = 1;
@@ -81,9 +86,10 @@ export function* readSourceLines(text: string, visitLine: (line: SourceLine) => 
     }
   }
 
+  // Text copied from a web page or a PDF file has non-breaking spaces.
+  const hasNonBreakingSpace = text.includes('\u00A0');
   yield* readLines(text, (physicalLine, lineNumber) => {
-    // Text copied from a web page or a PDF file has non-breaking spaces.
-    const lineText = physicalLine.replaceAll('\u00A0', ' ').trimEnd();
+    const lineText = (hasNonBreakingSpace ? physicalLine.replaceAll('\u00A0', ' ') : physicalLine).trimEnd();
     if (lineText.endsWith('\\')) {
       continuedText += lineText.slice(0, -1);
       return;
@@ -99,6 +105,10 @@ export function* readSourceLines(text: string, visitLine: (line: SourceLine) => 
     startLineNumber = lineNumber + 1;
   });
 
-  if (parts.isInBlockComment) throw createTruncatedHeaderError('comment', '*/', startLineNumber);
-  if (continuedText !== '') throw createTruncatedHeaderError('definition', 'its last line', startLineNumber);
+  if (parts.isInBlockComment) {
+    addLogicalLine(parts.code.trim(), parts.comment, '');
+    return { construct: 'comment', lineNumber: startLineNumber };
+  }
+  // An unfinished definition is dropped, since its first lines alone can have another value.
+  return continuedText === '' ? null : { construct: 'definition', lineNumber: startLineNumber };
 }

@@ -1,7 +1,7 @@
 import { getCommentText, getTrailingDescription } from '../commentText';
-import { isAlias, type Constant } from '../evaluateConstants';
+import { isAlias, isPicoHexLiteral, type Constant } from '../evaluateConstants';
 import { parseIntegerType } from '../expression/integerTypes';
-import { hasPrefix } from '../macroNames';
+import { hasPrefix, removeLastWord } from '../macroNames';
 import { isContiguousMask } from '../masks';
 import { findHeading } from './headings';
 import type { RegisterFacts } from './registerFacts';
@@ -16,8 +16,15 @@ export function getPointeeTypeName({ notation, expandedBody }: Constant): string
   return notation === 'pointer' ? (/\(([\w\s]+)\*/.exec(expandedBody)?.[1]?.trim() ?? null) : null;
 }
 
+/** The Pico SDK addresses its OTP registers by row. */
+function isRowAddress(constant: Constant): boolean {
+  return constant.name.endsWith('_ROW') && isPicoHexLiteral(constant);
+}
+
 /** `UART_O_CTRL`, `UART_CTRL_OFFSET` and `UART_REG_CTRL` all give `UART_CTRL`. */
-export function getRegisterName({ name, notation }: Constant): string {
+export function getRegisterName(constant: Constant): string {
+  const { name, notation } = constant;
+  if (isRowAddress(constant)) return removeLastWord(name);
   if (ADDRESS_SUFFIX_PATTERN.test(name)) return name.replace(ADDRESS_SUFFIX_PATTERN, '');
   return notation === 'pointer' ? name.replace(/_R$/, '') : name.replace(ADDRESS_WORD_PATTERN, '$1');
 }
@@ -28,7 +35,7 @@ export function getRegisterName({ name, notation }: Constant): string {
  */
 export function isExplicitAddress(constant: Constant, constants: readonly Constant[]): boolean {
   const { name, notation, value, macro, index } = constant;
-  if (notation === 'pointer' || notation === 'address') return true;
+  if (notation === 'pointer' || notation === 'address' || isRowAddress(constant)) return true;
   if (!ADDRESS_SUFFIX_PATTERN.test(name)) return name.includes('_O_');
   if (/int\d+_t/.test(macro.body) && isContiguousMask(value ?? 0n)) return false;
   if (findHeading(macro.precedingComments)) return true;

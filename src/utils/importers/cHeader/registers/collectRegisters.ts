@@ -1,9 +1,11 @@
-import type { RegisterReset } from '../../../layout/resetValue';
+import sortBy from 'lodash/sortBy';
+
 import type { Task } from '../../../tasks/runTask';
-import { scaleProgress, visitItems } from '../../../tasks/taskSteps';
+import { runPhases, scaleProgress, visitItems } from '../../../tasks/taskSteps';
 import type { RawRegister } from '../../rawRegister';
 import type { Constant } from '../evaluateConstants';
 import type { FieldsByConstant } from '../fields/collectFields';
+import { getSourceIndex } from '../fields/headerField';
 import type { SourceLine } from '../preprocessor/readSourceLines';
 import { addInstance, type InstancesByPeripheral } from './baseAddresses';
 import { createRawRegister } from './createRawRegister';
@@ -14,8 +16,8 @@ import type { GroupingContext, RegisterGroup } from './registerGroup';
 import { readRegisterReset } from './registerReset';
 import { collectStructMembers } from './structMembers';
 
-function getSourceIndex({ fields }: RegisterGroup): number {
-  return fields[0]?.definitions[0].index ?? 0;
+function sortGroups(groups: ReadonlyMap<string, RegisterGroup>): RegisterGroup[] {
+  return sortBy(Array.from(groups.values()), ({ fields }) => fields[0] && getSourceIndex(fields[0]));
 }
 
 /** Groups the fields into registers, in source order. */
@@ -29,7 +31,7 @@ export function* collectRegisters(
   const context: GroupingContext = { ...outline, constants, structMembers, groups: new Map() };
   const unusedConstants = new Map<string, Constant>();
   const instances: InstancesByPeripheral = new Map();
-  const resets = new Map<RegisterGroup, RegisterReset | null>();
+
   const rawRegisters: RawRegister[] = [];
 
   function indexConstant(constant: Constant): void {
@@ -39,21 +41,21 @@ export function* collectRegisters(
   }
 
   function addReset(group: RegisterGroup): void {
-    resets.set(group, readRegisterReset(group, unusedConstants));
+    group.reset = readRegisterReset(group, unusedConstants);
   }
 
   function addRegister(group: RegisterGroup): void {
-    const evidence = { structMember: structMembers.get(group.name), reset: resets.get(group), instances };
-    rawRegisters.push(createRawRegister(group, evidence));
+    rawRegisters.push(createRawRegister(group, structMembers.get(group.name), instances));
   }
 
-  yield* scaleProgress(visitItems(constants, indexConstant), 0.2, 0.25);
-  yield* scaleProgress(groupFields(context), 0.25, 0.35);
-  // Reset values come first, so that they are not mistaken for plain masks.
-  yield* scaleProgress(visitItems(Array.from(context.groups.values()), addReset), 0.35, 0.4);
-  yield* scaleProgress(groupPlainMasks(context), 0.4, 0.5);
-  const groups = Array.from(context.groups.values());
-  groups.sort((first, second) => getSourceIndex(first) - getSourceIndex(second));
-  yield* scaleProgress(visitItems(groups, addRegister), 0.5, 1);
+  const groupingTask = runPhases(
+    () => visitItems(constants, indexConstant),
+    () => groupFields(context),
+    // Reset values come first, so that they are not mistaken for plain masks.
+    () => visitItems(Array.from(context.groups.values()), addReset),
+    () => groupPlainMasks(context),
+  );
+  yield* scaleProgress(groupingTask, 0.2, 0.5);
+  yield* scaleProgress(visitItems(sortGroups(context.groups), addRegister), 0.5, 1);
   return rawRegisters;
 }

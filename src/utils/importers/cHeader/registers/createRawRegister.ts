@@ -1,20 +1,14 @@
 import defaults from 'lodash/defaults';
 
-import type { RegisterReset } from '../../../layout/resetValue';
 import type { RawField, RawRegister, ReportAdjustment } from '../../rawRegister';
 import { createRawField } from '../fields/createRawField';
+import { getSourceIndex } from '../fields/headerField';
 import { getAddressFacts } from './addressMacros';
 import { resolveOffset, type InstancesByPeripheral } from './baseAddresses';
 import { inferWidth } from './inferWidth';
 import { removeRedundantFields } from './redundantFields';
 import type { RegisterFacts } from './registerFacts';
 import type { RegisterGroup } from './registerGroup';
-
-type RegisterEvidence = {
-  structMember: RegisterFacts | undefined;
-  reset: RegisterReset | null | undefined;
-  instances: InstancesByPeripheral;
-};
 
 /** A prose heading can be about anything, so its description is the last resort. */
 function mergeFacts(
@@ -30,7 +24,8 @@ function mergeFacts(
 
 export function createRawRegister(
   group: RegisterGroup,
-  { structMember, reset, instances }: RegisterEvidence,
+  structMember: RegisterFacts | undefined,
+  instances: InstancesByPeripheral,
 ): RawRegister {
   const adjustments = [...group.adjustments];
   const report: ReportAdjustment = (message) => adjustments.push({ fieldName: null, message });
@@ -40,7 +35,7 @@ export function createRawRegister(
   group.addressMacro?.adjustmentMessages.forEach(report);
 
   const fields: RawField[] = [];
-  group.fields.sort((first, second) => first.definitions[0].index - second.definitions[0].index);
+  group.fields.sort((first, second) => getSourceIndex(first) - getSourceIndex(second));
   for (const field of removeRedundantFields(group.fields)) {
     const rawField = createRawField(field, access);
     if (rawField) fields.push(rawField);
@@ -55,7 +50,7 @@ export function createRawRegister(
     groupName,
     width: width ?? inferWidth(group.fields, report),
     address: address ?? (offset === undefined ? null : resolveOffset(offset, peripheralInstances, report)),
-    reset,
+    reset: group.reset,
     fields,
     adjustments,
   };

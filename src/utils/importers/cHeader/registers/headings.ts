@@ -22,7 +22,7 @@ const HEADING_WORD =
 /** The first group is the identifier; the second, if any, the description. */
 const IDENTIFIER_PATTERNS = [
   `^Register *: *${NAME}`,
-  `^@name ${NAME} - (.*)`,
+  String.raw`^@name (\w+) - (.*)`,
   `[Bb]it ?(?:[Dd]efinitions?|[Ff]ields) +(?:for|of|in)(?: the)? +${NAME}`,
   `^${NAME}(?: +${HEADING_WORD})+[ .:]*$`,
 ].map((pattern) => new RegExp(pattern));

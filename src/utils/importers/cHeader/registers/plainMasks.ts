@@ -1,9 +1,17 @@
 import type { Task } from '../../../tasks/runTask';
-import { scaleProgress, visitItems } from '../../../tasks/taskSteps';
+import { runPhases, scaleProgress, visitItems } from '../../../tasks/taskSteps';
 import { isAlias, takeFollowingConstants, type Constant } from '../evaluateConstants';
-import { createHeaderField, getConstantMask, type HeaderField } from '../fields/headerField';
+import type { HeaderField } from '../fields/headerField';
+import { createSingleField } from '../fields/singleFields';
 import { findSequenceStarts } from '../fields/valueSequences';
-import { findLongestPrefix, hasPrefix, removeLastWord } from '../macroNames';
+import {
+  findLongestPrefix,
+  getLastWord,
+  hasNumberSuffix,
+  hasPrefix,
+  isRegisterWord,
+  removeLastWord,
+} from '../macroNames';
 import { containsMask, isSingleBit, mergeMasks } from '../masks';
 import { isExplicitAddress } from './addressMacros';
 import {
@@ -18,7 +26,7 @@ import { addToPrefixGroup, splitByPrefix, type PrefixGroup } from './splitByPref
 // A plain number such as 0x10 can be a mask, an address or a value. It is a mask only if the numbers around it
 // behave like the fields of one register.
 
-const NON_MASK_NAME_PATTERN = /(?:^|_)BASE(?:_|$)|_\d+$/;
+const BASE_NAME_PATTERN = /(?:^|_)BASE(?:_|$)/;
 const NON_REGISTER_PREFIX_PATTERN = /(?:^|_)(?:REG|ADDR|CMD)$/;
 
 /** The share of a declared register's numbers that must be valid masks. The rest are usually choices. */
@@ -27,14 +35,14 @@ const MIN_VALID_MASK_RATIO = 0.5;
 const PLAIN_MASKS_MESSAGE = 'Plain numbers are read as masks: they share its prefix and don’t overlap.';
 
 function isCandidate(constant: Constant, constants: readonly Constant[]): boolean {
-  if (constant.isUsed || constant.value === null || NON_MASK_NAME_PATTERN.test(constant.name)) return false;
+  if (constant.isUsed || constant.value === null || BASE_NAME_PATTERN.test(constant.name)) return false;
   if (isExplicitAddress(constant, constants) || constant.macro.body.includes('|')) return false;
   return constant.notation === 'hex' || (constant.notation === 'shift' && isAlias(constant));
 }
 
 /** In ST's older headers, `CFGR_SW 0x3` is followed by its bits and its choices. */
 function createCandidateField(constant: Constant, constants: readonly Constant[]): HeaderField {
-  const field = createHeaderField('single', constant.name, [constant], getConstantMask(constant));
+  const field = createSingleField(constant);
   const members = takeFollowingConstants(
     constant,
     constants,
@@ -80,6 +88,11 @@ function addProbableMasks(context: GroupingContext, prefixGroup: PrefixGroup, mi
   reportGroupAdjustment(group, PLAIN_MASKS_MESSAGE);
 }
 
+function addUndeclaredMasks(context: GroupingContext, group: PrefixGroup): void {
+  if (NON_REGISTER_PREFIX_PATTERN.test(group.prefix)) return;
+  addProbableMasks(context, group, isRegisterWord(getLastWord(group.prefix)) ? MIN_VALID_MASK_RATIO : 1);
+}
+
 /** Adds the fields that are written as a plain number, or as an alias of another register's field. */
 export function* groupPlainMasks(context: GroupingContext): Task<void> {
   const { constants, headings, groups } = context;
@@ -90,27 +103,34 @@ export function* groupPlainMasks(context: GroupingContext): Task<void> {
 
   function addCandidate(constant: Constant): void {
     if (constant.index < nextIndex || !isCandidate(constant, constants)) return;
-    const field = createCandidateField(constant, constants);
-    nextIndex = constant.index + field.members.length + 1;
-
     const parentName = removeLastWord(constant.name);
     const declared = findDeclaredPrefix(context, `${parentName}_`, headings[constant.index] ?? null);
+    if (hasNumberSuffix(constant.name) && !(declared?.isCertain && isSingleBit(constant.value ?? 0n))) return;
+
+    const field = createCandidateField(constant, constants);
+    nextIndex = constant.index + field.members.length + 1;
     const prefix = declared?.prefix ?? findLongestPrefix(parentName, groups);
     if (prefix !== null)
       addToPrefixGroup(declared?.isCertain ? certainGroups : declaredGroups, prefix, field);
     else if (!isAlias(constant)) addToPrefixGroup(undeclaredGroups, '', field);
   }
 
-  const addCertainGroup = (group: PrefixGroup): void => addCertainMasks(context, group);
-  const addDeclaredGroup = (group: PrefixGroup): void =>
-    addProbableMasks(context, group, MIN_VALID_MASK_RATIO);
-  function addInferredGroup(group: PrefixGroup): void {
-    if (!NON_REGISTER_PREFIX_PATTERN.test(group.prefix)) addProbableMasks(context, group, 1);
+  function* groupUndeclaredMasks(): Task<void> {
+    const prefixGroups = yield* scaleProgress(splitByPrefix(Array.from(undeclaredGroups.values())), 0, 0.5);
+    yield* scaleProgress(
+      visitItems(prefixGroups, (group) => addUndeclaredMasks(context, group)),
+      0.5,
+      1,
+    );
   }
 
-  yield* scaleProgress(visitItems(constants, addCandidate), 0, 0.5);
-  yield* scaleProgress(visitItems(Array.from(certainGroups.values()), addCertainGroup), 0.5, 0.7);
-  yield* scaleProgress(visitItems(Array.from(declaredGroups.values()), addDeclaredGroup), 0.7, 0.8);
-  const inferredGroups = yield* scaleProgress(splitByPrefix(Array.from(undeclaredGroups.values())), 0.8, 0.9);
-  yield* scaleProgress(visitItems(inferredGroups, addInferredGroup), 0.9, 1);
+  yield* runPhases(
+    () => visitItems(constants, addCandidate),
+    () => visitItems(Array.from(certainGroups.values()), (group) => addCertainMasks(context, group)),
+    () =>
+      visitItems(Array.from(declaredGroups.values()), (group) =>
+        addProbableMasks(context, group, MIN_VALID_MASK_RATIO),
+      ),
+    groupUndeclaredMasks,
+  );
 }

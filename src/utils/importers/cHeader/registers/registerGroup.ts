@@ -1,7 +1,8 @@
+import type { RegisterReset } from '../../../layout/resetValue';
 import type { RawAdjustment } from '../../rawRegister';
 import type { Constant } from '../evaluateConstants';
 import { getFirstDefinition, markMacrosAsUsed, type HeaderField } from '../fields/headerField';
-import { findLongestPrefix, getLastWord } from '../macroNames';
+import { findLongestPrefix } from '../macroNames';
 import { getRegisterName } from './addressMacros';
 import { matchHeading, type Heading } from './headings';
 import type { Outline } from './outlineHeader';
@@ -15,6 +16,7 @@ export type RegisterGroup = {
   fields: HeaderField[];
   heading: Heading | null;
   addressMacro: Constant | null;
+  reset: RegisterReset | null;
   adjustments: RawAdjustment[];
 };
 
@@ -58,6 +60,11 @@ export function getGroupName({ addressMacros }: GroupingContext, registerPrefix:
   return addressMacro ? getRegisterName(addressMacro) : registerPrefix;
 }
 
+/** A field that shares its stem with its register takes the last word, with any index: `KEY_0` for `OTP_KEY_0`. */
+function getWholeFieldName(stem: string): string {
+  return /[^_]+(?:_\d+)*$/.exec(stem)?.[0] ?? stem;
+}
+
 /** Adds `fields` to a register, and names each one by the rest of its stem after `prefix`. */
 export function addToGroup(
   context: GroupingContext,
@@ -70,6 +77,7 @@ export function addToGroup(
     fields: [],
     heading: fields[0] ? findOwnHeading(context, fields[0]) : null,
     addressMacro: context.addressMacros.get(registerPrefix) ?? null,
+    reset: null,
     adjustments: [],
   };
   context.groups.set(name, group);
@@ -81,7 +89,7 @@ export function addToGroup(
     );
   }
   for (const field of fields) {
-    field.name ||= field.stem.slice(prefix.length).replace(/^_+/, '') || getLastWord(field.stem);
+    field.name ||= field.stem.slice(prefix.length).replace(/^_+/, '') || getWholeFieldName(field.stem);
     markMacrosAsUsed(field);
     group.fields.push(field);
   }

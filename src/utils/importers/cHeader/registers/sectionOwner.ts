@@ -1,9 +1,10 @@
 import { getFirstDefinition } from '../fields/headerField';
 import { getLastWord, hasPrefix, isRegisterWord, removeLastWord } from '../macroNames';
-import { hasOverlap, isContiguousMask, mergeMasks } from '../masks';
+import { isContiguousMask, mergeMasks } from '../masks';
 import { isExplicitAddress } from './addressMacros';
 import { matchHeading } from './headings';
 import type { Section } from './outlineHeader';
+import { fitsOneRegister } from './redundantFields';
 import { findDeclaredPrefix, type GroupingContext } from './registerGroup';
 
 /** The register that owns the fields of a section by their position, although their names omit it. */
@@ -37,7 +38,7 @@ export function findSectionOwner(context: GroupingContext, section: Section): Se
   const name = addressMacro?.name ?? heading?.identifier;
   if (!name || fields.some(({ kind }) => kind === 'labeled')) return null;
   if (fields.some(({ isPositional }) => isPositional)) return { name, isByConvention: true };
-  if (hasOverlap(fields)) return null;
+  if (!fitsOneRegister(fields)) return null;
   if (isOwnedByAddress(context, section)) return { name, isByConvention: false };
   return !addressMacro && isOwnedByHeading(context, section) ? { name, isByConvention: false } : null;
 }

@@ -40,8 +40,12 @@ function isRegisterPrefix(
   if (isNamed) return !fields.every(hasLaterRegisterWord);
   if (subgroups.length === 1 || hasOverlap(fields)) return false;
   if (prefix.includes('_')) return !fields.every(hasLaterRegisterWord);
+  if (fields.some(hasLaterRegisterWord)) return false;
   // Names are usually PERIPHERAL_REGISTER_FIELD, so one word followed by several groups is a peripheral.
-  return !fields.some(hasLaterRegisterWord) && subgroups.some((subgroup) => subgroup.fields.length === 1);
+  return (
+    fields.every(({ isPositional }) => isPositional) ||
+    subgroups.some((subgroup) => subgroup.fields.length === 1)
+  );
 }
 
 /** Returns the bits that more than one subgroup, or a subgroup and an own field, claim. */

@@ -64,7 +64,10 @@ export function* collectStructMembers(codeLines: readonly SourceLine[]): Task<Ma
   function closeStruct({ members }: OpenStruct, closingLine: string): void {
     const groupName = getPeripheralName(/\}\s*(\w*)/.exec(closingLine)?.[1] ?? '');
     for (const { name, facts } of members) {
-      factsByName.set(hasPrefix(name, groupName) ? name : `${groupName}_${name}`, { ...facts, groupName });
+      facts.groupName = groupName;
+      factsByName.set(`${groupName}_${name}`, facts);
+      // If the member repeats the peripheral, only some vendors' macros repeat it twice.
+      if (hasPrefix(name, groupName)) factsByName.set(name, facts);
     }
   }
 
