@@ -2,7 +2,10 @@ import type { ParseResult } from '../errors/parseResult';
 import { formatCount } from '../text/formatCount';
 import { formatDigits } from './formatValue';
 
-const SEPARATOR_PATTERN = /(?:[\s,:;{}[\]()"'-]|\\x)+/;
+/** A hyphen separates only between digits. Anywhere else it is a minus sign. */
+const SEPARATOR_PATTERN = /(?:[\s,:;{}[\]()"']|\b-\b|\\x)+/;
+const PYTHON_PREFIX_PATTERN = /^\s*b(?=["'])/;
+const ESCAPED_STRING_PATTERN = /^(?:\\x[0-9a-f]{2}|[\s"';])+$/i;
 const HEX_NOTATION_PATTERN = /^0x|[hu]$/gi;
 
 function createFailure(message: string): ParseResult<number[]> {
@@ -27,9 +30,15 @@ function parseToken(token: string, isInBrackets: boolean): ParseResult<number[]>
 
 /** Parses exactly `byteCount` hex bytes: `78 56`, `7856`, `78:56`, `{0x78, 0x56}` or `\x78\x56`. */
 export function parseBytes(text: string, byteCount: number): ParseResult<number[]> {
+  const literal = text.replace(PYTHON_PREFIX_PATTERN, '');
+  // In a string literal an unescaped "4" is the byte 0x34, not a hex digit.
+  const isStringLiteral = literal !== text || text.includes('\\x');
+  if (isStringLiteral && !ESCAPED_STRING_PATTERN.test(literal))
+    return createFailure('In a string, write every byte as \\x and two hex digits.');
+
   const isInBrackets = /^\s*[{[(].*,/s.test(text);
   const bytes: number[] = [];
-  for (const token of text.split(SEPARATOR_PATTERN).filter(Boolean)) {
+  for (const token of literal.split(SEPARATOR_PATTERN).filter(Boolean)) {
     const result = parseToken(token, isInBrackets);
     if (result.status === 'invalid') return result;
     bytes.push(...result.value);
