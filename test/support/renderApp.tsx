@@ -33,6 +33,13 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
+/** Presses with no render in between, as a phone delivers the taps that it queued while JavaScript was busy. */
+export async function pressButtonsInOneBatch(names) {
+  const buttons = names.map((name) => screen.getByRole('button', { name }));
+  act(() => buttons.forEach((button) => fireEvent.press(button)));
+  await advanceTime();
+}
+
 /** Replaces the text of the input labelled `label`. */
 export async function enterText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);

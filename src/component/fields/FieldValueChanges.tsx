@@ -12,7 +12,7 @@ function describeLabelChange({ field, before, after }: FieldValueChange): string
   const beforeLabel = getValueLabel(field, before);
   const afterLabel = getValueLabel(field, after);
   if (beforeLabel === null && afterLabel === null) return undefined;
-  return `${beforeLabel ?? 'undefined'} → ${afterLabel ?? 'undefined'}`;
+  return `${beforeLabel ?? '(no label)'} → ${afterLabel ?? '(no label)'}`;
 }
 
 /** One row per changed field: "COUNT 512 → 1024". Renders nothing without changes. */

@@ -11,6 +11,7 @@ import { Icon } from '../Icon';
 import { InlineError } from '../inputs/InlineError';
 import { NumberField } from '../inputs/NumberField';
 import { TextField } from '../inputs/TextField';
+import { DECIMAL_KEYBOARD_TYPE } from '../keyboard/keyboardTypes';
 import { Columns } from '../layout/Columns';
 import { ListRow } from '../layout/ListRow';
 import { Sheet } from '../overlay/Sheet';
@@ -66,7 +67,7 @@ function NumberEntry({
             value={scaledText}
             onChangeText={(text) => setEntry({ input: 'scaled', text })}
             isInvalid={invalidInput === 'scaled'}
-            keyboardType="numbers-and-punctuation"
+            keyboardType={DECIMAL_KEYBOARD_TYPE}
             selectTextOnFocus
             onSubmitEditing={submitValue}
             trailing={

@@ -22,6 +22,9 @@ type DropdownProps<Value> = {
 
 const LABEL_PROPS = { maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE };
 
+// Spread, because `itemLabelProps` is missing from the library's type declarations.
+const TEXT_PROPS = { labelProps: LABEL_PROPS, itemLabelProps: LABEL_PROPS };
+
 const ExpandIcon = (): ReactNode => <Icon name="chevron-down" size={20} />;
 const CollapseIcon = (): ReactNode => <Icon name="chevron-up" size={20} />;
 const SelectedIcon = (): ReactNode => <Icon name="check" size={18} />;
@@ -46,6 +49,7 @@ export function Dropdown<Value extends string>({
         open={isOpen}
         setOpen={setIsOpen}
         onOpen={() => Keyboard.dismiss()}
+        closeOnBackPressed
         items={items}
         value={value}
         setValue={noop}
@@ -62,7 +66,7 @@ export function Dropdown<Value extends string>({
           'aria-expanded': isOpen,
         }}
         itemProps={{ accessibilityRole: 'button' }}
-        labelProps={LABEL_PROPS}
+        {...TEXT_PROPS}
         ArrowDownIconComponent={ExpandIcon}
         ArrowUpIconComponent={CollapseIcon}
         TickIconComponent={SelectedIcon}

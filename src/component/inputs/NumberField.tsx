@@ -5,6 +5,7 @@ import { formatHex, RADIX_LABELS, type Radix } from '../../utils/bits/formatValu
 import { MAX_VALUE_TEXT_LENGTH, parseValue } from '../../utils/bits/parseValue';
 import { MAX_REGISTER_WIDTH } from '../../utils/model/limits';
 import { AppText } from '../AppText';
+import { DECIMAL_KEYBOARD_TYPE, HEX_KEYBOARD_TYPE } from '../keyboard/keyboardTypes';
 import { SPACING } from '../theme/tokens';
 import { RadixChoice } from './RadixChoice';
 import { TextField, type TextFieldProps } from './TextField';
@@ -19,7 +20,7 @@ export function NumberField({ radix, ...fieldProps }: NumberFieldProps): ReactNo
       <TextField
         isCode
         maxLength={MAX_VALUE_TEXT_LENGTH}
-        keyboardType={radix === 16 ? 'ascii-capable' : 'numbers-and-punctuation'}
+        keyboardType={radix === 16 ? HEX_KEYBOARD_TYPE : DECIMAL_KEYBOARD_TYPE}
         trailing={
           <AppText variant="monoTiny" color="textMuted">
             {RADIX_LABELS[radix]}

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
-import { useTheme } from '../theme/ThemeProvider';
-import { MAX_FONT_SCALE, SPACING } from '../theme/tokens';
-import { CODE_INPUT_PROPS } from './TextField';
+import { SPACING } from '../theme/tokens';
+import { AppTextInput, NO_AUTOCORRECT_PROPS } from './AppTextInput';
 import { useInputStyles } from './useInputStyles';
 
 type SearchFieldProps = {
@@ -16,22 +15,19 @@ type SearchFieldProps = {
 };
 
 export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactNode {
-  const { colors } = useTheme();
   const inputStyles = useInputStyles();
   return (
     <View style={inputStyles.box}>
       <Icon name="magnify" size={20} color="textMuted" />
-      <TextInput
+      <AppTextInput
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.textMuted}
+
         value={value}
         onChangeText={onChangeText}
         enterKeyHint="search"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={inputStyles.input}
-        {...CODE_INPUT_PROPS}
+        {...NO_AUTOCORRECT_PROPS}
       />
       {value !== '' && (
         <IconButton

@@ -1,11 +1,11 @@
 import clamp from 'lodash/clamp';
 import type { ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MAX_VALUE_TEXT_LENGTH } from '../../utils/bits/parseValue';
 import { IconButton } from '../IconButton';
 import { Section } from '../layout/Section';
-import { MAX_FONT_SCALE } from '../theme/tokens';
+import { AppTextInput } from './AppTextInput';
 import { useInputStyles } from './useInputStyles';
 
 type StepperProps = {
@@ -39,15 +39,15 @@ export function Stepper({
           isDisabled={number <= min}
           onPress={() => stepBy(-1)}
         />
-        <TextInput
+        <AppTextInput
           aria-label={label}
+          isCode
           value={value}
           onChangeText={onChangeText}
           inputMode="numeric"
           selectTextOnFocus
           maxLength={MAX_VALUE_TEXT_LENGTH}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[inputStyles.input, inputStyles.codeInput, styles.input]}
+          style={styles.input}
         />
         <IconButton
           icon="plus"

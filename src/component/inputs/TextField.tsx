@@ -1,21 +1,19 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../AppText';
-import { useTheme } from '../theme/ThemeProvider';
-import { MAX_FONT_SCALE, SPACING } from '../theme/tokens';
+import { SPACING } from '../theme/tokens';
+import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { InlineError } from './InlineError';
 import { useInputStyles } from './useInputStyles';
 import { useLengthLimit } from './useLengthLimit';
 
-export type TextFieldProps = Omit<TextInputProps, 'style' | 'value' | 'onChangeText' | 'maxLength'> & {
+export type TextFieldProps = Omit<AppTextInputProps, 'style' | 'value' | 'onChangeText' | 'maxLength'> & {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
   /** Keeps `label` for screen readers only. */
   isLabelHidden?: boolean;
-  /** Monospace, without autocorrect: for identifiers, numbers and pasted source. */
-  isCode?: boolean;
   /** An edit past it is refused with a message. */
   maxLength?: number;
   hasCounter?: boolean;
@@ -26,22 +24,13 @@ export type TextFieldProps = Omit<TextInputProps, 'style' | 'value' | 'onChangeT
   isInvalid?: boolean;
   hint?: string;
   trailing?: ReactNode;
-  ref?: Ref<TextInput>;
 };
-
-export const CODE_INPUT_PROPS = {
-  autoCapitalize: 'none',
-  autoComplete: 'off',
-  autoCorrect: false,
-  spellCheck: false,
-} as const satisfies TextInputProps;
 
 export function TextField({
   label,
   value,
   onChangeText,
   isLabelHidden = false,
-  isCode = false,
   maxLength = Infinity,
   hasCounter = false,
   isTall = false,
@@ -53,7 +42,6 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactNode {
-  const { colors } = useTheme();
   const inputStyles = useInputStyles();
   const [isFocused, setIsFocused] = useState(false);
   const lengthLimit = useLengthLimit(maxLength, onChangeText);
@@ -73,7 +61,7 @@ export function TextField({
           (isInvalid || Boolean(message)) && inputStyles.invalidBox,
         ]}
       >
-        <TextInput
+        <AppTextInput
           aria-label={label}
           value={value}
           onChangeText={lengthLimit.handleChangeText}
@@ -86,15 +74,8 @@ export function TextField({
             lengthLimit.clearError();
             onBlur?.(event);
           }}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          placeholderTextColor={colors.textMuted}
-          style={[
-            inputStyles.input,
-            isCode && inputStyles.codeInput,
-            inputProps.multiline && styles.multilineInput,
-            isTall && styles.tallInput,
-          ]}
-          {...(isCode && CODE_INPUT_PROPS)}
+          style={[inputProps.multiline && styles.multilineInput, isTall && styles.tallInput]}
+
           {...inputProps}
         />
         {hasCounter && (

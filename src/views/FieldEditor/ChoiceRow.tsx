@@ -1,16 +1,15 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../component/AppText';
 import { IconButton } from '../../component/IconButton';
+import { AppTextInput, NO_AUTOCORRECT_PROPS } from '../../component/inputs/AppTextInput';
 import { InlineError } from '../../component/inputs/InlineError';
 import { RadixChoice } from '../../component/inputs/RadixChoice';
-import { CODE_INPUT_PROPS } from '../../component/inputs/TextField';
-import { useInputStyles } from '../../component/inputs/useInputStyles';
 import { useLengthLimit } from '../../component/inputs/useLengthLimit';
+import { HEX_KEYBOARD_TYPE } from '../../component/keyboard/keyboardTypes';
 import { CARD_PADDING } from '../../component/layout/Card';
-import { useTheme } from '../../component/theme/ThemeProvider';
-import { MAX_FONT_SCALE, SPACING } from '../../component/theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '../../component/theme/tokens';
 import { MONO_CHARACTER_WIDTH_EM, TEXT_VARIANTS } from '../../component/theme/typography';
 import { formatDigits } from '../../utils/bits/formatValue';
 import { MAX_VALUE_TEXT_LENGTH, parseHexValue } from '../../utils/bits/parseValue';
@@ -36,8 +35,6 @@ export const ChoiceRow = memo(function ChoiceRow({
   onChange,
   onRemove,
 }: ChoiceRowProps): ReactNode {
-  const { colors } = useTheme();
-  const inputStyles = useInputStyles();
   const labelLimit = useLengthLimit(MAX_CHOICE_LABEL_LENGTH, (label) => onChange({ ...choice, label }));
   const valueResult = parseHexValue(choice.value, MAX_REGISTER_WIDTH);
   const message = labelLimit.error ?? error;
@@ -48,32 +45,26 @@ export const ChoiceRow = memo(function ChoiceRow({
         <AppText aria-hidden variant="mono" color="textMuted" allowFontScaling={false}>
           0x
         </AppText>
-        <TextInput
+        <AppTextInput
           aria-label={`Choice ${choiceNumber} hex value`}
+          isCode
           value={choice.value}
           onChangeText={(text) => onChange({ ...choice, value: text.replace(/^0x/i, '') })}
           maxLength={MAX_VALUE_TEXT_LENGTH}
-          keyboardType="ascii-capable"
+          keyboardType={HEX_KEYBOARD_TYPE}
           selectTextOnFocus
           allowFontScaling={false}
-          style={[
-            inputStyles.input,
-            inputStyles.codeInput,
-            { maxWidth: (choice.value.length + 3) * DIGIT_WIDTH },
-          ]}
-          {...CODE_INPUT_PROPS}
+          style={{ maxWidth: Math.max(MIN_TOUCH_SIZE, (choice.value.length + 2) * DIGIT_WIDTH) }}
         />
-        <TextInput
+        <AppTextInput
           aria-label={`Choice ${choiceNumber} label`}
           placeholder="Label"
-          placeholderTextColor={colors.textMuted}
+
           value={choice.label}
           onChangeText={labelLimit.handleChangeText}
           onBlur={labelLimit.clearError}
           autoFocus={isAutoFocused}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={inputStyles.input}
-          {...CODE_INPUT_PROPS}
+          {...NO_AUTOCORRECT_PROPS}
         />
         <IconButton
           icon="minus-circle-outline"

@@ -7,6 +7,7 @@ import { InlineError } from '../../component/inputs/InlineError';
 import { SegmentedControl } from '../../component/inputs/SegmentedControl';
 import { Stepper } from '../../component/inputs/Stepper';
 import { TextField } from '../../component/inputs/TextField';
+import { DECIMAL_KEYBOARD_TYPE } from '../../component/keyboard/keyboardTypes';
 import { CARD_PADDING, RowGroup } from '../../component/layout/Card';
 import { Columns } from '../../component/layout/Columns';
 import { ListRow } from '../../component/layout/ListRow';
@@ -35,7 +36,7 @@ const ENCODINGS = [
 
 const DECIMAL_INPUT_PROPS = {
   isCode: true,
-  keyboardType: 'numbers-and-punctuation',
+  keyboardType: DECIMAL_KEYBOARD_TYPE,
   maxLength: MAX_DECIMAL_LENGTH,
   selectTextOnFocus: true,
 } as const;

@@ -4,6 +4,7 @@ import { IconButton } from '../../component/IconButton';
 import { Dropdown } from '../../component/inputs/Dropdown';
 import { NumberField } from '../../component/inputs/NumberField';
 import { TextField } from '../../component/inputs/TextField';
+import { HEX_KEYBOARD_TYPE } from '../../component/keyboard/keyboardTypes';
 import { RowGroup } from '../../component/layout/Card';
 import { ListRow } from '../../component/layout/ListRow';
 import { Section } from '../../component/layout/Section';
@@ -78,7 +79,7 @@ export function BytesTab({ layout, registerValue, form, onChange }: BytesTabProp
           isLabelHidden
           placeholder={formatCount(byteCount, 'hex byte')}
           isCode
-          keyboardType="ascii-capable"
+          keyboardType={HEX_KEYBOARD_TYPE}
           maxLength={MAX_VALUE_TEXT_LENGTH}
           value={decoded.bytesText}
           error={decoded.bytesError}

@@ -2,7 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildField } from '../../../test/support/layoutFactories';
 import { buildReference } from '../../../test/support/recordFactories';
-import { advanceTime, enterText, pressButton, pressControl } from '../../../test/support/renderApp';
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  pressButtonsInOneBatch,
+  pressControl,
+} from '../../../test/support/renderApp';
 import { getShownValue, openWorkbench, typeOnKeypad } from '../../../test/support/workbenchActions';
 
 const MODE = buildField('MODE[6:4]', {
@@ -76,6 +82,13 @@ describe('keypad', () => {
     await openWorkbench({ width: 8, currentValue: '0xFF' });
     await typeOnKeypad('decimal', ['4', '2']);
     expect(getShownValue()).toBe('0x2A');
+  });
+
+  test('keys that arrive before a render are all applied', async () => {
+    await openWorkbench({ width: 16 });
+    await pressButton(/^Edit hex value/);
+    await pressButtonsInOneBatch(['1', '2', '3', 'Backspace', 'F']);
+    expect(getShownValue()).toBe('0x012F');
   });
 
   test('Backspace edits the current value', async () => {

@@ -1,5 +1,5 @@
 import uniqueId from 'lodash/uniqueId';
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 import { readClipboardText } from '../../redux/clipboardThunks';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks';
@@ -7,7 +7,7 @@ import { selectRegisterValue, selectWidth } from '../../redux/layout/layoutSelec
 import { setRegisterValue } from '../../redux/layout/valueThunks';
 import type { Radix } from '../../utils/bits/formatValue';
 import { parseValue, type ValueParseResult } from '../../utils/bits/parseValue';
-import { deleteLastDigit, parseEntryText, type ValueEntry } from '../../utils/bits/valueEntry';
+import { parseEntryText, type ValueEntry } from '../../utils/bits/valueEntry';
 
 /** One use of the keypad. It is one undo step. */
 export type EntrySession = ValueEntry & {
@@ -17,12 +17,13 @@ export type EntrySession = ValueEntry & {
   problem: Exclude<ValueParseResult, { status: 'valid' }> | null;
 };
 
+type TextEdit = (entry: ValueEntry, registerValue: bigint) => string;
+
 export type ValueEntryController = {
   session: EntrySession | null;
   selectRadix: (radix: Radix) => void;
   /** Applies text that is still being typed. */
-  changeText: (text: string) => void;
-  deleteDigit: () => void;
+  editText: (getText: TextEdit) => void;
   /** Applies a complete value. If it is invalid, the value stays as it is. */
   replaceValue: (text: string) => void;
   pasteValue: () => Promise<void>;
@@ -33,29 +34,34 @@ export function useValueEntry(ownerId: string): ValueEntryController {
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const width = useAppSelector((state) => selectWidth(state, ownerId));
-  const [session, setSession] = useState<EntrySession | null>(null);
+  const [renderedSession, setRenderedSession] = useState<EntrySession | null>(null);
+  // Keys that are pressed while JavaScript is busy arrive together, with no render between them.
+  const sessionRef = useRef(renderedSession);
+  const setSession = useCallback((session: EntrySession | null) => {
+    sessionRef.current = session;
+    setRenderedSession(session);
+  }, []);
 
   // Read on demand: a subscription would render the whole Workbench on every toggle.
   const getRegisterValue = (): bigint => selectRegisterValue(store.getState(), ownerId);
 
   function selectRadix(radix: Radix): void {
-    const undoGroupId = session?.undoGroupId ?? uniqueId();
+    const undoGroupId = sessionRef.current?.undoGroupId ?? uniqueId();
     setSession({ radix, text: null, undoGroupId, fallbackValue: getRegisterValue(), problem: null });
   }
 
-  function changeText(text: string): void {
+  function editText(getText: TextEdit): void {
+    const session = sessionRef.current;
     if (!session) return;
+    const text = getText(session, getRegisterValue());
     const result = parseEntryText(text, session.radix, width);
     const isValid = result.status === 'valid';
     setSession({ ...session, text, problem: isValid ? null : result });
     dispatch(setRegisterValue(ownerId, isValid ? result.value : session.fallbackValue, session.undoGroupId));
   }
 
-  function deleteDigit(): void {
-    if (session) changeText(deleteLastDigit(session, getRegisterValue()));
-  }
-
   function replaceValue(text: string): void {
+    const session = sessionRef.current;
     if (!session) return;
     const result = parseValue(text, session.radix, width);
     if (result.status !== 'valid') return setSession({ ...session, text: null, problem: result });
@@ -65,12 +71,13 @@ export function useValueEntry(ownerId: string): ValueEntryController {
 
   async function pasteValue(): Promise<void> {
     const text = await dispatch(readClipboardText());
+    const session = sessionRef.current;
     if (text.trim() !== '') replaceValue(text);
     else if (session)
       setSession({ ...session, problem: { status: 'invalid', message: 'The clipboard has no text.' } });
   }
 
-  const closeSession = useCallback(() => setSession(null), []);
+  const closeSession = useCallback(() => setSession(null), [setSession]);
 
-  return { session, selectRadix, changeText, deleteDigit, replaceValue, pasteValue, closeSession };
+  return { session: renderedSession, selectRadix, editText, replaceValue, pasteValue, closeSession };
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { NO_AUTOCORRECT_PROPS } from '../../../component/inputs/AppTextInput';
 import { SegmentedControl } from '../../../component/inputs/SegmentedControl';
-import { CODE_INPUT_PROPS } from '../../../component/inputs/TextField';
 import { RADIX_LABELS, RADIXES } from '../../../utils/bits/formatValue';
-import { appendDigit, getEmptyEntryText } from '../../../utils/bits/valueEntry';
+import { appendDigit, deleteLastDigit, getEmptyEntryText } from '../../../utils/bits/valueEntry';
 import { useStableCallback } from '../../../component/useStableCallback';
 import type { EntrySession, ValueEntryController } from '../useValueEntry';
 import { KeypadKey } from './KeypadKey';
@@ -24,15 +24,15 @@ export function Keypad({ session, controller }: KeypadProps): ReactNode {
   const handleKeyPress = useStableCallback((keyName: string) => {
     switch (keyName) {
       case 'Backspace':
-        return controller.deleteDigit();
+        return controller.editText(deleteLastDigit);
       case 'Clear':
-        return controller.changeText(getEmptyEntryText(session.radix));
+        return controller.editText(({ radix }) => getEmptyEntryText(radix));
       case 'Paste':
         return void controller.pasteValue();
       case 'Done':
         return controller.closeSession();
       default:
-        return controller.changeText(appendDigit(session, keyName));
+        return controller.editText((entry) => appendDigit(entry, keyName));
     }
   });
 
@@ -63,10 +63,10 @@ export function Keypad({ session, controller }: KeypadProps): ReactNode {
         autoFocus
         showSoftInputOnFocus={false}
         value={session.text ?? ''}
-        onChangeText={controller.changeText}
+        onChangeText={(text) => controller.editText(() => text)}
         onSubmitEditing={controller.closeSession}
         style={styles.hiddenInput}
-        {...CODE_INPUT_PROPS}
+        {...NO_AUTOCORRECT_PROPS}
       />
     </View>
   );

@@ -49,5 +49,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surfaceRaised,
   },
   primaryKey: { backgroundColor: colors.text },
-  digit: { fontSize: 19, lineHeight: 24 },
+  digit: { fontSize: 19 },
 }));
