@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Services } from './api/services';
+import { KeyboardProvider } from './component/keyboard/KeyboardProvider';
 import { OverlayProvider } from './component/overlay/OverlayProvider';
 import { ToastProvider } from './component/overlay/ToastProvider';
 import { ThemeProvider } from './component/theme/ThemeProvider';
@@ -24,13 +25,15 @@ export function createApp(services: Services): ComponentType<AppProps> {
       <GestureHandlerRootView>
         <ThemeProvider>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <ToastProvider>
-              <WorkspaceProvider services={services}>
-                <OverlayProvider>
-                  <RootNavigator initialState={initialNavigationState} />
-                </OverlayProvider>
-              </WorkspaceProvider>
-            </ToastProvider>
+            <KeyboardProvider>
+              <ToastProvider>
+                <WorkspaceProvider services={services}>
+                  <OverlayProvider>
+                    <RootNavigator initialState={initialNavigationState} />
+                  </OverlayProvider>
+                </WorkspaceProvider>
+              </ToastProvider>
+            </KeyboardProvider>
           </SafeAreaProvider>
         </ThemeProvider>
       </GestureHandlerRootView>

@@ -8,6 +8,8 @@ const ANIMATION_TIMEOUT_MS = 400;
 
 /** Runs pending promises, and the timers that are due within `durationMs`. */
 export async function advanceTime(durationMs = ANIMATION_TIMEOUT_MS) {
+  // React renders when `act` ends, so an overlay that a promise opens starts its animation only after this call.
+  await act(() => jest.advanceTimersByTimeAsync(0));
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 

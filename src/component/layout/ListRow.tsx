@@ -81,6 +81,7 @@ export function ListRow({
       {onPress ? (
         <Touchable
           aria-label={accessibilityLabel}
+          accessibilityHint={accessibilityLabel === title ? subtitle : undefined}
           disabled={isDisabled}
           onPress={() => onPress()}
           style={contentStyle}

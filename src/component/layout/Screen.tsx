@@ -1,33 +1,46 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsViewportShort, useKeyboardHeight } from '../keyboard/KeyboardProvider';
+import { ToastOutlet } from '../overlay/ToastOutlet';
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, SPACING } from '../theme/tokens';
+import { BottomInsetProvider } from './BottomInsetProvider';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 export type ScreenProps = ScreenHeaderProps & {
   banner?: ReactNode;
   /** A `BottomBar`. It stays above the keyboard. */
   footer?: ReactNode;
+  /** Floats over the end of the content, below a toast. */
+  floatingButton?: ReactNode;
   /** Lifts the readable maximum width, for a screen with side-by-side panes. */
   isFullWidth?: boolean;
+  /** Only the focused screen shows toasts. */
+  isFocused?: boolean;
   children?: ReactNode;
 };
+
+/** Keeps a toast over the first of two panes, clear of a keypad in the second. */
+const FIRST_PANE_WIDTH = 440;
 
 export function Screen({
   banner,
   footer,
+  floatingButton,
   isFullWidth = false,
+  isFocused = true,
   children,
   ...headerProps
 }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  // The keyboard covers the home indicator, so it may also cover the footer's padding for it.
-  const keyboardOffset = Math.min(0, SPACING.md - insets.bottom);
+  const keyboardHeight = useKeyboardHeight();
+  const isViewportShort = useIsViewportShort();
+  const bottomInset = footer ? 0 : insets.bottom;
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={keyboardOffset} style={styles.screen}>
+    <View style={[styles.screen, { paddingBottom: keyboardHeight }]}>
       <View
         style={[
           styles.safeArea,
@@ -35,13 +48,19 @@ export function Screen({
         ]}
       >
         <View style={[styles.column, !isFullWidth && styles.readableColumn]}>
-          <ScreenHeader {...headerProps} />
+          {!isViewportShort && <ScreenHeader {...headerProps} />}
           {banner}
-          <View style={styles.column}>{children}</View>
+          <View style={styles.column}>
+            <BottomInsetProvider bottom={bottomInset}>{children}</BottomInsetProvider>
+          </View>
+          <View style={[styles.floatingLayer, isFullWidth && styles.firstPane, { bottom: bottomInset }]}>
+            {isFocused && <ToastOutlet />}
+            {floatingButton}
+          </View>
         </View>
       </View>
       {footer}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
@@ -50,4 +69,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   safeArea: { flex: 1, alignItems: 'center' },
   column: { flex: 1, width: '100%' },
   readableColumn: { maxWidth: MAX_CONTENT_WIDTH },
+  floatingLayer: {
+    position: 'absolute',
+    width: '100%',
+    gap: SPACING.md,
+    padding: SCREEN_MARGIN,
+    pointerEvents: 'box-none',
+  },
+  firstPane: { maxWidth: FIRST_PANE_WIDTH },
 }));

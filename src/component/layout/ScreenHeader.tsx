@@ -49,5 +49,5 @@ export function ScreenHeader({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 58, paddingHorizontal: 6 },
   topLevelHeader: { paddingLeft: SCREEN_MARGIN },
-  titles: { flex: 1, paddingRight: SPACING.sm },
+  titles: { flex: 1, paddingVertical: SPACING.sm, paddingRight: SPACING.sm },
 });

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../AppText';
+import { useIsViewportShort } from '../keyboard/KeyboardProvider';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../theme/tokens';
+import { useAnnouncement } from '../useAnnouncement';
 
 type DialogProps = {
   title: string;
@@ -13,21 +16,36 @@ type DialogProps = {
   children?: ReactNode;
 };
 
-/** The content of `overlay.showDialog`. */
 export function Dialog({ title, message, actions, children }: DialogProps): ReactNode {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isViewportShort = useIsViewportShort();
+  useAnnouncement(title);
   return (
-    <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      style={[
+        styles.dialog,
+        isViewportShort && styles.shortDialog,
+        { marginBottom: insets.bottom + SPACING.md },
+      ]}
+    >
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}
         contentContainerStyle={styles.content}
       >
-        <AppText role="heading" variant="headline">
-          {title}
-        </AppText>
-        {Boolean(message) && <AppText color="textMuted">{message}</AppText>}
+        {!isViewportShort && (
+          <>
+            <AppText role="heading" variant="headline">
+              {title}
+            </AppText>
+            {Boolean(message) && <AppText color="textMuted">{message}</AppText>}
+          </>
+        )}
         {children}
       </ScrollView>
       <View style={styles.actions}>{actions}</View>
@@ -41,13 +59,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: '100%',
     maxWidth: 380,
     gap: 20,
-    marginBottom: SPACING.md,
     padding: 20,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
+  shortDialog: { gap: SPACING.sm, paddingVertical: SPACING.md },
   scrollView: { flexGrow: 0 },
   content: { gap: SPACING.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: SPACING.sm },

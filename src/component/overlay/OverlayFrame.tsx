@@ -1,8 +1,9 @@
-import { createContext, type PropsWithChildren, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { createContext, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useKeyboardHeight } from '../keyboard/KeyboardProvider';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { ANIMATION_DURATION_MS, SPACING } from '../theme/tokens';
 
@@ -12,7 +13,7 @@ type OverlayFrameProps = PropsWithChildren<{
   kind: OverlayKind;
   isVisible: boolean;
   /** False while the overlay is closing or another one is above it. */
-  isInteractive: boolean;
+  isTopmost: boolean;
   isAnimated: boolean;
   onDismiss: () => void;
   onHidden: () => void;
@@ -36,7 +37,7 @@ export const DismissOverlayContext = createContext<() => void>(() => {});
 export function OverlayFrame({
   kind,
   isVisible,
-  isInteractive,
+  isTopmost,
   isAnimated,
   onDismiss,
   onHidden,
@@ -45,12 +46,20 @@ export function OverlayFrame({
   const styles = useStyles();
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const [hasOpened, setHasOpened] = useState(false);
   const durationMs = isAnimated ? ANIMATION_DURATION_MS : MIN_DURATION_MS;
+  const padding = {
+    paddingTop: insets.top + SPACING.md,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: keyboardHeight,
+  };
   return (
     <View
-      aria-hidden={!isInteractive}
+      aria-hidden={!isTopmost}
       onAccessibilityEscape={onDismiss}
-      style={[StyleSheet.absoluteFill, styles.frame]}
+      style={[StyleSheet.absoluteFill, styles.frame, !(hasOpened && isTopmost) && styles.inertFrame]}
     >
       <Modal
         isVisible={isVisible}
@@ -69,20 +78,19 @@ export function OverlayFrame({
             aria-hidden
             accessible={false}
             tabIndex={-1}
-            onPress={onDismiss}
+            // A tap beside a dialog must not discard the name that was typed in it.
+            onPress={kind === 'sheet' ? onDismiss : () => Keyboard.dismiss()}
             style={styles.backdrop}
           />
         }
         onBackButtonPress={onDismiss}
+        onModalShow={() => setHasOpened(true)}
         onModalHide={onHidden}
         style={styles.modal}
       >
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.container, styles[kind], { paddingTop: insets.top + SPACING.md }]}
-        >
+        <View style={[styles.container, styles[kind], padding]}>
           <DismissOverlayContext value={onDismiss}>{children}</DismissOverlayContext>
-        </KeyboardAvoidingView>
+        </View>
       </Modal>
     </View>
   );
@@ -90,9 +98,11 @@ export function OverlayFrame({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: { overflow: 'hidden' },
+  // Absorbs the second tap of a double tap, which would hit whatever is moving under the finger.
+  inertFrame: { pointerEvents: 'box-only' },
   modal: { margin: 0 },
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
   container: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
   sheet: { justifyContent: 'flex-end' },
-  dialog: { justifyContent: 'center', paddingHorizontal: SPACING.xl },
+  dialog: { justifyContent: 'center', marginHorizontal: SPACING.xl },
 }));

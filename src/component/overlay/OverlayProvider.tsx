@@ -1,6 +1,14 @@
 import findLast from 'lodash/findLast';
 import uniqueId from 'lodash/uniqueId';
-import { createContext, useContext, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useState,
+  type Dispatch,
+  type PropsWithChildren,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useIsReduceMotionEnabled } from '../theme/useIsReduceMotionEnabled';
@@ -13,9 +21,8 @@ import { OverlayFrame, type OverlayKind } from './OverlayFrame';
 type RenderContent<Result> = (close: (result?: Result) => void) => ReactNode;
 
 /** Each promise resolves to the user's answer, or to `undefined` (`false` for `confirmAction`) on dismissal. */
-export type Overlay = {
+type Overlay = {
   showSheet<Result>(renderContent: RenderContent<Result>): Promise<Result | undefined>;
-  showDialog<Result>(renderContent: RenderContent<Result>): Promise<Result | undefined>;
   showMenu(options: MenuOptions): void;
   confirmAction(options: ConfirmOptions): Promise<boolean>;
   promptName(options: NameOptions): Promise<string | undefined>;
@@ -31,53 +38,57 @@ type OverlayEntry = {
 
 const OverlayContext = createContext<Overlay | null>(null);
 
+/**
+ * The returned object shows one overlay at a time, so the second call of a double tap resolves as dismissed.
+ * An overlay's content gets an object of its own, with which it can open another overlay above itself.
+ */
+function createOverlay(setEntries: Dispatch<SetStateAction<OverlayEntry[]>>): Overlay {
+  let isOpen = false;
+
+  async function showOverlay<Result>(
+    kind: OverlayKind,
+    renderContent: RenderContent<Result>,
+  ): Promise<Result | undefined> {
+    if (isOpen) return undefined;
+    isOpen = true;
+    Keyboard.dismiss();
+    const id = uniqueId();
+    const result = await new Promise<Result | undefined>((close) => {
+      const content = (
+        <OverlayContext value={createOverlay(setEntries)}>{renderContent(close)}</OverlayContext>
+      );
+      setEntries((entries) => [
+        ...entries,
+        { id, kind, content, isVisible: true, dismiss: () => close(undefined) },
+      ]);
+    });
+    isOpen = false;
+    setEntries((entries) =>
+      entries.map((entry) => (entry.id === id ? { ...entry, isVisible: false } : entry)),
+    );
+    return result;
+  }
+
+  return {
+    showSheet: (renderContent) => showOverlay('sheet', renderContent),
+    showMenu(options) {
+      const selection = showOverlay<MenuItem>('sheet', (close) => (
+        <MenuSheet {...options} onSelect={close} />
+      ));
+      void selection.then((item) => item?.onPress());
+    },
+    confirmAction: (options) =>
+      showOverlay<boolean>('dialog', (close) => <ConfirmDialog {...options} onClose={close} />).then(Boolean),
+    promptName: (options) =>
+      showOverlay<string>('dialog', (close) => <NameDialog {...options} onClose={close} />),
+  };
+}
+
 export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
   const isReduceMotionEnabled = useIsReduceMotionEnabled();
   const [entries, setEntries] = useState<OverlayEntry[]>([]);
+  const [overlay] = useState(() => createOverlay(setEntries));
   const topEntry = findLast(entries, (entry) => entry.isVisible);
-
-  const overlay = useMemo((): Overlay => {
-    function showOverlay<Result>(
-      kind: OverlayKind,
-      renderContent: RenderContent<Result>,
-    ): Promise<Result | undefined> {
-      Keyboard.dismiss();
-      return new Promise((resolve) => {
-        const id = uniqueId();
-        const close = (result?: Result): void => {
-          setEntries((current) =>
-            current.map((entry) => (entry.id === id ? { ...entry, isVisible: false } : entry)),
-          );
-          resolve(result);
-        };
-        const newEntry: OverlayEntry = {
-          id,
-          kind,
-          content: renderContent(close),
-          isVisible: true,
-          dismiss: () => close(),
-        };
-        setEntries((current) => [...current, newEntry]);
-      });
-    }
-
-    return {
-      showSheet: (renderContent) => showOverlay('sheet', renderContent),
-      showDialog: (renderContent) => showOverlay('dialog', renderContent),
-      showMenu(options) {
-        const selection = showOverlay<MenuItem>('sheet', (close) => (
-          <MenuSheet {...options} onSelect={close} />
-        ));
-        void selection.then((item) => item?.onPress());
-      },
-      confirmAction: (options) =>
-        showOverlay<boolean>('dialog', (close) => <ConfirmDialog {...options} onClose={close} />).then(
-          Boolean,
-        ),
-      promptName: (options) =>
-        showOverlay<string>('dialog', (close) => <NameDialog {...options} onClose={close} />),
-    };
-  }, []);
 
   return (
     <OverlayContext value={overlay}>
@@ -89,7 +100,7 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
           key={entry.id}
           kind={entry.kind}
           isVisible={entry.isVisible}
-          isInteractive={entry === topEntry}
+          isTopmost={entry === topEntry}
           isAnimated={!isReduceMotionEnabled}
           onDismiss={entry.dismiss}
           onHidden={() => setEntries((current) => current.filter(({ id }) => id !== entry.id))}

@@ -4,9 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { useIsViewportShort } from '../keyboard/KeyboardProvider';
 import { CARD_PADDING } from '../layout/Card';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../theme/tokens';
+import { useAnnouncement } from '../useAnnouncement';
 import { DismissOverlayContext } from './OverlayFrame';
 
 type SheetProps = {
@@ -24,6 +26,8 @@ export function Sheet({ title, subtitle, isList = false, footer, children }: She
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const dismissOverlay = useContext(DismissOverlayContext);
+  const isViewportShort = useIsViewportShort();
+  useAnnouncement(title);
   return (
     <View
       role="dialog"
@@ -31,25 +35,27 @@ export function Sheet({ title, subtitle, isList = false, footer, children }: She
       aria-label={title}
       style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}
     >
-      <View style={styles.header}>
-        <View style={styles.titles}>
-          <AppText role="heading" variant="headline" numberOfLines={2}>
-            {title}
-          </AppText>
-          {Boolean(subtitle) && (
-            <AppText variant="caption" color="textMuted" numberOfLines={2}>
-              {subtitle}
+      {!isViewportShort && (
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            <AppText role="heading" variant="headline" numberOfLines={2}>
+              {title}
             </AppText>
-          )}
+            {Boolean(subtitle) && (
+              <AppText variant="caption" color="textMuted" numberOfLines={2}>
+                {subtitle}
+              </AppText>
+            )}
+          </View>
+          <IconButton
+            icon="close"
+            size={22}
+            color="textMuted"
+            accessibilityLabel="Close"
+            onPress={dismissOverlay}
+          />
         </View>
-        <IconButton
-          icon="close"
-          size={22}
-          color="textMuted"
-          accessibilityLabel="Close"
-          onPress={dismissOverlay}
-        />
-      </View>
+      )}
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"

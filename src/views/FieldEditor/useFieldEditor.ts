@@ -80,12 +80,8 @@ export function useFieldEditor(params: RouteParams['FieldEditor']): FieldEditor 
     setEditorState((current) => ({ ...current, form: { ...current.form, ...changes } }));
   }, []);
 
-  /** Returns the saved field, or `null` after showing why it was not saved. */
-  function submitField(): Field | null {
-    const { field, blockingError } = evaluatedForm;
-    setEditorState((current) => ({ ...current, hasSubmitted: true }));
-    if (blockingError) showToast({ tone: 'error', message: 'Not saved. Correct the marked input.' });
-    if (blockingError || !field) return null;
+  /** Returns `field`, or `null` after showing why it was not saved. */
+  function storeField(field: Field): Field | null {
     try {
       dispatch(saveField(ownerId, field));
       return field;
@@ -93,6 +89,15 @@ export function useFieldEditor(params: RouteParams['FieldEditor']): FieldEditor 
       showError(error, 'The field couldn’t be saved.');
       return null;
     }
+  }
+
+  function submitField(): Field | null {
+    const { field, blockingError } = evaluatedForm;
+    setEditorState((current) => ({ ...current, hasSubmitted: true }));
+    if (field && !blockingError) return storeField(field);
+    // A double tap on "Save & add next" submits the blank form. "Not saved" would be misleading then.
+    if (draft) showToast({ tone: 'error', message: `Not saved. ${blockingError}` });
+    return null;
   }
 
   function saveAndClose(): void {
@@ -114,7 +119,7 @@ export function useFieldEditor(params: RouteParams['FieldEditor']): FieldEditor 
     closeForm();
     showToast({
       message: `Deleted ${initialField.name}`,
-      action: { label: 'Restore', onPress: () => dispatch(saveField(ownerId, initialField)) },
+      action: { label: 'Restore', onPress: () => storeField(initialField) },
     });
   }
 

@@ -15,6 +15,7 @@ import { evaluateOperation, type OperationForm } from '../../utils/inspector/ope
 import { isWritable, previewWrite, type WriteRequests } from '../../utils/inspector/previewWrite';
 import type { RouteProps } from '../navigation/routes';
 import { AppScreen } from '../shared/AppScreen';
+import { useGoBack } from '../shared/useGoBack';
 import { BytesTab } from './BytesTab';
 import { CopyRow } from './CopyRow';
 import { OperationsTab } from './OperationsTab';
@@ -28,10 +29,11 @@ const TABS = [
 
 type Tab = (typeof TABS)[number]['value'];
 
-export function InspectorScreen({ navigation, route }: RouteProps<'Inspector'>): ReactNode {
+export function InspectorScreen({ route }: RouteProps<'Inspector'>): ReactNode {
   const { ownerId } = route.params;
   const dispatch = useAppDispatch();
   const store = useAppStore();
+  const goBack = useGoBack();
   const ownerName = useAppSelector((state) => selectOwnerName(state, ownerId));
   const layout = useAppSelector((state) => selectLayout(state, ownerId));
   // Read once, so that a second tap on Apply during the exit animation cannot apply the operation twice.
@@ -63,7 +65,7 @@ export function InspectorScreen({ navigation, route }: RouteProps<'Inspector'>):
   function applyResult(): void {
     if (resultValue === null) return;
     dispatch(setRegisterValue(ownerId, resultValue));
-    navigation.goBack();
+    goBack();
   }
 
   const tabProps = { layout, registerValue };

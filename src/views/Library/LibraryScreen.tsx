@@ -1,7 +1,9 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import { useKeyboardHeight } from '../../component/keyboard/KeyboardProvider';
 import { BottomBar } from '../../component/layout/BottomBar';
+import { BottomInsetProvider } from '../../component/layout/BottomInsetProvider';
 import { ToolbarItem } from '../../component/ToolbarItem';
 import { ProjectsTab } from './ProjectsTab';
 import { FavoritesTab, TemplatesTab } from './SectionedTab';
@@ -14,7 +16,9 @@ const TABS = [
 
 const Tab = createBottomTabNavigator();
 
-function renderTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  // A screen pads itself by the whole keyboard height, so it must reach the bottom of the window.
+  if (useKeyboardHeight() > 0) return null;
   return (
     <BottomBar variant="toolbar" role="tablist">
       {TABS.map(({ name, icon }, index) => (
@@ -32,7 +36,11 @@ function renderTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 
 export function LibraryScreen(): ReactNode {
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => <BottomInsetProvider bottom={0}>{children}</BottomInsetProvider>}
+      screenOptions={{ headerShown: false }}
+    >
       {TABS.map(({ name, component }) => (
         <Tab.Screen key={name} name={name} component={component} />
       ))}

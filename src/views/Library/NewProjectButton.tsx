@@ -4,13 +4,12 @@ import { View } from 'react-native';
 import { AppText } from '../../component/AppText';
 import { Icon } from '../../component/Icon';
 import { createThemedStyles } from '../../component/theme/createThemedStyles';
-import { SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
+import { SPACING } from '../../component/theme/tokens';
 import { Touchable } from '../../component/Touchable';
 import { useAppNavigation } from '../navigation/routes';
 
 const BUTTON_HEIGHT = 52;
 
-/** Floats over the end of the project list. */
 export function NewProjectButton(): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -35,9 +34,7 @@ export function NewProjectButtonSpacer(): ReactNode {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   button: {
-    position: 'absolute',
-    right: SCREEN_MARGIN,
-    bottom: SCREEN_MARGIN,
+    alignSelf: 'flex-end',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

@@ -76,7 +76,11 @@ export function ProjectsTab(): ReactNode {
     : { title: 'Projects', actions: <LibraryHeaderActions /> };
 
   return (
-    <AppScreen isTopLevel {...header}>
+    <AppScreen
+      isTopLevel
+      {...header}
+      floatingButton={entries.length > 0 && !selectedIds && <NewProjectButton />}
+    >
       <DraftNotice />
       {entries.length === 0 ? (
         <EmptyLibrary />
@@ -96,7 +100,6 @@ export function ProjectsTab(): ReactNode {
             }
             footer={<NewProjectButtonSpacer />}
           />
-          {!selectedIds && <NewProjectButton />}
         </>
       )}
     </AppScreen>

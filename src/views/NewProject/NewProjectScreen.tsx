@@ -71,7 +71,8 @@ export function NewProjectScreen({ navigation, route }: RouteProps<'NewProject'>
 
   function submitForm(): void {
     setHasSubmitted(true);
-    if (nameResult.status !== 'valid') return;
+    // The second tap of a double tap arrives after the screen has lost focus.
+    if (nameResult.status !== 'valid' || !navigation.isFocused()) return;
     const ownerId = dispatch(createProject(nameResult.value, width, template));
     allowExit();
     // Back from the new project leads to the Projects tab, wherever the form was opened.

@@ -16,9 +16,10 @@ import { formatHex } from '../../utils/bits/formatValue';
 import { createSettingsForm, evaluateSettingsForm, type SettingsForm } from '../../utils/forms/settingsForm';
 import { isTemplate, type LayoutOwner } from '../../utils/model/layoutOwner';
 import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH, MAX_SYMBOL_PREFIX_LENGTH } from '../../utils/model/limits';
-import { useAppNavigation, type RouteProps } from '../navigation/routes';
+import { type RouteProps } from '../navigation/routes';
 import { AppScreen } from '../shared/AppScreen';
 import { useFormGuard } from '../shared/useFormGuard';
+import { useGoBack } from '../shared/useGoBack';
 
 type InputProps = { value: string; error: string | undefined; onChangeText: (text: string) => void };
 
@@ -29,7 +30,7 @@ export function SettingsScreen({ route }: RouteProps<'Settings'>): ReactNode {
 
 function SettingsEditor({ owner }: { owner: LayoutOwner }): ReactNode {
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
+  const goBack = useGoBack();
   const overlay = useOverlay();
   const layout = useAppSelector((state) => selectLayout(state, owner.id));
   const storedForm = createSettingsForm(owner);
@@ -61,7 +62,7 @@ function SettingsEditor({ owner }: { owner: LayoutOwner }): ReactNode {
     if (!settings || !(await confirmValueLoss())) return;
     dispatch(saveSettings(owner.id, settings));
     allowExit();
-    navigation.goBack();
+    goBack();
   }
 
   return (

@@ -23,6 +23,8 @@ export function TemplatePreviewScreen({ navigation, route }: RouteProps<'Templat
   const { name, description, builtIn, currentValue, fields } = template;
 
   function editTemplate(): void {
+    // A double tap must not make two copies.
+    if (!navigation.isFocused()) return;
     if (builtIn) navigation.replace('Workbench', { ownerId: dispatch(duplicateTemplate(templateId)) });
     else navigation.navigate('Workbench', { ownerId: templateId });
   }

@@ -11,6 +11,7 @@ import { createBitRange, type BitRange } from '../../utils/bits/bitRange';
 import type { Field } from '../../utils/model/field';
 import type { RouteProps } from '../navigation/routes';
 import { AppScreen } from '../shared/AppScreen';
+import { useGoBack } from '../shared/useGoBack';
 import { useHardwareBack } from '../shared/useHardwareBack';
 import { EditableCanvas } from './EditableCanvas';
 import { FieldList } from './FieldList';
@@ -32,6 +33,7 @@ export function WorkbenchScreen({ navigation, route }: RouteProps<'Workbench'>):
   const { ownerId } = route.params;
   const dispatch = useAppDispatch();
   const overlay = useOverlay();
+  const goBack = useGoBack();
   const isSideBySide = useWindowDimensions().width >= MIN_SIDE_BY_SIDE_WIDTH;
   const ownerName = useAppSelector((state) => selectOwnerName(state, ownerId));
   const width = useAppSelector((state) => selectWidth(state, ownerId));
@@ -103,7 +105,7 @@ export function WorkbenchScreen({ navigation, route }: RouteProps<'Workbench'>):
       isFullWidth
       title={ownerName}
       subtitle={<WorkbenchSubtitle ownerId={ownerId} />}
-      onBack={hasOpenPanel ? closePanels : () => navigation.goBack()}
+      onBack={hasOpenPanel ? closePanels : goBack}
       actions={<HistoryButtons ownerId={ownerId} onBeforeStep={closePanels} />}
       footer={renderFooter()}
     >

@@ -3,8 +3,8 @@ import { useCallback, useEffect, useRef } from 'react';
 import { draftDiscarded, draftSaved } from '../../redux/draft/draftSlice';
 import { useAppDispatch } from '../../redux/hooks';
 import type { Draft } from '../../utils/model/draft';
-import { useAppNavigation } from '../navigation/routes';
 import { useFormGuard } from './useFormGuard';
+import { useGoBack } from './useGoBack';
 
 /**
  * Keeps a changed form in the workspace and asks before it is left. `draft` is memoized, and `null` while the
@@ -14,7 +14,7 @@ import { useFormGuard } from './useFormGuard';
  */
 export function useFormDraft(draft: Draft | null): () => void {
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
+  const goBack = useGoBack();
   // Opening a form must not discard the draft of another one.
   const hasStoredDraftRef = useRef(false);
 
@@ -34,6 +34,6 @@ export function useFormDraft(draft: Draft | null): () => void {
   return function closeForm() {
     discardDraft();
     allowExit();
-    navigation.goBack();
+    goBack();
   };
 }
