@@ -13,7 +13,7 @@ export type Settings = Omit<Register, 'fields'>;
 
 export type SettingsForm = Record<Exclude<keyof Settings, 'width'>, string> & { width: RegisterWidth };
 
-export type EvaluatedSettingsForm = {
+type EvaluatedSettingsForm = {
   /** `null` while there is an error. */
   settings: Settings | null;
   errors: Partial<Record<keyof Settings, string>>;

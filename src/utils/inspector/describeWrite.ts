@@ -11,7 +11,7 @@ import type { Layout, RegisterWidth } from '../model/register';
 import { formatList } from '../text/formatList';
 import { isWritable, type WritePlan, type WritePreview } from './previewWrite';
 
-export type WriteNote = { tone: 'error' | 'warning' | 'neutral'; title: string; message: string };
+type WriteNote = { tone: 'error' | 'warning' | 'neutral'; title: string; message: string };
 
 export const TRIGGER_VERBS: Partial<Record<Access, string>> = {
   W1C: 'clear',

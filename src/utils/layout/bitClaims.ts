@@ -6,7 +6,7 @@ import { getValidFields } from './coverage';
 /** The one field that claims a bit, or the reason that there is no such field. */
 export type BitClaim = Field | 'unassigned' | 'overlap';
 
-export type ClaimRun = BitRange & { claim: BitClaim };
+type ClaimRun = BitRange & { claim: BitClaim };
 
 /** Returns the claim on each bit, indexed by bit position. */
 export function getBitClaims(layout: Layout): BitClaim[] {

@@ -8,7 +8,7 @@ import { formatFieldValue, getFieldRadix } from './decodeField';
 /** The text of whichever of a field's two inputs, raw or scaled, was edited last. */
 export type FieldValueEntry = { input: 'raw' | 'scaled'; text: string };
 
-export type EvaluatedEntry = {
+type EvaluatedEntry = {
   fieldValue: bigint | null;
   rawText: string;
   scaledText: string;

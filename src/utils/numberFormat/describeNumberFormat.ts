@@ -1,6 +1,6 @@
 import type { NumberFormat } from '../model/field';
 
-export const ENCODING_LABELS: Record<NumberFormat['encoding'], string> = {
+const ENCODING_LABELS: Record<NumberFormat['encoding'], string> = {
   unsigned: 'Unsigned',
   signed: 'Two’s complement',
   float: 'IEEE 754 float',

@@ -4,7 +4,7 @@ import { getMaxValue, truncateValue } from '../bits/fieldMath';
 const FRACTION_WIDTHS = { 16: 10, 32: 23, 64: 52 } as const;
 const MAX_SIGNIFICANT_DIGIT_COUNT = 17;
 
-export type FloatWidth = keyof typeof FRACTION_WIDTHS;
+type FloatWidth = keyof typeof FRACTION_WIDTHS;
 
 export function isFloatWidth(fieldWidth: number): fieldWidth is FloatWidth {
   return fieldWidth in FRACTION_WIDTHS;

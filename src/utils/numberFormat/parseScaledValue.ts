@@ -10,7 +10,7 @@ import { applyScale, formatQuantity } from './scaledValue';
 type EncodedValue = { fieldValue: bigint; storedValue: Big };
 
 /** `roundedText` is what the field will hold, or `null` if that equals the typed number. */
-export type ScaledEntry = { fieldValue: bigint; roundedText: string | null };
+type ScaledEntry = { fieldValue: bigint; roundedText: string | null };
 
 /** Its division rounds once, to the nearest integer, with ties away from zero. */
 const IntegerBig = Big();

@@ -4,7 +4,7 @@ import { getFieldWidth } from '../bits/bitRange';
 import type { Field, NumberFormat } from '../model/field';
 import { decodeShortestFloat, isFloatWidth } from './float';
 
-export type FormattedField = Pick<Field, 'lsb' | 'msb' | 'numberFormat'>;
+type FormattedField = Pick<Field, 'lsb' | 'msb' | 'numberFormat'>;
 
 /** Interprets `fieldValue` as two's complement. */
 export function signExtend(fieldValue: bigint, fieldWidth: number): bigint {

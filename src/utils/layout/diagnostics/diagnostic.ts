@@ -1,7 +1,7 @@
 import type { BitRange } from '../../bits/bitRange';
 import { formatCount } from '../../text/formatCount';
 
-export type DiagnosticKind =
+type DiagnosticKind =
   'invalid_range' | 'overlap' | 'naming_collision' | 'conflicting_reset' | 'unassigned_bits';
 
 export type Diagnostic = {
