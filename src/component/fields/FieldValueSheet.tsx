@@ -9,10 +9,10 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { InlineError } from '../inputs/InlineError';
+import { NumberColumns } from '../inputs/NumberColumns';
 import { NumberField } from '../inputs/NumberField';
 import { TextField } from '../inputs/TextField';
 import { DECIMAL_KEYBOARD_TYPE } from '../keyboard/keyboardTypes';
-import { Columns } from '../layout/Columns';
 import { ListRow } from '../layout/ListRow';
 import { Sheet } from '../overlay/Sheet';
 
@@ -59,7 +59,7 @@ function NumberEntry({
 
   return (
     <>
-      <Columns>
+      <NumberColumns texts={[scaledText, rawText]}>
         {field.numberFormat && (
           <TextField
             label="Scaled value"
@@ -87,7 +87,7 @@ function NumberEntry({
           selectTextOnFocus
           onSubmitEditing={submitValue}
         />
-      </Columns>
+      </NumberColumns>
       <InlineError message={error} />
       {roundingNote !== undefined && (
         <AppText variant="caption" color="warning">

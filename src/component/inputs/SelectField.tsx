@@ -8,7 +8,7 @@ import { ListRow } from '../layout/ListRow';
 import { Section } from '../layout/Section';
 import { useOverlay } from '../overlay/OverlayProvider';
 import { Sheet } from '../overlay/Sheet';
-import { SPACING } from '../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, SPACING } from '../theme/tokens';
 import { Touchable } from '../Touchable';
 import { useInputStyles } from './useInputStyles';
 
@@ -77,7 +77,12 @@ export function SelectField<Value extends string>({
         onPress={() => void selectOption()}
         style={inputStyles.box}
       >
-        <AppText variant="bodyStrong" numberOfLines={1} style={styles.selectedLabel}>
+        <AppText
+          variant="bodyStrong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.selectedLabel}
+        >
           {selectedLabel}
         </AppText>
         <Icon name="chevron-down" size={20} />

@@ -3,16 +3,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../theme/tokens';
 
+type ColumnsProps = PropsWithChildren<{
+  /** The children are stacked when a column would be narrower. */
+  minColumnWidth?: number;
+}>;
+
 /** Lays out its children side by side, in equal widths. */
-export function Columns({ children }: PropsWithChildren): ReactNode {
+export function Columns({ minColumnWidth = 0, children }: ColumnsProps): ReactNode {
+  const columnStyle = [styles.column, { flexBasis: minColumnWidth }];
   return (
     <View style={styles.row}>
-      {Children.map(children, (child) => child && <View style={styles.column}>{child}</View>)}
+      {Children.map(children, (child) => child && <View style={columnStyle}>{child}</View>)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  column: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  column: { flexGrow: 1, flexShrink: 1 },
 });

@@ -32,7 +32,12 @@ export function ScreenHeader({
     <View style={[styles.header, !onBack && styles.topLevelHeader]}>
       {onBack && <IconButton {...BACK_BUTTON_PROPS[backIcon]} onPress={onBack} />}
       <View style={styles.titles}>
-        <AppText role="heading" variant={onBack ? 'headline' : 'largeTitle'} numberOfLines={1}>
+        <AppText
+          role="heading"
+          variant={onBack ? 'headline' : 'largeTitle'}
+          numberOfLines={1}
+          allowFontScaling={onBack !== undefined}
+        >
           {title}
         </AppText>
         {Boolean(subtitle) && (

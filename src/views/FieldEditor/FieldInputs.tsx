@@ -4,9 +4,9 @@ import type { TextInput } from 'react-native';
 import { BitRangeField } from '../../component/inputs/BitRangeField';
 import { Dropdown } from '../../component/inputs/Dropdown';
 import { InlineError, WithError } from '../../component/inputs/InlineError';
+import { NumberColumns } from '../../component/inputs/NumberColumns';
 import { NumberField } from '../../component/inputs/NumberField';
 import { TextField } from '../../component/inputs/TextField';
-import { Columns } from '../../component/layout/Columns';
 import { describeResetOverflow } from '../../utils/forms/fieldForm';
 import type { Diagnostic } from '../../utils/layout/diagnostics/diagnostic';
 import { ACCESS_KINDS, ACCESS_LABELS } from '../../utils/model/access';
@@ -63,7 +63,7 @@ export function FieldInputs({ editor }: { editor: FieldEditor }): ReactNode {
         onChange={changeForm}
       />
       <WithError message={resetError}>
-        <Columns>
+        <NumberColumns texts={[form.resetValue]}>
           <Dropdown
             label="Access"
             options={ACCESS_OPTIONS}
@@ -78,7 +78,7 @@ export function FieldInputs({ editor }: { editor: FieldEditor }): ReactNode {
             isInvalid={resetError !== undefined}
             onChangeText={(resetValue) => changeForm({ resetValue })}
           />
-        </Columns>
+        </NumberColumns>
       </WithError>
       {!isReserved(form) && (
         <ColorPicker value={field?.color ?? form.color} onChange={(color) => changeForm({ color })} />

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../component/AppText';
 import { Icon } from '../../component/Icon';
 import { InlineError } from '../../component/inputs/InlineError';
+import { NumberColumns } from '../../component/inputs/NumberColumns';
 import { SegmentedControl } from '../../component/inputs/SegmentedControl';
 import { Stepper } from '../../component/inputs/Stepper';
 import { TextField } from '../../component/inputs/TextField';
 import { DECIMAL_KEYBOARD_TYPE } from '../../component/keyboard/keyboardTypes';
 import { CARD_PADDING, RowGroup } from '../../component/layout/Card';
-import { Columns } from '../../component/layout/Columns';
 import { ListRow } from '../../component/layout/ListRow';
 import { SPACING } from '../../component/theme/tokens';
 import { getFieldWidth } from '../../utils/bits/bitRange';
@@ -72,7 +72,7 @@ export function NumberFormatSection({ form, errors, field, onChange }: NumberFor
             onChange={(encoding) => onChange({ encoding })}
           />
           <InlineError message={errors.encoding} />
-          <Columns>
+          <NumberColumns texts={[form.scale]}>
             <TextField
               label="Scale"
               value={form.scale}
@@ -87,8 +87,8 @@ export function NumberFormatSection({ form, errors, field, onChange }: NumberFor
               max={MAX_REGISTER_WIDTH}
               onChangeText={changeFractionBits}
             />
-          </Columns>
-          <Columns>
+          </NumberColumns>
+          <NumberColumns texts={[form.valueOffset]}>
             <TextField
               label="Offset"
               value={form.valueOffset}
@@ -104,7 +104,7 @@ export function NumberFormatSection({ form, errors, field, onChange }: NumberFor
               value={form.unit}
               onChangeText={(unit) => onChange({ unit })}
             />
-          </Columns>
+          </NumberColumns>
           <AppText variant="caption" color="textMuted">
             Value = raw × scale + offset.
             {numberFormat &&

@@ -5,7 +5,7 @@ import { AppText } from '../../component/AppText';
 import { FieldColorBar } from '../../component/fields/FieldRow';
 import { CARD_PADDING } from '../../component/layout/Card';
 import { createThemedStyles } from '../../component/theme/createThemedStyles';
-import { SPACING } from '../../component/theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE, SPACING } from '../../component/theme/tokens';
 import { Touchable } from '../../component/Touchable';
 import { formatBitRange, isValidRange } from '../../utils/bits/bitRange';
 import { getFieldMask } from '../../utils/bits/fieldMath';
@@ -58,7 +58,11 @@ export const DecodedFieldRow = memo(function DecodedFieldRow({
               {rangeText}
             </AppText>
           </View>
-          <AppText variant="monoSmall" color={isRangeValid ? 'textMuted' : 'error'}>
+          <AppText
+            variant="monoSmall"
+            color={isRangeValid ? 'textMuted' : 'error'}
+            maxFontSizeMultiplier={width === 64 ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+          >
             {maskText}
           </AppText>
         </View>

@@ -14,7 +14,12 @@ export function FieldListHeader({ zoom, onZoomChange, onAddField }: FieldListHea
   const styles = useStyles();
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="headline" style={styles.title}>
+      <AppText
+        role="heading"
+        variant="headline"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.title}
+      >
         Fields
       </AppText>
       <View style={styles.zoomControl}>

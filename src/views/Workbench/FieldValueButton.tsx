@@ -4,7 +4,7 @@ import { AppText } from '../../component/AppText';
 import { Badge } from '../../component/Badge';
 import { CARD_PADDING } from '../../component/layout/Card';
 import { createThemedStyles } from '../../component/theme/createThemedStyles';
-import { SPACING } from '../../component/theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE, SPACING } from '../../component/theme/tokens';
 import { Touchable } from '../../component/Touchable';
 import { useAppSelector } from '../../redux/hooks';
 import { selectFieldValues } from '../../redux/layout/layoutSelectors';
@@ -27,6 +27,7 @@ export function FieldValueButton({ ownerId, field, onPress }: FieldValueButtonPr
   if (fieldValue === undefined) return null;
 
   const valueText = formatFieldValue(field, fieldValue);
+  const isLongValue = valueText.length > MAX_LARGE_VALUE_LENGTH;
   const choiceLabel = findChoice(field, fieldValue)?.label ?? null;
   const labels = [choiceLabel, formatScaledValue(field, fieldValue)].filter((label) => label !== null);
   return (
@@ -40,7 +41,8 @@ export function FieldValueButton({ ownerId, field, onPress }: FieldValueButtonPr
         <Badge key={index} label={label} field={field} />
       ))}
       <AppText
-        variant={valueText.length > MAX_LARGE_VALUE_LENGTH ? 'monoCaption' : 'monoLarge'}
+        variant={isLongValue ? 'monoCaption' : 'monoLarge'}
+        maxFontSizeMultiplier={isLongValue ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
         color={isReserved(field) ? 'textMuted' : 'text'}
         style={styles.value}
       >

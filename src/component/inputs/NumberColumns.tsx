@@ -1,0 +1,15 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+
+import { useCharacterWidth } from '../FilePreview/useCharacterWidth';
+import { Columns } from '../layout/Columns';
+
+/** An input's padding, border and caret, and the gap before its radix or unit. */
+const INPUT_SPACING = 36;
+const SUFFIX_CHARACTER_COUNT = 2.5;
+
+/** Side-by-side number inputs that are stacked when one of their `texts` would be cut off. */
+export function NumberColumns({ texts, children }: PropsWithChildren<{ texts: string[] }>): ReactNode {
+  const characterWidth = useCharacterWidth('mono');
+  const characterCount = Math.max(...texts.map((text) => text.length)) + SUFFIX_CHARACTER_COUNT;
+  return <Columns minColumnWidth={characterCount * characterWidth + INPUT_SPACING}>{children}</Columns>;
+}
