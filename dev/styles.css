@@ -62,3 +62,9 @@ input[type='checkbox'] + div {
   display: flex !important;
   visibility: hidden;
 }
+
+/* As in Yoga, text wraps at its parent's width and gives way to its siblings only if it has `flexShrink`. */
+:where([dir='auto']) {
+  flex-shrink: 0;
+  max-width: 100%;
+}

@@ -7,6 +7,11 @@ const DEVICES = {
   small: { viewport: { width: 320, height: 568 }, safeAreaInsets: { top: 20 } },
   landscape: { viewport: { width: 844, height: 390 }, safeAreaInsets: { left: 47, right: 47, bottom: 21 } },
   tablet: { viewport: { width: 820, height: 1180 }, safeAreaInsets: { top: 24, bottom: 20 } },
+  'large-text': {
+    viewport: { width: 360, height: 780 },
+    safeAreaInsets: { top: 24, bottom: 24 },
+    fontScale: 1.5,
+  },
 };
 
 export default defineConfig({

@@ -45,3 +45,18 @@ test('diagnostics without issues', async ({ app, captureScreen }) => {
   await app.tap('Diagnostics');
   await captureScreen('diagnostics-clean');
 });
+
+test('field editor with long numbers', { tag: '@main' }, async ({ app, page, captureScreen }) => {
+  await app.open('sample');
+  await app.tap('Page table entry');
+  await app.tap('Edit FRAME');
+  await page.getByRole('textbox', { name: 'Reset value' }).fill('0xFFFFFFFFFF');
+  await captureScreen('field-long-reset');
+  await app.tap('Number format');
+  await page.getByRole('textbox', { name: 'Fraction bits' }).fill('12');
+  await page.getByRole('textbox', { name: 'Unit' }).fill('V');
+  await captureScreen('field-long-scale');
+  await app.tap(/^Save/);
+  await app.tap(/^FRAME value/);
+  await captureScreen('field-long-value');
+});

@@ -5,6 +5,7 @@ import { expect, test as baseTest } from '@playwright/test';
 import { auditPage } from './auditPage';
 import { createAppDriver } from './createAppDriver';
 import { createTouch } from './createTouch';
+import { emulateFontScale } from './emulateFontScale';
 
 const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../../build/screenshots');
 
@@ -16,6 +17,7 @@ export { expect };
 export const test = baseTest.extend({
   deviceName: ['phone', { option: true }],
   safeAreaInsets: [{}, { option: true }],
+  fontScale: [1, { option: true }],
 
   cdpSession: async ({ page, context }, use) => use(await context.newCDPSession(page)),
 
@@ -28,7 +30,7 @@ export const test = baseTest.extend({
     }),
 
   /** Fails the test on a console error, and audits the state in which the test ends. */
-  app: async ({ page, cdpSession, safeAreaInsets, auditScreen }, use, testInfo) => {
+  app: async ({ page, cdpSession, safeAreaInsets, fontScale, auditScreen }, use, testInfo) => {
     const consoleErrors = [];
     page.on('pageerror', (error) => consoleErrors.push(error.stack));
     page.on('console', (message) => {
@@ -37,6 +39,7 @@ export const test = baseTest.extend({
       }
     });
     await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+    if (fontScale !== 1) await emulateFontScale(page, fontScale);
 
     await use(createAppDriver(page));
 
