@@ -7,6 +7,7 @@ import { parseFaults } from './faults';
 import { createLargeWorkspace } from './samples/largeWorkspace';
 import { createSampleWorkspace } from './samples/sampleWorkspace';
 import { createPreviewServices } from './services/createPreviewServices';
+import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 
 const SAMPLE_FACTORIES = { sample: createSampleWorkspace, large: createLargeWorkspace };
 type SampleName = keyof typeof SAMPLE_FACTORIES;
@@ -39,4 +40,5 @@ async function startPreview(): Promise<void> {
   AppRegistry.runApplication(appName, { rootTag: document.getElementById('root') });
 }
 
+suppressClickAfterDrag();
 void startPreview();

@@ -1,5 +1,6 @@
 const MOVE_STEP_COUNT = 10;
 const LONG_PRESS_DURATION_MS = 700;
+const RELEASE_DELAY_MS = 200;
 const MIN_PINCH_RADIUS = 40;
 
 async function getCenter(locator) {
@@ -30,6 +31,8 @@ export function createTouch(page, cdpSession) {
     await dispatchTouches('touchStart', 0);
     await page.waitForTimeout(holdMs);
     for (let step = 1; step <= stepCount; step++) await dispatchTouches('touchMove', step / stepCount);
+    // Lifting a moving finger starts a fling, and Chromium spends the next tap on stopping it.
+    await page.waitForTimeout(RELEASE_DELAY_MS);
     await cdpSession.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
 
