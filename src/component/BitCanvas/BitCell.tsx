@@ -5,7 +5,6 @@ import type { BitClaim } from '../../utils/layout/bitClaims';
 import { AppText } from '../AppText';
 import { getFieldColor, getTintColor, type Theme } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
-import { MAX_COMPACT_FONT_SCALE } from '../theme/tokens';
 import { Touchable } from '../Touchable';
 import { getCellRadius, INDEX_LABEL_HEIGHT, type CellGeometry } from './canvasGeometry';
 import { Hatching } from './Hatching';
@@ -66,7 +65,7 @@ export const BitCell = memo(function BitCell({ cell, isSet, onPress, onLongPress
         )}
         <AppText
           variant={isSet ? 'monoStrong' : 'monoLarge'}
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          allowFontScaling={false}
           style={{ color: digitColor, fontSize, lineHeight: fontSize + 6 }}
         >
           {isSet ? 1 : 0}

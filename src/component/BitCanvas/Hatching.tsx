@@ -14,7 +14,7 @@ export function Hatching({ frame: { width, height }, color }: { frame: Frame; co
   );
   return (
     <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
-      <Path d={stripes.join('')} stroke={color} strokeWidth={3} strokeOpacity={0.3} />
+      <Path d={stripes.join('')} fill="none" stroke={color} strokeWidth={3} strokeOpacity={0.3} />
     </Svg>
   );
 }
