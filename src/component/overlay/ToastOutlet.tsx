@@ -1,5 +1,5 @@
 import { useContext, useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -27,12 +27,13 @@ export function ToastOutlet(): ReactNode {
 
   return (
     <View style={[styles.toast, tone === 'error' && styles.errorToast]}>
-      <View style={styles.content}>
+      {/* Takes the tap, which would otherwise toggle a bit under the toast. */}
+      <Pressable accessible={false} tabIndex={-1} onPress={dismiss} style={styles.content}>
         <Icon name={TONE_ICONS[tone]} size={18} color="textOnFill" />
         <AppText role="status" variant="label" color="textOnFill" style={styles.message}>
           {message}
         </AppText>
-      </View>
+      </Pressable>
       {action && (
         <Touchable aria-label={action.label} onPress={handleActionPress} style={styles.action}>
           <AppText variant="label" color="textOnFill" style={styles.actionLabel}>
@@ -51,7 +52,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     maxWidth: '100%',
     borderRadius: RADIUS.button,
     backgroundColor: colors.text,
-    pointerEvents: 'box-none',
   },
   errorToast: { backgroundColor: colors.error },
   content: {
@@ -63,7 +63,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
-    pointerEvents: 'none',
   },
   message: { flexShrink: 1 },
   action: { justifyContent: 'center', minWidth: MIN_TOUCH_SIZE, paddingRight: SPACING.lg },

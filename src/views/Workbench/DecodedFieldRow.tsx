@@ -3,9 +3,10 @@ import { View } from 'react-native';
 
 import { AppText } from '../../component/AppText';
 import { FieldColorBar } from '../../component/fields/FieldRow';
+import { useCharacterWidth } from '../../component/FilePreview/useCharacterWidth';
 import { CARD_PADDING } from '../../component/layout/Card';
 import { createThemedStyles } from '../../component/theme/createThemedStyles';
-import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE, SPACING } from '../../component/theme/tokens';
+import { SPACING } from '../../component/theme/tokens';
 import { Touchable } from '../../component/Touchable';
 import { formatBitRange, isValidRange } from '../../utils/bits/bitRange';
 import { getFieldMask } from '../../utils/bits/fieldMath';
@@ -21,6 +22,9 @@ type DecodedFieldRowProps = {
   onValuePress: (field: Field, fieldValue: bigint) => void;
 };
 
+/** The padding, color bar and gap before the text, and a point for rounding. */
+const TEXT_INSET = CARD_PADDING + SPACING.xs + SPACING.md + 1;
+
 export const DecodedFieldRow = memo(function DecodedFieldRow({
   ownerId,
   field,
@@ -29,11 +33,14 @@ export const DecodedFieldRow = memo(function DecodedFieldRow({
   onValuePress,
 }: DecodedFieldRowProps): ReactNode {
   const styles = useStyles();
+  const characterWidth = useCharacterWidth('monoSmall');
   const isRangeValid = isValidRange(field, width);
   const rangeText = `${formatBitRange(field)} ${field.access}`;
   const maskText = isRangeValid
     ? `${formatHex(getFieldMask(field), width)} · shift\u00A0${field.lsb}`
     : 'Invalid range';
+  // The value moves to a line of its own before it would split the mask.
+  const definitionWidth = TEXT_INSET + formatHex(0n, width).length * characterWidth;
 
   return (
     <View style={styles.row}>
@@ -41,7 +48,7 @@ export const DecodedFieldRow = memo(function DecodedFieldRow({
         aria-label={`Edit ${field.name}`}
         accessibilityHint={`${rangeText}, ${maskText}`}
         onPress={() => onFieldPress(field)}
-        style={styles.definition}
+        style={[styles.definition, { flexBasis: definitionWidth }]}
         pressedStyle={styles.pressed}
       >
         <FieldColorBar field={field} />
@@ -58,11 +65,7 @@ export const DecodedFieldRow = memo(function DecodedFieldRow({
               {rangeText}
             </AppText>
           </View>
-          <AppText
-            variant="monoSmall"
-            color={isRangeValid ? 'textMuted' : 'error'}
-            maxFontSizeMultiplier={width === 64 ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
-          >
+          <AppText variant="monoSmall" color={isRangeValid ? 'textMuted' : 'error'}>
             {maskText}
           </AppText>
         </View>
@@ -73,10 +76,11 @@ export const DecodedFieldRow = memo(function DecodedFieldRow({
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   pressed: { backgroundColor: colors.surfaceRaised },
   definition: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     gap: SPACING.md,
     paddingLeft: CARD_PADDING,

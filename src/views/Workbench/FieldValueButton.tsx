@@ -4,7 +4,7 @@ import { AppText } from '../../component/AppText';
 import { Badge } from '../../component/Badge';
 import { CARD_PADDING } from '../../component/layout/Card';
 import { createThemedStyles } from '../../component/theme/createThemedStyles';
-import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE, SPACING } from '../../component/theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '../../component/theme/tokens';
 import { Touchable } from '../../component/Touchable';
 import { useAppSelector } from '../../redux/hooks';
 import { selectFieldValues } from '../../redux/layout/layoutSelectors';
@@ -34,7 +34,7 @@ export function FieldValueButton({ ownerId, field, onPress }: FieldValueButtonPr
     <Touchable
       aria-label={[`${field.name} value`, valueText, ...labels].join(', ')}
       onPress={() => onPress(field, fieldValue)}
-      style={styles.button}
+      style={[styles.button, isLongValue && styles.wideButton]}
       pressedStyle={styles.pressed}
     >
       {labels.map((label, index) => (
@@ -42,7 +42,7 @@ export function FieldValueButton({ ownerId, field, onPress }: FieldValueButtonPr
       ))}
       <AppText
         variant={isLongValue ? 'monoCaption' : 'monoLarge'}
-        maxFontSizeMultiplier={isLongValue ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+
         color={isReserved(field) ? 'textMuted' : 'text'}
         style={styles.value}
       >
@@ -62,11 +62,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     columnGap: 10,
     rowGap: 2,
     minWidth: 56,
+    minHeight: MIN_TOUCH_SIZE,
     maxWidth: '48%',
     paddingLeft: SPACING.sm,
     paddingRight: CARD_PADDING,
     paddingVertical: SPACING.xs,
   },
+  wideButton: { maxWidth: '100%' },
   pressed: { backgroundColor: colors.surfaceRaised },
   value: { flexShrink: 1 },
 }));

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, StyleSheet } from 'react-native';
 
 import { pressButton, renderApp } from '../../../test/support/renderApp';
@@ -56,6 +56,13 @@ describe('toast', () => {
     await pressButton('Copy hex value');
     await pressButton('Back');
     expect(screen.getByRole('status')).toHaveTextContent('Copied hex value');
+  });
+
+  test('a tap dismisses a message', async () => {
+    await openWorkbench({ width: 8 });
+    await pressButton('Copy hex value');
+    fireEvent.press(screen.getByRole('status'));
+    expect(screen.queryByRole('status')).toBeNull();
   });
 
   test('an action is dismissed with its screen', async () => {
