@@ -3,7 +3,7 @@ import type { Task } from '../../tasks/runTask';
 import { visitItems } from '../../tasks/taskSteps';
 import { formatCount } from '../../text/formatCount';
 import type { Adjustment } from '../importResult';
-import { isAlias, type Constant } from './evaluateConstants';
+import { isAlias, type Constant } from './constant';
 import { findLongestPrefix, formatNames } from './macroNames';
 
 /** A macro that starts with a register's name may be a missed field, so it is listed under that register. */

@@ -63,6 +63,12 @@ describe('Pico SDK style', () => {
     expect(registers).toMatchObject([{ name: 'OTP_LOCK', address: '0x38', fields: [{ name: 'KEY' }] }]);
   });
 
+  test('the reset value of a field that an excerpt omits is not a mask', () => {
+    const excerpt =
+      '// Register : PUMP_FR\n#define PUMP_FR_DRY_BITS _u(0x4)\n#define PUMP_FR_ON_RESET _u(0x1)';
+    expect(getLayouts(parseCHeader(excerpt))).toEqual({ PUMP_FR: 'DRY[2]' });
+  });
+
   test('a dash is an unknown reset value', () => {
     expect(getField(result, 'RAW').resetValue).toBeNull();
   });

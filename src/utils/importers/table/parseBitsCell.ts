@@ -57,22 +57,28 @@ function parseDate(text: string): WrittenRange | null {
 
 /** "7, 6, 5" is a range; "7, 5" is not. */
 function parseList(text: string): WrittenRange | null {
-  const bitIndexes = text.split(',').map(Number);
+  const bitIndexes = LIST_PATTERN.exec(text)?.[1]?.split(',').map(Number);
+  if (!bitIndexes) return null;
   const [first = 0, second = 0] = bitIndexes;
   const step = Math.sign(second - first);
   if (!bitIndexes.every((bitIndex, index) => bitIndex === first + index * step)) return null;
   return { first, last: first + (bitIndexes.length - 1) * step, conversion: null };
 }
 
-export function parseBitsCell(cell: string): WrittenRange | null {
-  if (cell.length > MAX_CELL_LENGTH) return null;
+function parseRange(text: string): WrittenRange | null {
+  const match = RANGE_PATTERN.exec(text);
+  return match && { first: Number(match[1]), last: Number(match[2] ?? match[1]), conversion: null };
+}
+
+function parseSpreadsheetCell(cell: string): WrittenRange | null {
   // `'7:4` and `="7:4"` are how people stop a spreadsheet from converting a range.
   const text = cell
     .replace(/^['=]|"/g, '')
     .replace(/\s+/g, ' ')
     .trim();
-  const match = RANGE_PATTERN.exec(text);
-  if (match) return { first: Number(match[1]), last: Number(match[2] ?? match[1]), conversion: null };
-  const listText = LIST_PATTERN.exec(text)?.[1];
-  return listText ? parseList(listText) : (parseTime(text) ?? parseDate(text));
+  return parseRange(text) ?? parseList(text) ?? parseTime(text) ?? parseDate(text);
+}
+
+export function parseBitsCell(cell: string): WrittenRange | null {
+  return cell.length > MAX_CELL_LENGTH ? null : (parseRange(cell) ?? parseSpreadsheetCell(cell));
 }

@@ -1,6 +1,6 @@
 import type { Task } from '../../../tasks/runTask';
 import { scaleProgress, visitItems } from '../../../tasks/taskSteps';
-import type { Constant } from '../evaluateConstants';
+import type { Constant } from '../constant';
 import { containsMask } from '../masks';
 import { collectFamilyFields } from './familyFields';
 import { getFirstDefinition, isDirectlyBefore, markMacrosAsUsed, type HeaderField } from './headerField';

@@ -1,6 +1,6 @@
 import type { Task } from '../../../tasks/runTask';
 import { runPhases, visitItems } from '../../../tasks/taskSteps';
-import { isAlias, type Constant } from '../evaluateConstants';
+import { isAlias, type Constant } from '../constant';
 import { findLongestPrefix, getLastWord, removeLastWord } from '../macroNames';
 import { containsMask } from '../masks';
 import { resolveFamilyMask } from './familyMask';

@@ -1,7 +1,7 @@
 import { createBitRange } from '../../../bits/bitRange';
 import { getFieldMask, getMaxValue } from '../../../bits/fieldMath';
 import { MAX_REGISTER_WIDTH } from '../../../model/limits';
-import { isComplement, type Constant } from '../evaluateConstants';
+import { isComplement, type Constant } from '../constant';
 import { getLowestBit } from '../masks';
 import { getConstantMask, type MaskResult } from './headerField';
 

@@ -1,5 +1,5 @@
 import { MAX_REGISTER_WIDTH } from '../../../model/limits';
-import { isPicoHexLiteral, type Constant } from '../evaluateConstants';
+import { isPicoHexLiteral, type Constant } from '../constant';
 import { getLowestBit, isContiguousMask } from '../masks';
 import type { FamilyRoles } from './familyMask';
 

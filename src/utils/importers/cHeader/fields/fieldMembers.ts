@@ -2,8 +2,8 @@ import type { BitRange } from '../../../bits/bitRange';
 import { extractFieldValue } from '../../../bits/fieldMath';
 import type { RawChoice, ReportAdjustment } from '../../rawRegister';
 import { getTrailingDescription } from '../commentText';
-import type { Constant } from '../evaluateConstants';
-import { findCommonPrefix } from '../macroNames';
+import type { Constant } from '../constant';
+import { findCommonPrefix, hasPrefix } from '../macroNames';
 import { containsMask } from '../masks';
 import type { FieldProperties, HeaderField } from './headerField';
 
@@ -40,7 +40,7 @@ function convertToFieldValues(
   bitRange: BitRange,
   report: ReportAdjustment,
 ): Member[] {
-  if (bitRange.lsb === 0) return members;
+  if (bitRange.lsb === 0 || members.length === 0) return members;
   const maxValue = extractFieldValue(mask, bitRange);
   const literals = members.filter(({ constant, value }) => constant.notation !== 'shift' && value !== 0n);
   const isAmbiguous =
@@ -69,6 +69,12 @@ function findResetMember(members: Member[]): Member | undefined {
   });
 }
 
+/** Removes `stem` from `name`, or as many of its words as they share. */
+function getMemberLabel(name: string, stem: string): string {
+  const prefix = hasPrefix(name, stem) ? stem : findCommonPrefix([`${stem}_`, name]);
+  return prefix === '' ? name : name.slice(prefix.length + 1);
+}
+
 function createChoice({ constant, label, value }: Member): RawChoice {
   const name = label.replace(CHOICE_MARKER_PATTERN, '');
   return { value, label: (/^\d+$/.test(name) && getTrailingDescription(constant.macro.line)) || name };
@@ -86,7 +92,7 @@ export function readFieldMembers(
   let accessText: string | null = null;
   for (const constant of field.members) {
     const { name, value, macro, failure } = constant;
-    const label = name.slice(findCommonPrefix([`${field.stem}_`, name]).length).replace(/^_/, '');
+    const label = getMemberLabel(name, field.stem);
     if (value !== null) {
       if (!LIMIT_COMMENT_PATTERN.test(macro.line.trailingComment))
         rawMembers.push({ constant, label, value });

@@ -1,6 +1,6 @@
 import { formatHex } from '../../../bits/formatValue';
 import type { RawChoice } from '../../rawRegister';
-import type { Constant } from '../evaluateConstants';
+import type { Constant } from '../constant';
 import { isContiguousMask } from '../masks';
 
 /**

@@ -1,6 +1,6 @@
 import { ACCESS_KINDS } from '../../../model/access';
 import { getCommentText } from '../commentText';
-import { takeFollowingConstants, type Constant } from '../evaluateConstants';
+import { takeFollowingConstants, type Constant } from '../constant';
 import { hasPrefix } from '../macroNames';
 import { resolveFamilyMask } from './familyMask';
 import { createHeaderField, getFirstDefinition, type FieldProperties, type HeaderField } from './headerField';

@@ -1,4 +1,4 @@
-import type { Constant } from '../evaluateConstants';
+import type { Constant } from '../constant';
 import { getLastWord, hasNumberSuffix, hasPrefix } from '../macroNames';
 import { containsMask, isSingleBit } from '../masks';
 import { getSourceIndex, hasPositionMacro, type HeaderField } from './headerField';

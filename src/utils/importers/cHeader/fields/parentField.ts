@@ -1,5 +1,5 @@
 import { MAX_CHOICE_COUNT } from '../../../model/limits';
-import { isAlias, type Constant } from '../evaluateConstants';
+import { isAlias, type Constant } from '../constant';
 import { findLongestPrefix, getLastWord, hasNumberSuffix, hasPrefix, removeLastWord } from '../macroNames';
 import { containsMask, getLowestBit, isSingleBit } from '../masks';
 import { isExplicitAddress } from '../registers/addressMacros';

@@ -1,12 +1,11 @@
 import { getMaxValue } from '../../../bits/fieldMath';
-import { isAlias, isComplement, takeFollowingConstants, type Constant } from '../evaluateConstants';
+import { isAlias, isComplement, isFieldValue, takeFollowingConstants, type Constant } from '../constant';
 import { findCommonPrefix } from '../macroNames';
 import { createHeaderField, getConstantMask, type HeaderField } from './headerField';
 
 const SHIFTED_VALUE_PATTERN = /^[\s(]*(0x[\da-f]+|\d+)[ul]*\)?\s*<<\s*\(?([1-5]?\d|6[0-3])u?[\s)]*$/i;
 
-/** Powers of two that are quantities, and AVR's choices. */
-const NON_FIELD_NAME_PATTERN = /(?:BUF|BUFFER|PAGE|MAX|MIN)_(?:SIZE|LEN)$|_gc$/;
+const QUANTITY_NAME_PATTERN = /(?:BUF|BUFFER|PAGE|MAX|MIN)_(?:SIZE|LEN)$/;
 
 const MAX_AVR_REGISTER_WIDTH = 16;
 
@@ -52,7 +51,7 @@ export function readExpressionField(constant: Constant, constants: readonly Cons
   if (macro.parameters || isAlias(constant) || isComplement(constant)) return null;
   const field = createSingleField(constant);
   if (/GENMASK|\bBIT/.test(macro.body)) return field;
-  if (NON_FIELD_NAME_PATTERN.test(name)) return null;
+  if (QUANTITY_NAME_PATTERN.test(name) || isFieldValue(constant)) return null;
 
   // `(2 << 4)` is a value of a field at bit 4, and not a mask.
   const factor = SHIFTED_VALUE_PATTERN.exec(macro.body)?.[1];

@@ -1,4 +1,4 @@
-import type { Constant } from '../evaluateConstants';
+import type { Constant } from '../constant';
 
 function getHexValue(constant: Constant | undefined): bigint | null {
   return constant?.notation === 'hex' && !constant.isUsed ? constant.value : null;

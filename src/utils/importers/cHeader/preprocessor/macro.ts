@@ -17,12 +17,12 @@ export type Macro = MacroDefinition & {
   conflictingLineNumber: number | null;
 };
 
-const DEFINITION_PATTERN = /^([A-Za-z_]\w*)(?:\(([^)]*)\))?/;
+const DEFINITION_PATTERN = /^#\s*define\s+([A-Za-z_]\w*)(?:\(([^)]*)\))?/;
 
 /** Bounds the work per name, whose prefixes are searched. */
 const MAX_MACRO_NAME_LENGTH = 512;
 
-/** Parses the text after `#define`. */
+/** Returns `null` unless `text` is a `#define` directive. */
 export function parseMacroDefinition(text: string): MacroDefinition | null {
   const match = DEFINITION_PATTERN.exec(text);
   if (!match?.[1]) return null;

@@ -61,29 +61,28 @@ export function* preprocessHeader(text: string): Task<Header> {
     if (body !== '') precedingComments = [];
   }
 
+  function addComments({ detachedComments, leadingComment }: SourceLine): void {
+    for (const comment of detachedComments) precedingComments.push(comment);
+    if (leadingComment !== '') precedingComments.push(leadingComment);
+  }
+
   const lineTruncation = yield* readSourceLines(text, (line) => {
-    const match = DIRECTIVE_PATTERN.exec(line.code);
+    const { code, lineNumber } = line;
+    const definition = parseMacroDefinition(code);
+    const match = definition ? null : DIRECTIVE_PATTERN.exec(code);
     const directive = match?.[1];
-    const operand = line.code.slice(match?.[0].length);
-    if (directive && directive !== 'define') {
-      applyConditionalDirective(
-        conditionals,
-        { directive, operand, lineNumber: line.lineNumber },
-        findDefaultMacro,
-      );
-    }
+    const operand = match ? code.slice(match[0].length) : '';
+    if (directive)
+      applyConditionalDirective(conditionals, { directive, operand, lineNumber }, findDefaultMacro);
     const branchState = getBranchState(conditionals);
     if (branchState === 'dead') return;
 
-    line.detachedComments.forEach((comment) => precedingComments.push(comment));
-    if (line.leadingComment !== '') precedingComments.push(line.leadingComment);
-
-    const definition = directive === 'define' ? parseMacroDefinition(operand) : null;
+    addComments(line);
     if (definition) return defineMacro(definition, line);
 
     codeLines.push(line);
     if (directive === 'undef' && branchState === 'default') macros.delete(operand);
-    if (!match) readEnumerators(line.code).forEach((enumerator) => defineMacro(enumerator, line));
+    if (!match) readEnumerators(code).forEach((enumerator) => defineMacro(enumerator, line));
   });
 
   const openConditional = conditionals.pop();

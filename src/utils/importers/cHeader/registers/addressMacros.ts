@@ -1,5 +1,5 @@
 import { getCommentText, getTrailingDescription } from '../commentText';
-import { isAlias, isPicoHexLiteral, type Constant } from '../evaluateConstants';
+import { isAlias, isPicoHexLiteral, type Constant } from '../constant';
 import { parseIntegerType } from '../expression/integerTypes';
 import { hasPrefix, removeLastWord } from '../macroNames';
 import { isContiguousMask } from '../masks';

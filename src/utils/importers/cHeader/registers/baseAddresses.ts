@@ -1,5 +1,5 @@
 import type { ReportAdjustment } from '../../rawRegister';
-import type { Constant } from '../evaluateConstants';
+import type { Constant } from '../constant';
 import { removeLastWord } from '../macroNames';
 import { getPointeeTypeName } from './addressMacros';
 import { getPeripheralName } from './structMembers';

@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy';
 import type { Task } from '../../../tasks/runTask';
 import { runPhases, scaleProgress, visitItems } from '../../../tasks/taskSteps';
 import type { RawRegister } from '../../rawRegister';
-import type { Constant } from '../evaluateConstants';
+import type { Constant } from '../constant';
 import type { FieldsByConstant } from '../fields/collectFields';
 import { getSourceIndex } from '../fields/headerField';
 import type { SourceLine } from '../preprocessor/readSourceLines';

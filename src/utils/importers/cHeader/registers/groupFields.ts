@@ -78,29 +78,28 @@ function addInferredGroup(context: GroupingContext, { prefix, fields }: PrefixGr
 
 /** Assigns every field to a register in `context.groups`. */
 export function* groupFields(context: GroupingContext): Task<void> {
+  const unownedFields: HeaderField[] = [];
   const pendingGroups = new Map<string, PrefixGroup>();
 
-  function groupSection(section: Section): void {
-    const { heading, fields } = section;
+  function groupByPosition(section: Section): void {
+    const { fields } = section;
     const owner = findSectionOwner(context, section);
-    if (owner) {
-      const group = addToGroup(
-        context,
-        { prefix: findSharedPrefix(getGroupName(context, owner.name), fields), fields },
-        owner.name,
-      );
-      if (!owner.isByConvention)
-        reportGroupAdjustment(group, 'Its fields are the macros below it. Their names don’t confirm it.');
-      return;
-    }
-    for (const field of fields) {
-      const { prefix = '', isCertain = false } =
-        field.kind === 'labeled'
-          ? { prefix: field.stem.slice(0, -field.name.length - 1), isCertain: true }
-          : (findDeclaredPrefix(context, field.stem, heading) ?? {});
-      if (isCertain) addToGroup(context, { prefix, fields: [field] });
-      else addToPrefixGroup(pendingGroups, prefix, field);
-    }
+    if (!owner) return fields.forEach((field) => unownedFields.push(field));
+
+    const prefix = findSharedPrefix(getGroupName(context, owner.name), fields);
+    const group = addToGroup(context, { prefix, fields }, owner.name);
+    if (!owner.isByConvention)
+      reportGroupAdjustment(group, 'Its fields are the macros below it. Their names don’t confirm it.');
+  }
+
+  function groupByName(field: HeaderField): void {
+    const heading = context.headings[getFirstDefinition(field).index] ?? null;
+    const { prefix = '', isCertain = false } =
+      field.kind === 'labeled'
+        ? { prefix: field.stem.slice(0, -field.name.length - 1), isCertain: true }
+        : (findDeclaredPrefix(context, field.stem, heading) ?? {});
+    if (isCertain) addToGroup(context, { prefix, fields: [field] });
+    else addToPrefixGroup(pendingGroups, prefix, field);
   }
 
   function addPrefixGroup(group: PrefixGroup): void {
@@ -108,7 +107,8 @@ export function* groupFields(context: GroupingContext): Task<void> {
     else addInferredGroup(context, group);
   }
 
-  yield* scaleProgress(visitItems(context.sections, groupSection), 0, 0.5);
+  yield* scaleProgress(visitItems(context.sections, groupByPosition), 0, 0.1);
+  yield* scaleProgress(visitItems(unownedFields, groupByName), 0.1, 0.5);
   const prefixGroups = yield* scaleProgress(splitByPrefix(Array.from(pendingGroups.values())), 0.5, 0.9);
   yield* scaleProgress(visitItems(prefixGroups, addPrefixGroup), 0.9, 1);
 }

@@ -1,6 +1,6 @@
 import type { Task } from '../../../tasks/runTask';
 import { visitItems } from '../../../tasks/taskSteps';
-import type { Constant } from '../evaluateConstants';
+import type { Constant } from '../constant';
 import type { FieldsByConstant } from '../fields/collectFields';
 import type { HeaderField } from '../fields/headerField';
 import { canBeAddress, getRegisterName } from './addressMacros';
@@ -39,7 +39,7 @@ function findAddressHeading(
   addressMacros: ReadonlyMap<string, Constant>,
 ): Heading | null {
   const comment = macro.precedingComments.at(-1);
-  if (comment === undefined || comment.length > MAX_HEADING_LENGTH) return null;
+  if (addressMacros.size === 0 || comment === undefined || comment.length > MAX_HEADING_LENGTH) return null;
   const address = /\b0x[\da-f]+\b/i.exec(comment)?.[0];
   const identifier =
     comment

@@ -1,6 +1,6 @@
 import type { Task } from '../../../tasks/runTask';
 import { runPhases, scaleProgress, visitItems } from '../../../tasks/taskSteps';
-import { isAlias, takeFollowingConstants, type Constant } from '../evaluateConstants';
+import { isAlias, isFieldValue, takeFollowingConstants, type Constant } from '../constant';
 import type { HeaderField } from '../fields/headerField';
 import { createSingleField } from '../fields/singleFields';
 import { findSequenceStarts } from '../fields/valueSequences';
@@ -36,7 +36,8 @@ const PLAIN_MASKS_MESSAGE = 'Plain numbers are read as masks: they share its pre
 
 function isCandidate(constant: Constant, constants: readonly Constant[]): boolean {
   if (constant.isUsed || constant.value === null || BASE_NAME_PATTERN.test(constant.name)) return false;
-  if (isExplicitAddress(constant, constants) || constant.macro.body.includes('|')) return false;
+  if (isExplicitAddress(constant, constants) || isFieldValue(constant) || constant.macro.body.includes('|'))
+    return false;
   return constant.notation === 'hex' || (constant.notation === 'shift' && isAlias(constant));
 }
 

@@ -1,5 +1,5 @@
 import { MAX_FIELD_COUNT } from '../../../model/limits';
-import { isAlias } from '../evaluateConstants';
+import { isAlias } from '../constant';
 import { getSourceIndex, hasPositionMacro, type HeaderField } from '../fields/headerField';
 import { formatNames } from '../macroNames';
 import { containsMask, hasOverlap, isSingleBit, mergeMasks } from '../masks';

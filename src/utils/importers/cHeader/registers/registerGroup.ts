@@ -1,6 +1,6 @@
 import type { RegisterReset } from '../../../layout/resetValue';
 import type { RawAdjustment } from '../../rawRegister';
-import type { Constant } from '../evaluateConstants';
+import type { Constant } from '../constant';
 import { getFirstDefinition, markMacrosAsUsed, type HeaderField } from '../fields/headerField';
 import { findLongestPrefix } from '../macroNames';
 import { getRegisterName } from './addressMacros';

@@ -1,7 +1,7 @@
 import { getMaxValue } from '../../../bits/fieldMath';
 import type { RegisterReset } from '../../../layout/resetValue';
 import { MAX_REGISTER_WIDTH } from '../../../model/limits';
-import type { Constant } from '../evaluateConstants';
+import type { Constant } from '../constant';
 import { isContiguousMask, mergeMasks } from '../masks';
 import type { RegisterGroup } from './registerGroup';
 

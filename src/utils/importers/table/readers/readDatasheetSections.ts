@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize';
+
 import { getFieldMask } from '../../../bits/fieldMath';
 import type { Task } from '../../../tasks/runTask';
 import { scaleProgress, visitItems } from '../../../tasks/taskSteps';
@@ -33,6 +35,7 @@ export function* readDatasheetSections(text: string): Task<TableSection[]> {
   const lines: TextLine[] = [];
   const choiceLines = new Set<TextLine>();
   const sections: TableSection[] = [];
+  const parseHeader = memoize(parseDatasheetHeader);
   let header = DEFAULT_HEADER;
   let openRow: RowLine | null = null;
   let doubtfulLines: RowLine[] = [];
@@ -85,7 +88,7 @@ export function* readDatasheetSections(text: string): Task<TableSection[]> {
       if (openRow) doubtfulLines.push({ start, row: openRow.row, rowNumber: line.rowNumber });
     }
 
-    const newHeader = parseDatasheetHeader(line.text);
+    const newHeader = parseHeader(line.text);
     const isTitle = TITLE_PATTERN.test(line.text) && findRegisterName(line.text) !== undefined;
     if (openRow && !newHeader && !isTitle) {
       const description = choiceLines.has(line) ? line.text.replace(/^\w+(?= \w)/, '$&:') : line.text;
