@@ -5,6 +5,8 @@ import { formatHex } from '../../src/utils/bits/formatValue';
 import { createField } from '../../src/utils/layout/createField';
 import { FIELD_COLORS } from '../../src/utils/layout/fieldColors';
 import { ACCESS_KINDS } from '../../src/utils/model/access';
+import { MAX_CHOICE_LABEL_LENGTH, MAX_NAME_LENGTH, MAX_UNIT_LENGTH } from '../../src/utils/model/limits';
+import { truncateText } from '../../src/utils/text/truncateText';
 import {
   createBitRangeArbitrary,
   createDisjointRangesArbitrary,
@@ -77,12 +79,17 @@ const CHOICE_LABELS = [
 const textArbitrary = fc
   .array(fc.constantFrom(...TEXT_FRAGMENTS), { maxLength: 8 })
   .map((parts) => parts.join(''));
-const nameArbitrary = fc.tuple(textArbitrary, textArbitrary).map((parts) => parts.join('x'));
+const nameArbitrary = fc
+  .tuple(textArbitrary, textArbitrary)
+  .map((parts) => truncateText(parts.join('x'), MAX_NAME_LENGTH));
 const fieldNameArbitrary = fc.oneof(
   fc.constantFrom(...FIELD_NAMES),
   fc.stringMatching(/^[A-Z_][A-Z0-9_]{0,11}$/),
 );
-const labelArbitrary = fc.oneof(fc.constantFrom(...CHOICE_LABELS), textArbitrary.filter(Boolean));
+const labelArbitrary = fc.oneof(
+  fc.constantFrom(...CHOICE_LABELS),
+  textArbitrary.filter(Boolean).map((text) => truncateText(text, MAX_CHOICE_LABEL_LENGTH)),
+);
 
 function createHexArbitrary(bitCount) {
   return createValueArbitrary(bitCount).map((value) => formatHex(value));
@@ -92,7 +99,7 @@ const numberFormatArbitrary = fc.record({
   encoding: fc.constantFrom('signed', 'unsigned'),
   scale: fc.constantFrom('1', '0.0625', '-2.5'),
   valueOffset: fc.constantFrom('0', '-40'),
-  unit: fc.constantFrom('', '°C', ...TEXT_FRAGMENTS),
+  unit: fc.constantFrom('', '°C', ...TEXT_FRAGMENTS.filter(({ length }) => length <= MAX_UNIT_LENGTH)),
 });
 
 function createFieldArbitrary(bitRange) {
@@ -108,7 +115,13 @@ function createFieldArbitrary(bitRange) {
       choices: fc.uniqueArray(choiceArbitrary, { selector: ({ value }) => value, maxLength: 6 }),
       numberFormat: fc.option(numberFormatArbitrary, { freq: 2 }),
     })
-    .map((properties) => createField({ id: `field-${properties.name}`, ...bitRange, ...properties }));
+    .map((properties) =>
+      createField({
+        id: truncateText(`field-${properties.name}`, MAX_NAME_LENGTH),
+        ...bitRange,
+        ...properties,
+      }),
+    );
 }
 
 function createFieldsArbitrary(width) {

@@ -1,3 +1,4 @@
+import { isDeviceName } from '../files/fileName';
 import type { Register } from '../model/register';
 
 /** Leaves room for the longest suffix, "_references", within the length limit of a file name. */
@@ -15,14 +16,14 @@ const STANDARD_HEADERS =
   'complex ctype errno features fenv float inttypes limits locale math setjmp signal stdarg stdbool stddef ' +
   'stdint stdio stdlib string threads time wchar';
 
-/** The modules of Python's standard library whose names are plausible register names. */
-const STANDARD_MODULES =
-  'array cmd code io keyword os platform queue random select socket stat sys token trace types';
+/** pySerial, and the modules of Python's standard library whose names are plausible register names. */
+const PYTHON_MODULES =
+  'array cmd code io keyword os platform queue random select serial socket stat sys token trace types';
 
-const RESERVED_STEMS = new Set(`${KEYWORDS} ${STANDARD_HEADERS} ${STANDARD_MODULES}`.split(' '));
+const RESERVED_STEMS = new Set(`${KEYWORDS} ${STANDARD_HEADERS} ${PYTHON_MODULES}`.split(' '));
 
 /** Derived from the symbol prefix, so that renaming a project breaks no `#include` or `import`. */
 export function getFileStem({ symbolPrefix }: Pick<Register, 'symbolPrefix'>): string {
   const stem = symbolPrefix.toLowerCase().slice(0, MAX_STEM_LENGTH);
-  return RESERVED_STEMS.has(stem) ? `${stem}_reg` : stem;
+  return RESERVED_STEMS.has(stem) || isDeviceName(stem) ? `${stem}_reg` : stem;
 }

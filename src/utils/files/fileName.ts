@@ -16,6 +16,11 @@ function splitFileName(name: string): { stem: string; extension: string } {
   return { stem: name.slice(0, name.length - extension.length), extension };
 }
 
+/** Whether Windows refuses a file with this name. */
+export function isDeviceName(name: string): boolean {
+  return DEVICE_NAME_PATTERN.test(name);
+}
+
 /** Returns one path component that iOS, Android, Linux and Windows all accept, with the same extension. */
 export function sanitizeFileName(name: string): string {
   const { stem, extension } = splitFileName(name);

@@ -1,6 +1,7 @@
 import type { Diagnostic } from '../../layout/diagnostics/diagnostic';
 import type { Layout } from '../../model/register';
 import { listDiagnostics } from '../listDiagnostics';
+import { convertPunctuationToAscii } from '../text/descriptions';
 
 /** Whether `diagnostic` would make generated code wrong. Overlapping fields are valid aliases of their bits. */
 export function isBlockingError({ severity, kind }: Diagnostic): boolean {
@@ -16,5 +17,5 @@ export function validateCodeLayout(layout: Layout): string[] {
   }
   return diagnostics
     .filter(({ kind }) => kind === 'overlap')
-    .map(({ title, message }) => `${title.replace('–', '-')}: ${message}`);
+    .map(({ title, message }) => convertPunctuationToAscii(`${title}: ${message}`));
 }

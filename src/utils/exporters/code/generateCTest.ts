@@ -3,7 +3,7 @@ import { formatHex } from '../../bits/formatValue';
 import { isReserved } from '../../model/field';
 import type { ReferenceInput } from '../../model/reference';
 import type { Register } from '../../model/register';
-import { compareReference, describeMissingValue, type ReferenceRow } from '../../references/compareReference';
+import { compareReference, describeMissingValue } from '../../references/compareReference';
 import type { ExportSource } from '../exportSource';
 import { getFileStem } from '../fileStem';
 import { flattenText, joinBlocks, wrapText } from '../text/plainText';
@@ -27,27 +27,30 @@ const FAIL_MACRO_LINES = [
   '    } while (0)',
 ];
 
-function formatCheck(
-  { symbolPrefix, width }: Register,
-  { rawValue, expected }: ReferenceInput,
-  row: ReferenceRow,
-): string {
-  if (row.actual === null) return `FAIL("${row.fieldName}: ${describeMissingValue(row)}");`;
-  const { field } = row;
-  const suffix = C_LITERAL_SUFFIXES[width];
-  // The header has no macros for a reserved field.
-  const expression = isReserved(field)
-    ? `((${rawValue}${suffix} & ${formatHex(getFieldMask(field))}${suffix}) >> ${field.lsb})`
-    : `${symbolPrefix}_${field.name}_GET(${rawValue}${suffix})`;
-  return `CHECK(${expression} == ${expected[row.fieldName]}${suffix});`;
+function formatChecks(register: Register, reference: ReferenceInput): string[] {
+  const { rows: failingRows, overflowMessage } = compareReference(reference, register, 'failing');
+  if (overflowMessage !== null) return [`FAIL("${overflowMessage}");`];
+
+  const failingRowsByName = new Map(failingRows.map((row) => [row.fieldName, row]));
+  const reservedFieldsByName = new Map(
+    register.fields.filter(isReserved).map((field) => [field.name, field]),
+  );
+  const suffix = C_LITERAL_SUFFIXES[register.width];
+  const rawLiteral = reference.rawValue + suffix;
+  return Object.keys(reference.expected).map((fieldName) => {
+    const row = failingRowsByName.get(fieldName);
+    if (row?.actual === null) return `FAIL("${fieldName}: ${describeMissingValue(row)}");`;
+    // The header has no macros for a reserved field.
+    const field = reservedFieldsByName.get(fieldName);
+    const expression = field
+      ? `((${rawLiteral} & ${formatHex(getFieldMask(field))}${suffix}) >> ${field.lsb})`
+      : `${register.symbolPrefix}_${fieldName}_GET(${rawLiteral})`;
+    return `CHECK(${expression} == ${reference.expected[fieldName]}${suffix});`;
+  });
 }
 
 function formatReference(register: Register, reference: ReferenceInput): string {
-  const { rows, overflowMessage } = compareReference(reference, register);
-  const statements =
-    overflowMessage === null
-      ? rows.map((row) => formatCheck(register, reference, row))
-      : [`FAIL("${overflowMessage}");`];
+  const statements = formatChecks(register, reference);
   return [`    ${formatCComment([flattenText(reference.name)])}`].concat(statements).join('\n    ');
 }
 

@@ -3,14 +3,20 @@ import { sortFields } from '../../layout/sortFields';
 import type { Field } from '../../model/field';
 import type { Register } from '../../model/register';
 import { describeNumberFormat } from '../../numberFormat/describeNumberFormat';
-import { listDiagnostics } from '../listDiagnostics';
 import { escapeCommentLine } from '../code/cSyntax';
-import { describeDiagnostic, describeRegister, describeReset, formatMask } from '../text/descriptions';
+import { listDiagnostics } from '../listDiagnostics';
+import {
+  convertPunctuationToAscii,
+  describeDiagnostic,
+  describeRegister,
+  describeReset,
+  formatMask,
+} from '../text/descriptions';
 import { alignColumns, flattenText, joinBlocks } from '../text/plainText';
 
 function describeField({ description, numberFormat, choices }: Field): string {
   const details = [
-    numberFormat ? describeNumberFormat(numberFormat) : '',
+    numberFormat ? convertPunctuationToAscii(describeNumberFormat(numberFormat)) : '',
     choices.map(({ value, label }) => `${value} = ${label}`).join(', '),
   ];
   return flattenText([description, ...details.filter(Boolean).map((detail) => `(${detail})`)].join(' '));
@@ -39,7 +45,7 @@ export function generateAnnotationList(register: Register): string {
   const blocks = [
     [title, register.description].map(flattenText).filter(Boolean),
     alignColumns(rows).map((cells) => cells.join('  ')),
-    listDiagnostics(register).map(describeDiagnostic).map(flattenText),
+    listDiagnostics(register).map(describeDiagnostic).map(convertPunctuationToAscii).map(flattenText),
   ];
   return joinBlocks(blocks.map((lines) => lines.map(escapeLine)));
 }

@@ -82,6 +82,6 @@ export function generateDesignHandoff(source: ExportSource): string {
     reviews.length > 0 ? [] : ['The project has no reviews.'],
     ...reviews.flatMap((review) => formatReview(review, evidence, register.width)),
     evidence.length > 0 ? formatHeading(2, 'Evidence') : [],
-    ...formatReferenceDetails(evidence, register.width),
+    ...formatReferenceDetails(evidence, register),
   ]);
 }

@@ -9,19 +9,21 @@ import {
   type ReferenceComparison,
   type ReferenceRow,
 } from '../../references/compareReference';
+import { getMatchersByName } from '../../references/fieldMatchers';
 import { formatCount } from '../../text/formatCount';
 import type { ExportSource } from '../exportSource';
 import { escapeMarkdown, formatCodeSpan, formatHeading, formatTable } from '../text/markdownText';
 import { joinBlocks } from '../text/plainText';
 import { formatDiagnosticsSection, formatIntroduction } from './generateMarkdownSpecification';
 
+/** `rows` holds only the failing rows. */
 export type CheckedReference = ReferenceComparison & { reference: ReferenceInput };
 
 const DETAIL_COLUMN_TITLES = ['Field', 'Bits', 'Expected', 'Actual', 'Decoded as', 'Result'];
 
 /** Checks afresh, because the stored status belongs to the current layout and can be stale. */
 export function checkReferences(references: ReferenceInput[], register: Register): CheckedReference[] {
-  return references.map((reference) => ({ reference, ...compareReference(reference, register) }));
+  return references.map((reference) => ({ reference, ...compareReference(reference, register, 'failing') }));
 }
 
 function formatResult(hasPassed: boolean): string {
@@ -52,37 +54,51 @@ export function formatReferenceSummary(checkedReferences: CheckedReference[], wi
   return formatTable(['Reference', 'Raw value', 'Result'], rows);
 }
 
-/** Formats each distinct row once, in one table, so the tables of all references have the same columns. */
-function formatDetailTables(checkedReferences: CheckedReference[]): string[][] {
+/**
+ * Returns `null` for a reference without rows. The tables are cut from one, so that they have the same columns
+ * and a passing row, which most references repeat, is formatted once.
+ */
+function formatDetailTables(checkedReferences: CheckedReference[], register: Register): (string[] | null)[] {
   const distinctRows: string[][] = [];
-  const rowIndexesByKey = new Map<string, number>();
-  const rowIndexLists = checkedReferences.map(({ reference, rows }) =>
-    rows.map((row) => {
-      const key =
-        row.outcome === 'match'
-          ? `${row.fieldName}=${reference.expected[row.fieldName]}`
-          : createDetailRow(row).join();
-      let rowIndex = rowIndexesByKey.get(key);
-      if (rowIndex === undefined) {
-        rowIndex = distinctRows.push(createDetailRow(row)) - 1;
-        rowIndexesByKey.set(key, rowIndex);
-      }
-      return rowIndex;
-    }),
-  );
+  const addRow = (row: ReferenceRow): number => distinctRows.push(createDetailRow(row)) - 1;
+  const passingRowIndexes = new Map<string, number>();
+
+  function getPassingRowIndex(fieldName: string, expectedHex = ''): number {
+    const key = `${fieldName}=${expectedHex}`;
+    let rowIndex = passingRowIndexes.get(key);
+    if (rowIndex === undefined) {
+      const field = getMatchersByName(register).get(fieldName)?.field;
+      if (!field) throw new Error(`register must have the field ${fieldName} of a passing row`);
+      const value = BigInt(expectedHex);
+      rowIndex = addRow({ fieldName, field, outcome: 'match', expected: value, actual: value });
+      passingRowIndexes.set(key, rowIndex);
+    }
+    return rowIndex;
+  }
+
+  const rowIndexLists = checkedReferences.map(({ reference: { expected }, rows, overflowMessage }) => {
+    if (overflowMessage !== null) return [];
+    const failingRowIndexes = new Map(rows.map((row) => [row.fieldName, addRow(row)]));
+    return Object.keys(expected).map(
+      (name) => failingRowIndexes.get(name) ?? getPassingRowIndex(name, expected[name]),
+    );
+  });
   const rowLines = formatTable(DETAIL_COLUMN_TITLES, distinctRows);
   const titleLines = rowLines.splice(0, 2);
   return rowIndexLists.map((rowIndexes) =>
-    titleLines.concat(rowIndexes.map((index) => rowLines[index] ?? '')),
+    rowIndexes.length > 0 ? titleLines.concat(rowIndexes.map((index) => rowLines[index] ?? '')) : null,
   );
 }
 
-export function formatReferenceDetails(checkedReferences: CheckedReference[], width: number): string[][] {
-  const tables = formatDetailTables(checkedReferences);
-  return checkedReferences.flatMap(({ reference, status, rows, overflowMessage }, index) => [
+export function formatReferenceDetails(
+  checkedReferences: CheckedReference[],
+  register: Register,
+): string[][] {
+  const tables = formatDetailTables(checkedReferences, register);
+  return checkedReferences.flatMap(({ reference, status, overflowMessage }, index) => [
     formatHeading(3, escapeMarkdown(reference.name)),
-    [`Raw value: ${formatRawValue(reference, width)}. Result: ${formatResult(status === 'pass')}.`],
-    rows.length > 0 ? (tables[index] ?? []) : [overflowMessage ?? 'It has no expected values.'],
+    [`Raw value: ${formatRawValue(reference, register.width)}. Result: ${formatResult(status === 'pass')}.`],
+    tables[index] ?? [overflowMessage ?? 'It has no expected values.'],
   ]);
 }
 
@@ -96,7 +112,7 @@ function formatResultSections({ register, references }: ExportSource): string[][
     [`${formatCount(references.length, 'reference')} checked: ${passCount} passed, ${failCount} failed.`],
     formatReferenceSummary(checkedReferences, register.width),
     formatHeading(2, 'Details'),
-    ...formatReferenceDetails(checkedReferences, register.width),
+    ...formatReferenceDetails(checkedReferences, register),
   ];
 }
 

@@ -33,3 +33,8 @@ export function describeReset(layout: Layout, formatValue: (hexValue: string) =>
     : `known bits: ${formatValue(formatHex(knownMask, layout.width))}`;
   return `Reset value: ${formatValue(formatHex(value, layout.width))} (${knownBits}).`;
 }
+
+/** For the app's own wording in a source file, where some toolchains accept only ASCII. */
+export function convertPunctuationToAscii(text: string): string {
+  return text.replace(/’/g, "'").replace(/–/g, '-');
+}
