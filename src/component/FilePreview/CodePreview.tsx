@@ -7,8 +7,8 @@ import { AppText } from '../AppText';
 import { CARD_PADDING } from '../layout/Card';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { SPACING } from '../theme/tokens';
+import { useCharacterWidth } from '../theme/useCharacterWidth';
 import { HorizontalScroll } from './HorizontalScroll';
-import { useCharacterWidth } from './useCharacterWidth';
 
 type CodePreviewProps = { lines: string[]; extension: string };
 

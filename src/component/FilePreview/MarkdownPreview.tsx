@@ -14,10 +14,10 @@ import { CARD_PADDING } from '../layout/Card';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../theme/tokens';
 import type { TextVariant } from '../theme/typography';
+import { useCharacterWidth } from '../theme/useCharacterWidth';
 import { HorizontalScroll } from './HorizontalScroll';
 import { SpanText } from './SpanText';
 import { CELL_TEXT_VARIANT, getColumnWidths, TableRow } from './TableRow';
-import { useCharacterWidth } from './useCharacterWidth';
 
 const HEADING_VARIANTS: readonly TextVariant[] = ['title', 'headline', 'bodyStrong'];
 

@@ -1,6 +1,6 @@
 import unescape from 'lodash/unescape';
 import { useMemo, useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { PixelRatio, ScrollView, View } from 'react-native';
 import { parse, SvgAst, type JsxAST, type XmlAST } from 'react-native-svg';
 
 import { Button } from '../Button';
@@ -10,17 +10,24 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 import { SPACING } from '../theme/tokens';
 import { FONT_FAMILIES } from '../theme/typography';
 
-/** The library's parser leaves character references such as `&amp;` in text nodes. */
-function unescapeTextNodes(element: XmlAST): XmlAST {
+/** Android draws a whole SVG into one bitmap of 4 bytes a pixel, and crashes on a bitmap over 100 MB. */
+const MAX_PIXEL_COUNT = 16_000_000;
+
+/**
+ * The library's parser leaves character references such as `&amp;` in text nodes. Each group gets the font,
+ * because the native `Svg` does not pass `fontFamily` on to its children.
+ */
+function prepareElement(element: XmlAST): XmlAST {
   const children = element.children.map((child) =>
-    typeof child === 'string' ? unescape(child) : unescapeTextNodes(child),
+    typeof child === 'string' ? unescape(child) : prepareElement(child),
   );
-  return { ...element, children };
+  const props = element.tag === 'g' ? { ...element.props, fontFamily: FONT_FAMILIES.mono } : element.props;
+  return { ...element, props, children };
 }
 
 function parseSvg(xml: string): JsxAST | null {
   try {
-    return parse(xml, unescapeTextNodes);
+    return parse(xml, prepareElement);
   } catch {
     return null;
   }
@@ -34,18 +41,20 @@ export function SvgPreview({ xml }: { xml: string }): ReactNode {
   if (!syntaxTree) return <EmptyState title="No preview" message="This file is damaged. Export it again." />;
 
   const actualWidth = Number(syntaxTree.props.width);
-  const width = isActualSize ? actualWidth : Math.min(actualWidth, availableWidth);
-  const height = (Number(syntaxTree.props.height) * width) / actualWidth;
+  const aspectRatio = actualWidth / Number(syntaxTree.props.height);
+  const maxWidth = Math.min(actualWidth, Math.sqrt(MAX_PIXEL_COUNT * aspectRatio) / PixelRatio.get());
+  const width = isActualSize ? maxWidth : Math.min(maxWidth, availableWidth);
+  const height = width / aspectRatio;
   return (
     <View style={styles.container} onLayout={handleLayout}>
       <ScrollView>
         <ScrollView horizontal bounces={false} contentContainerStyle={styles.content}>
           <View accessible role="img" aria-label="Diagram of the register layout">
-            <SvgAst ast={syntaxTree} override={{ width, height, fontFamily: FONT_FAMILIES.mono }} />
+            <SvgAst ast={syntaxTree} override={{ width, height }} />
           </View>
         </ScrollView>
       </ScrollView>
-      {actualWidth > availableWidth && (
+      {maxWidth > availableWidth && (
         <View style={styles.toolbar}>
           <Button
             label={isActualSize ? 'Fit to width' : 'Actual size'}

@@ -3,9 +3,9 @@ import sum from 'lodash/sum';
 import { useMemo, type ReactNode } from 'react';
 
 import type { TextSpan } from '../../utils/preview/lexMarkdownBlock';
+import { useCharacterWidth } from '../theme/useCharacterWidth';
 import { HorizontalScroll } from './HorizontalScroll';
 import { CELL_TEXT_VARIANT, getColumnWidths, TableRow } from './TableRow';
-import { useCharacterWidth } from './useCharacterWidth';
 
 type TablePreviewProps = { titles: string[]; rows: string[][] };
 

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
-import { useCharacterWidth } from '../FilePreview/useCharacterWidth';
+import { useCharacterWidth } from '../theme/useCharacterWidth';
 import { Columns } from '../layout/Columns';
 
 /** An input's padding, border and caret, and the gap before its radix or unit. */

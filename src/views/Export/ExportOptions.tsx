@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SelectField } from '../../component/inputs/SelectField';
 import { Notice } from '../../component/Notice';
 import { SPACING } from '../../component/theme/tokens';
+import { useFontScale } from '../../component/theme/useFontScale';
 import { useAppSelector } from '../../redux/hooks';
 import { selectProjectVersions } from '../../redux/versions/versionSelectors';
 import {
@@ -26,6 +27,10 @@ type ExportOptionsProps = {
   onChange: (selection: ExportSelection) => void;
 };
 
+// The inputs share a row on a 320-point screen. They wrap with large text and in the landscape side pane.
+const FORMAT_INPUT_WIDTH = 170;
+const TARGET_INPUT_WIDTH = 110;
+
 const CATEGORY_TITLES: Record<ExportCategory, string> = { code: 'Code', document: 'Documents' };
 
 const FORMAT_OPTIONS = EXPORT_KINDS.map((kind) => ({
@@ -39,6 +44,7 @@ const FORMAT_OPTIONS = EXPORT_KINDS.map((kind) => ({
 const CURRENT_OPTION = { value: '', label: 'Current', description: 'The layout as it is now' };
 
 export function ExportOptions({ projectId, selection, notice, onChange }: ExportOptionsProps): ReactNode {
+  const fontScale = useFontScale();
   const versions = useAppSelector((state) => selectProjectVersions(state, projectId));
   const versionOptions = versions.map(({ id, name, createdAt }) => ({
     value: id,
@@ -49,7 +55,7 @@ export function ExportOptions({ projectId, selection, notice, onChange }: Export
   return (
     <View style={styles.options}>
       <View style={styles.inputs}>
-        <View style={styles.formatInput}>
+        <View style={[styles.formatInput, { flexBasis: FORMAT_INPUT_WIDTH * fontScale }]}>
           <SelectField
             label="Format"
             options={FORMAT_OPTIONS}
@@ -57,7 +63,7 @@ export function ExportOptions({ projectId, selection, notice, onChange }: Export
             onChange={(kind) => onChange({ ...selection, kind })}
           />
         </View>
-        <View style={styles.targetInput}>
+        <View style={[styles.targetInput, { flexBasis: TARGET_INPUT_WIDTH * fontScale }]}>
           <SelectField
             label="Target"
             options={[CURRENT_OPTION, ...versionOptions]}
@@ -73,8 +79,7 @@ export function ExportOptions({ projectId, selection, notice, onChange }: Export
 
 const styles = StyleSheet.create({
   options: { gap: SPACING.md },
-  // The inputs share a row on a 320-point screen, and wrap in the side pane of the landscape layout.
   inputs: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  formatInput: { flexGrow: 1, width: 170 },
-  targetInput: { flexGrow: 2, width: 110 },
+  formatInput: { flexGrow: 1, flexShrink: 1 },
+  targetInput: { flexGrow: 2, flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../component/Button';
 import { FilePreview } from '../../component/FilePreview/FilePreview';
@@ -29,6 +30,7 @@ export function ExportScreen({ route }: RouteProps<'Export'>): ReactNode {
   const { pendingAction, sendFile, saveFile } = useFileActions();
   const copyText = useCopyText();
   const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const isLandscape = width > height;
   const exported = result?.status === 'exported' ? result : null;
 
@@ -41,6 +43,28 @@ export function ExportScreen({ route }: RouteProps<'Export'>): ReactNode {
     />
   );
 
+  // A footer would leave a phone in landscape with a few lines of preview, so its buttons move to the header.
+  const buttonSize = isLandscape ? 'small' : 'regular';
+  const buttons = exported && (
+    <>
+      <Button
+        label="Share"
+        variant="secondary"
+        size={buttonSize}
+        onPress={() => sendFile(exported.file, 'share')}
+      />
+      <Button
+        label="Save to Saved Files"
+        size={buttonSize}
+        isExpanded={!isLandscape}
+        isBusy={pendingAction === 'save'}
+        onPress={() => saveFile(exported.file, projectId)}
+      />
+    </>
+  );
+  const footer = buttons && !isLandscape && <BottomBar>{buttons}</BottomBar>;
+  const paddingBottom = Math.max(SPACING.md, footer ? 0 : insets.bottom);
+
   return (
     <AppScreen
       title="Export"
@@ -48,28 +72,19 @@ export function ExportScreen({ route }: RouteProps<'Export'>): ReactNode {
       isFullWidth={isLandscape}
       actions={
         exported && (
-          <IconButton
-            icon="folder-download-outline"
-            accessibilityLabel="Save to a folder"
-            onPress={() => sendFile(exported.file, 'picker')}
-          />
-        )
-      }
-      footer={
-        exported && (
-          <BottomBar>
-            <Button label="Share" variant="secondary" onPress={() => sendFile(exported.file, 'share')} />
-            <Button
-              label="Save to Saved Files"
-              isExpanded
-              isBusy={pendingAction === 'save'}
-              onPress={() => saveFile(exported.file, projectId)}
+          <>
+            <IconButton
+              icon="folder-download-outline"
+              accessibilityLabel="Save to a folder"
+              onPress={() => sendFile(exported.file, 'picker')}
             />
-          </BottomBar>
+            {isLandscape && <View style={styles.headerButtons}>{buttons}</View>}
+          </>
         )
       }
+      footer={footer}
     >
-      <View style={[styles.content, isLandscape && styles.panes]}>
+      <View style={[styles.content, isLandscape && styles.panes, { paddingBottom }]}>
         {isLandscape ? <ScrollView style={styles.optionsPane}>{options}</ScrollView> : options}
         {exported && <FilePreview file={exported.file} sizeBytes={exported.sizeBytes} onCopy={copyText} />}
         {result?.status === 'refused' && (
@@ -85,7 +100,14 @@ export function ExportScreen({ route }: RouteProps<'Export'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.md },
+  content: { flex: 1, gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
+  headerButtons: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+  },
   panes: { flexDirection: 'row' },
   optionsPane: { flexGrow: 0, width: OPTIONS_PANE_WIDTH },
 });

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../component/Button';
 import { RowGroup } from '../../component/layout/Card';
@@ -17,14 +16,10 @@ const MAX_LISTED_ERROR_COUNT = 10;
 
 export function RefusedExport({ projectId, errors, isVersion }: RefusedExportProps): ReactNode {
   const navigation = useAppNavigation();
-  const insets = useSafeAreaInsets();
   const errorCountText = formatCount(errors.length, 'error');
   const unlistedCount = errors.length - MAX_LISTED_ERROR_COUNT;
   return (
-    <ScrollView
-      style={styles.container}
-      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
-    >
+    <ScrollView style={styles.container} contentContainerStyle={styles.content}>
       {isVersion ? (
         <Notice
           tone="error"

@@ -15,18 +15,18 @@ import { MissingFileError, readSavedFile } from '../../redux/savedFiles/savedFil
 import { FILE_TYPES } from '../../utils/files/generatedFile';
 import type { SavedFile } from '../../utils/model/savedFile';
 import { formatRelativeTime } from '../../utils/text/formatRelativeTime';
-import { useAppNavigation, type RouteProps } from '../navigation/routes';
+import type { RouteProps } from '../navigation/routes';
 import { AppScreen } from '../shared/AppScreen';
 import { useCopyText } from '../shared/useCopyText';
+import { useGoBack } from '../shared/useGoBack';
 import { useTaskState } from '../shared/useTaskState';
 import { useSavedFileActions } from './useSavedFileActions';
 
 function SavedFileView({ savedFile, onRetry }: { savedFile: SavedFile; onRetry: () => void }): ReactNode {
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
   const copyText = useCopyText();
-  const { showFileMenu, shareFile, importFile, removeFile } = useSavedFileActions(() => navigation.goBack());
+  const { showFileMenu, shareFile, importFile, removeFile } = useSavedFileActions(useGoBack());
   const projectName = useAppSelector(
     (state) => savedFile.projectId && selectOwnerName(state, savedFile.projectId),
   );

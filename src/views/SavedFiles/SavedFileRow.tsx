@@ -38,12 +38,14 @@ const FILE_ICONS: Record<SavedFileKind, IconName> = {
 export function SavedFileRow({ savedFile, isMissing, onOpen, onShowMenu }: SavedFileRowProps): ReactNode {
   const styles = useStyles();
   const { name, kind, sizeBytes, createdAt } = savedFile;
+  // No-break spaces let the subtitle wrap only between its parts.
+  const details = [FILE_TYPES[kind].label, formatByteSize(sizeBytes), formatRelativeTime(createdAt)].map(
+    (detail) => detail.replace(/ /g, '\u00A0'),
+  );
   return (
     <ListRow
       title={name}
-      subtitle={[FILE_TYPES[kind].label, formatByteSize(sizeBytes), formatRelativeTime(createdAt)].join(
-        ' · ',
-      )}
+      subtitle={details.join(' · ')}
       leading={
         <View style={styles.iconTile}>
           <Icon name={FILE_ICONS[kind]} />
