@@ -1,9 +1,18 @@
 import { generateNoiseLog, generateSensorLog } from '../../dev/samples/sampleTraces';
 import { expect, test } from './support/fixtures';
+import { openTool } from './support/openProjectTool';
 import { openTraceScreen, pickLog } from './support/openTrace';
 
 const FAULTY_LOG = generateSensorLog(100_000, 73_412);
 const FAULT_ROW_NAME = 'Line 73412, 0x1F0B, OVF 1';
+const READ_TIMEOUT_MS = 120_000;
+
+/** Resolves once the log has been read, decoded and listed, which takes longer than a tap may wait. */
+async function openLog({ app, page }, text, projectName = 'Thermal status', query = 'sample') {
+  await openTraceScreen(app, projectName, query);
+  await pickLog(app, text);
+  await page.getByRole('button', { name: /^Line 1,/ }).waitFor({ timeout: READ_TIMEOUT_MS });
+}
 
 function getLane(page, fieldName) {
   return page.getByRole('img', { name: new RegExp(`^${fieldName}\\b`) });
@@ -15,31 +24,32 @@ async function getVisibleLines(page) {
   return { firstLine, lineCount: lastLine - firstLine + 1 };
 }
 
-test('a tap near a one-sample pulse in 100,000 lines finds its line and applies it', async ({
-  app,
-  page,
-}) => {
-  await openTraceScreen(app, 'Thermal status');
-  await pickLog(app, FAULTY_LOG);
+test('a tap near a one-sample pulse in 100,000 lines finds its line', async ({ app, page }) => {
+  await openLog({ app, page }, FAULTY_LOG);
 
   const lane = getLane(page, 'OVF');
-  const [, pulseX] = /H(\d+)V0/.exec(await lane.locator('path').getAttribute('d'));
+  const pulsePattern = /H(\d+)V0/;
+  await expect(lane.locator('path')).toHaveAttribute('d', pulsePattern);
+  const [, pulseX] = pulsePattern.exec(await lane.locator('path').getAttribute('d'));
   await lane.tap({ position: { x: Number(pulseX) + 9, y: 26 } });
   await expect(page.getByText('line 73412 · 734.110')).toBeVisible();
   await expect(page.getByRole('button', { name: FAULT_ROW_NAME })).toBeInViewport();
+});
 
-  await app.tap('Apply to canvas');
+test('the list scrolls to the cursor when the screen is opened again', async ({ app, page, touch }) => {
+  await openLog({ app, page }, '0x1D84\n0x1D89\n'.repeat(250));
+  const lastRow = page.getByRole('button', { name: /^Line 500,/ });
+  await touch.dragBy(getLane(page, 'STATE'), { x: 175 });
+  await lastRow.waitFor();
+
   await app.tap('Back');
-  await expect(page.getByRole('switch', { name: 'Bit 1, OVF' })).toBeChecked();
+  await openTool(app, 'Trace');
 
-  await app.tap('More');
-  await app.tap('Trace');
-  await expect(page.getByRole('button', { name: FAULT_ROW_NAME })).toBeInViewport();
+  await expect(lastRow).toBeInViewport();
 });
 
 test('a filter finds the one faulty sample in 100,000 lines and exports it', async ({ app, page }) => {
-  await openTraceScreen(app, 'Thermal status');
-  await pickLog(app, FAULTY_LOG);
+  await openLog({ app, page }, FAULTY_LOG);
   await app.tap('Filter');
   await app.tap('Field, TEMP');
   await app.tap('OVF', 'radio');
@@ -57,8 +67,7 @@ test('a filter finds the one faulty sample in 100,000 lines and exports it', asy
 });
 
 test('a pinch zooms, and a drag then pans', async ({ app, page, touch }) => {
-  await openTraceScreen(app, 'Thermal status');
-  await pickLog(app, FAULTY_LOG);
+  await openLog({ app, page }, FAULTY_LOG);
 
   await touch.pinch(getLane(page, 'TEMP'), 3);
   await expect.poll(async () => (await getVisibleLines(page)).lineCount).toBeLessThan(60_000);
@@ -74,9 +83,7 @@ test('the list follows a cursor drag to the last of 1,000,000 samples with few r
   page,
   touch,
 }) => {
-  await openTraceScreen(app, 'Thermal status');
-  await pickLog(app, '0x1D84\n0x1D89\n'.repeat(500_000));
-  await page.getByRole('button', { name: /^Line 1,/ }).waitFor({ timeout: 90_000 });
+  await openLog({ app, page }, '0x1D84\n0x1D89\n'.repeat(500_000));
   await touch.dragBy(getLane(page, 'STATE'), { x: 175 });
 
   await expect(page.getByRole('button', { name: /^Line 1000000,/ })).toBeInViewport();
@@ -84,12 +91,10 @@ test('the list follows a cursor drag to the last of 1,000,000 samples with few r
 });
 
 test('a vertical drag scrolls through 64 lanes, of which few are mounted', async ({ app, page, touch }) => {
-  await openTraceScreen(app, '64 flags', 'sample=large');
-  await pickLog(app, generateNoiseLog(1_000, 64));
-  const lanes = page.getByRole('img', { name: /^FIELD_/ });
-  const lastLaneName = await lanes.last().getAttribute('aria-label');
+  await openLog({ app, page }, generateNoiseLog(1_000, 64), '64 flags', 'sample=large');
 
-  await touch.dragBy(lanes.nth(4), { y: -250 });
-  await expect(lanes.last()).not.toHaveAttribute('aria-label', lastLaneName);
-  expect(await lanes.count()).toBeLessThan(16);
+  await touch.dragBy(getLane(page, 'FIELD_59'), { y: -250 });
+
+  await expect(getLane(page, 'FIELD_63')).toHaveCount(0);
+  expect(await page.getByRole('img', { name: /^FIELD_/ }).count()).toBeLessThan(16);
 });

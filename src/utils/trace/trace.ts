@@ -10,6 +10,7 @@ export type LinePositions = { lineNumbers: Uint32Array; lineOffsets: Uint32Array
 export const SKIP_REASONS = [
   'too_wide',
   'invalid_number',
+  'missing_digits',
   'no_prefix',
   'extra_numbers',
   'incomplete_value',
@@ -49,22 +50,4 @@ export function getSampleValue({ lowWords, highWords }: Samples, sampleIndex: nu
 
 export function getLineNumber({ lineNumbers }: LinePositions, index: number): number {
   return lineNumbers[index] ?? 0;
-}
-
-export function countSkippedLines({ skippedLines }: Trace): number {
-  return SKIP_REASONS.reduce((lineCount, reason) => lineCount + skippedLines[reason].lineNumbers.length, 0);
-}
-
-export function describeSkipReason(reason: SkipReason, width: number): string {
-  const descriptions: Record<SkipReason, string> = {
-    no_value: 'No value',
-    filtered: 'Filtered out',
-    no_prefix: 'No 0x prefix',
-    invalid_number: 'Not a register value',
-    too_wide: `Wider than ${width} bits`,
-    extra_numbers: 'Extra numbers',
-    incomplete_value: 'Leftover bytes',
-    line_too_long: 'Line too long',
-  };
-  return descriptions[reason];
 }

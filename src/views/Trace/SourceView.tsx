@@ -43,7 +43,12 @@ export function SourceView(props: SourceViewProps): ReactNode {
             isDisabled={isOpening}
             onPress={onPickFile}
           />
-          <Button label="Paste log" isExpanded isDisabled={isOpening} onPress={onPaste} />
+          <Button
+            label={isOpening ? 'Opening' : 'Paste log'}
+            isExpanded
+            isBusy={isOpening}
+            onPress={onPaste}
+          />
         </BottomBar>
       }
     >

@@ -20,6 +20,7 @@ const FIELDS = [
   'OVF[1]',
   'RDY[0]',
 ];
+const WORKBENCH_ROUTE = { name: 'Workbench', params: { ownerId: 'project-1' } };
 const LOG = '0x1D84\n0x1D84\n0x1D89\n0x1D8D\n0xFFB9';
 
 async function openTraceScreen(previousRoutes = []) {
@@ -81,8 +82,13 @@ test('a filter compares scaled values', async () => {
   await pressButton('Apply filter');
   await finishTasks();
   expect(getRowLabels()).toEqual(['Line 5, 0xFFB9, TEMP −0.3125 °C, STATE DONE']);
+});
 
-  await pressButton('Remove filter TEMP < 10 °C');
+test('removing a filter lists every change again', async () => {
+  await pasteLog(LOG);
+  await pressButton('Filter');
+  await pressButton('Apply filter');
+  await pressButton('Remove filter TEMP, any value');
   expect(getRowLabels()).toHaveLength(4);
 });
 
@@ -93,13 +99,18 @@ test('the buttons zoom and pan', async () => {
   expect(screen.getByLabelText('Showing lines 13 to 29')).toBeOnTheScreen();
 });
 
-test('Apply to canvas sets the value, and the trace survives a visit to the canvas', async () => {
-  await pasteLog(LOG, [{ name: 'Workbench', params: { ownerId: 'project-1' } }]);
+test('Apply to canvas sets the value', async () => {
+  await pasteLog(LOG, [WORKBENCH_ROUTE]);
   await pressButton(/^Line 3/);
   await pressButton('Apply to canvas');
   await pressButton('Back');
   expect(screen.getByRole('switch', { name: 'Bit 0, RDY' })).toBeChecked();
+});
 
+test('the trace and its cursor survive a visit to the Workbench', async () => {
+  await pasteLog(LOG, [WORKBENCH_ROUTE]);
+  await pressButton(/^Line 3/);
+  await pressButton('Back');
   await pressButton('More');
   await pressButton('Trace');
   await finishTasks();
@@ -136,11 +147,12 @@ test('the byte order of a dump must be chosen, and the preview shows its effect'
   expect(screen.getByText('0x1D84 0x1D89')).toBeOnTheScreen();
 });
 
-test('skipped lines are counted and can be viewed', async () => {
+test('the skipped lines of every reason can be viewed', async () => {
   await pasteLog(MIXED_SERIAL_LOG);
   await confirmFormat();
   await pressButton('4 lines skipped, 1 too wide');
   expect(screen.getByText('[0.060] STATUS=0xFFFF1F0B CTRL=0x01')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'No value · 2 lines' })).toBeOnTheScreen();
 });
 
 test('Change format reads another register of the same log', async () => {

@@ -70,9 +70,9 @@ test('trace in progress', async ({ app, page, captureScreen }) => {
   // Dropping the timer between two time slices pauses the reading.
   await page.evaluate(() => {
     const startTimer = window.setTimeout;
-    let sliceCount = 0;
+    const hasProgress = () => /[1-9]\d?%/.test(document.body.innerText);
     window.setTimeout = (callback, delayMs) =>
-      delayMs === 0 && ++sliceCount === 20 ? 0 : startTimer(callback, delayMs);
+      delayMs === 0 && hasProgress() ? 0 : startTimer(callback, delayMs);
   });
   await pickLog(app, '0x1D84\n'.repeat(1_000_000));
   await page.getByText(/^[1-9]\d?%$/).waitFor();

@@ -1,8 +1,8 @@
+import { openProjectTool } from './openProjectTool';
+
 export async function openTraceScreen(app, projectName, query = 'sample') {
   await app.open(query);
-  await app.tap(projectName);
-  await app.tap('More');
-  await app.tap('Trace');
+  await openProjectTool(app, projectName, 'Trace');
 }
 
 export function pickLog(app, text) {

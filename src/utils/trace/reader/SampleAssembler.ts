@@ -1,12 +1,15 @@
-import { decodeBytes, encodeBytes } from '../../bits/byteOrder';
+import { MAX_REGISTER_WIDTH } from '../../model/limits';
 import type { BytePacking } from './traceFormat';
 
-/** Joins or splits a stream of words into samples of the register's width. */
+/** Joins or splits a stream of words into samples. It moves bytes between buffers, since `bigint` shifts allocate. */
 export class SampleAssembler {
   private readonly packing: BytePacking;
   private readonly sampleSizeBytes: number;
-  /** `null` stands for a byte of an unreadable word. */
-  private pendingBytes: (number | null)[] = [];
+  // Both buffers are little-endian.
+  private readonly wordView = new DataView(new ArrayBuffer(MAX_REGISTER_WIDTH / 8));
+  private readonly sampleView = new DataView(new ArrayBuffer(MAX_REGISTER_WIDTH / 8));
+  private pendingByteCount = 0;
+  private hasUnreadableByte = false;
 
   constructor(packing: BytePacking, width: number) {
     this.packing = packing;
@@ -14,27 +17,31 @@ export class SampleAssembler {
   }
 
   /**
-   * Adds the first `sizeBytes` bytes of `words` and returns the samples that they complete. A `null` word
-   * still takes its position: its sample is dropped, and the following samples stay aligned.
+   * Appends the samples that `word` completes to `samples`. A `null` word still takes its position: its sample
+   * is dropped, and the following samples stay aligned. For the last word of a row, `rowSizeBytes` tells
+   * whether the word is partial.
    */
-  addWords(words: readonly (bigint | null)[], sizeBytes = Infinity): bigint[] {
+  addWord(word: bigint | null, samples: bigint[], rowSizeBytes: number | undefined): void {
+    const { wordView, sampleView, sampleSizeBytes } = this;
     const { wordSizeBytes, wordOrder, registerOrder } = this.packing;
-    const values: bigint[] = [];
-    words.forEach((word, index) => {
-      const byteCount = Math.min(wordSizeBytes, sizeBytes - index * wordSizeBytes);
-      const bytes =
-        word === null ? Array<null>(byteCount).fill(null) : encodeBytes(word, byteCount * 8, wordOrder);
-      this.pendingBytes.push(...bytes);
-      while (this.pendingBytes.length >= this.sampleSizeBytes) {
-        const sampleBytes = this.pendingBytes.splice(0, this.sampleSizeBytes);
-        if (sampleBytes.every((byte) => byte !== null)) values.push(decodeBytes(sampleBytes, registerOrder));
-      }
-    });
-    return values;
+    const byteCount = (rowSizeBytes ?? 0) % wordSizeBytes || wordSizeBytes;
+    wordView.setBigUint64(0, word ?? 0n, true);
+    for (let index = 0; index < byteCount; index++) {
+      if (word === null) this.hasUnreadableByte = true;
+      const byte = wordView.getUint8(wordOrder === 'LE' ? index : byteCount - 1 - index);
+      const byteIndex = this.pendingByteCount++;
+      sampleView.setUint8(registerOrder === 'LE' ? byteIndex : sampleSizeBytes - 1 - byteIndex, byte);
+      if (this.pendingByteCount < sampleSizeBytes) continue;
+      if (!this.hasUnreadableByte) samples.push(sampleView.getBigUint64(0, true));
+      this.discardPendingBytes();
+    }
   }
 
   /** Returns whether any bytes were pending. */
   discardPendingBytes(): boolean {
-    return this.pendingBytes.splice(0).length > 0;
+    const hasPendingBytes = this.pendingByteCount > 0;
+    this.pendingByteCount = 0;
+    this.hasUnreadableByte = false;
+    return hasPendingBytes;
   }
 }

@@ -1,22 +1,25 @@
 import { getMaxValue } from '../../bits/fieldMath';
 import type { SkipReason } from '../trace';
 import { iterateDumpRows } from './dumpColumn';
-import { readLastToken, readLogRow } from './logColumns';
+import { readLogRow, selectLastToken } from './logRows';
+import { tokenizeLogLine } from './logTokens';
 import { parseToken } from './numberTokens';
 import { SampleAssembler } from './SampleAssembler';
 import type { SourceLine } from './sourceLines';
-import { readTableTokens } from './tableColumns';
+import { readTableTokens } from './tableRows';
 import type { TokenRow, TraceColumn, TraceFormat } from './traceFormat';
 
 /** A line can have both values and a `skipReason`, if only some of its numbers are usable. */
 export type DecodedLine = { line: SourceLine; values: bigint[]; skipReason: SkipReason | null };
+
+const MAX_VALUES_PER_YIELD = 128;
 
 function readTokenRow(line: SourceLine, column: Exclude<TraceColumn, { kind: 'dump' }>): TokenRow {
   switch (column.kind) {
     case 'log':
       return readLogRow(line, column);
     case 'last_number':
-      return { line, tokens: readLastToken(line.text), isContinuation: true };
+      return { line, tokens: selectLastToken(tokenizeLogLine(line.text)), isContinuation: true };
     case 'cell':
     case 'channels':
       return { line, tokens: readTableTokens(line, column), isContinuation: true };
@@ -31,19 +34,26 @@ function* iterateTokenRows(lines: Iterable<SourceLine>, column: TraceColumn): Ge
 function findRowSkipReason({ line, tokens }: TokenRow, lineFilter: string): SkipReason | null {
   if (line.isTooLong) return 'line_too_long';
   if (line.text === '') return null;
-  if (!line.text.includes(lineFilter)) return 'filtered';
+  if (lineFilter !== '' && !line.text.includes(lineFilter)) return 'filtered';
   return tokens.length === 0 ? 'no_value' : null;
 }
 
-/** Yields each line at least once. A line that leaves bytes of an unfinished sample is yielded again. */
+/** Yields each line at least once. One with many values, or with leftover bytes, is yielded again. */
 export function* decodeLines(
   lines: Iterable<SourceLine>,
-  { column, radix, packing, lineFilter }: TraceFormat,
+  { column, radix, packing, minTokenLength, lineFilter }: TraceFormat,
   width: number,
 ): Generator<DecodedLine, void> {
   const maxValue = getMaxValue(packing ? packing.wordSizeBytes * 8 : width);
   const assembler = packing && new SampleAssembler(packing, width);
   let previousLine: SourceLine | null = null;
+
+  function readWord(token: string): bigint | SkipReason {
+    const result = parseToken(token, radix);
+    if (typeof result !== 'bigint') return result;
+    if (result > maxValue) return 'too_wide';
+    return token.length < minTokenLength ? 'missing_digits' : result;
+  }
 
   for (const row of iterateTokenRows(lines, column)) {
     const { line, tokens } = row;
@@ -57,15 +67,18 @@ export function* decodeLines(
     }
 
     if (row.hasExtraNumbers) skipReason = 'extra_numbers';
-    const words = tokens.map((token) => {
-      const result = parseToken(token, radix);
-      if (typeof result === 'bigint' && result <= maxValue) return result;
-      skipReason = typeof result === 'bigint' ? 'too_wide' : result;
-      return null;
-    });
-    const values = assembler
-      ? assembler.addWords(words, row.sizeBytes)
-      : words.filter((word) => word !== null);
+    let values: bigint[] = [];
+    for (let index = 0; index < tokens.length; index++) {
+      if (values.length >= MAX_VALUES_PER_YIELD) {
+        yield { line, values, skipReason: null };
+        values = [];
+      }
+      const result = readWord(tokens[index] as string);
+      if (typeof result === 'string') skipReason = result;
+      const word = typeof result === 'string' ? null : result;
+      if (assembler) assembler.addWord(word, values, index === tokens.length - 1 ? row.sizeBytes : undefined);
+      else if (word !== null) values.push(word);
+    }
     yield { line, values, skipReason };
     previousLine = line;
   }

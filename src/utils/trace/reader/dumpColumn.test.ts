@@ -20,6 +20,7 @@ test.each([
   ['hexdump', '0000000 5678 1234 def0 9abc\n0000008', 'Little-endian words'],
   ['hexdump of big-endian data', '0000000 3412 7856 bc9a f0de\n0000008', 'Big-endian in swapped words'],
   ['hexdump -C', '00000000  12 34 56 78 9a bc de f0                |.4Vx....|\n00000008', 'Big-endian'],
+  ['Zephyr', '00000000: 78 56 34 12  f0 de bc 9a |xV4. ....|', 'Little-endian'],
   ['xxd', '00000000: 7856 3412 f0de bc9a                      xV4.....', 'Little-endian bytes'],
   ['xxd -g4', '00000000: 78563412 f0debc9a                    xV4.....', 'Bytes swapped'],
   [
@@ -97,6 +98,14 @@ test('commands and cut-off lines are skipped whole', () => {
   expect(readTrace(text, { packing: 'As printed' })).toEqual({
     values: ['0x1', '0x2'],
     skipped: { no_value: [1, 3] },
+  });
+});
+
+test('a garbled byte after the gap in the middle of a line is reported', () => {
+  const text = '0000  00 01  |..|\n0002  00 02  ?0 03  |....|';
+  expect(readTrace(text, { packing: 'Big-endian', column: 'Hex memory dump' })).toEqual({
+    values: ['0x1'],
+    skipped: { no_value: [2] },
   });
 });
 

@@ -3,31 +3,38 @@ export type DumpLine = { address: bigint; words: string[]; sizeBytes: number };
 
 /** An optional timestamp, the address, GDB's `<symbol+4>`, then a colon, J-Link's `=` or nothing. */
 const ADDRESS_PATTERN = /^\s*(?:\[[^\]]*\]\s*)?(?:0x)?([\da-f]{4,16})(?: <.*>(?=:))?(?::| =)?(?=\s|$)/i;
-const WORD_PATTERN = /^(?:0x)?((?:[\da-f]{2}){1,8})$/i;
+const WORD_LIST_PATTERN = /^(?: +(?:0[xX])?[\dA-Fa-f]{2,16}(?!\S))*/;
+/** hexdump puts its ASCII column between bars, and Zephyr also adds a space in the middle. */
+const BARRED_ASCII_PATTERN = /^ +\|.*\|$/;
 
 /** Whether `tail` is the ASCII column for `words`. Text such as "1234" also looks like one more word. */
 function isAsciiColumn(tail: string, words: readonly string[]): boolean {
-  const bytes = (words.join('').match(/../g) ?? []).map((digits) => parseInt(digits, 16));
-  const characters = [...tail.trim()];
-  return (
-    characters.length <= bytes.length &&
-    characters.every((character) => character === '.' || bytes.includes(character.charCodeAt(0)))
-  );
+  const digits = words.join('');
+  const text = tail.trim();
+  if (text.length > digits.length / 2) return false;
+  const bytes = (digits.match(/../g) ?? []).map((byteDigits) => parseInt(byteDigits, 16));
+  return [...text].every((character) => character === '.' || bytes.includes(character.charCodeAt(0)));
 }
 
 function splitWords(body: string): { words: string[]; tail: string } {
   const words: string[] = [];
   let offset = 0;
-  for (const part of body.match(/\s+\S+/g) ?? []) {
-    const word = WORD_PATTERN.exec(part.trim())?.[1];
-    if (word === undefined || (part.startsWith('  ') && isAsciiColumn(body.slice(offset), words))) break;
-    words.push(word);
-    offset += part.length;
+  for (const part of (WORD_LIST_PATTERN.exec(body)?.[0] ?? '').split(' ')) {
+    if (part === '') continue;
+    if (part.length % 2 === 1 || (body[offset + 1] === ' ' && isAsciiColumn(body.slice(offset), words)))
+      break;
+    words.push(part[1] === 'x' || part[1] === 'X' ? part.slice(2) : part);
+    offset = body.indexOf(part, offset) + part.length;
   }
   return { words, tail: body.slice(offset) };
 }
 
-/** Parses a line of GDB, OpenOCD, J-Link, U-Boot, hexdump or xxd. A bare address has no words. */
+/** Longer text holds the words after a garbled one, which must not be dropped unnoticed. */
+function hasAsciiColumnShape(tail: string, sizeBytes: number): boolean {
+  return (tail.startsWith('  ') && tail.trimStart().length <= sizeBytes) || BARRED_ASCII_PATTERN.test(tail);
+}
+
+/** Parses a line of GDB, OpenOCD, J-Link, U-Boot, Zephyr, hexdump or xxd. A bare address has no words. */
 export function parseDumpLine(lineText: string, addressRadix: 8 | 16): DumpLine | null {
   const addressMatch = ADDRESS_PATTERN.exec(lineText);
   const addressDigits = addressMatch?.[1] ?? '';
@@ -37,10 +44,11 @@ export function parseDumpLine(lineText: string, addressRadix: 8 | 16): DumpLine 
   // Only GDB separates with tabs, and its numbers are decimal or binary unless they have a prefix.
   if (body.startsWith('\t') && !body.startsWith('\t0x')) return null;
 
-  const { words, tail } = splitWords(body);
+  const { words, tail } = splitWords(body.replace(/[\t\xA0]/g, ' '));
+  const sizeBytes = words.join('').length / 2;
   const wordLength = words[0]?.length ?? 0;
   const lastIndex = words.length - 1;
-  const hasAsciiColumn = words.length > 0 && tail.startsWith('  ');
+  const hasAsciiColumn = words.length > 0 && hasAsciiColumnShape(tail, sizeBytes);
   const hasRegularWords = words.every(
     ({ length }, index) =>
       length === wordLength || (length < wordLength && index === lastIndex && hasAsciiColumn),
@@ -49,6 +57,6 @@ export function parseDumpLine(lineText: string, addressRadix: 8 | 16): DumpLine 
   return {
     address: BigInt((addressRadix === 8 ? '0o' : '0x') + addressDigits),
     words,
-    sizeBytes: words.join('').length / 2,
+    sizeBytes,
   };
 }

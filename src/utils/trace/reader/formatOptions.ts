@@ -1,6 +1,6 @@
 import { getMaxValue } from '../../bits/fieldMath';
 import { REGISTER_WIDTHS } from '../../model/register';
-import type { ColumnCandidate } from './surveyTrace';
+import type { ColumnCandidate } from './profileColumn';
 import type { BytePacking, TraceFormat, TraceRadix } from './traceFormat';
 
 type PackingOption = { label: string; detail: string; packing: BytePacking | null };
@@ -92,9 +92,10 @@ export function resolveFormat(
   const packingOption =
     packingOptions.find(({ label }) => label === answers.packingLabel) ??
     (packingOptions.includes(UNPACKED) ? UNPACKED : null);
+  const { column, minTokenLength } = candidate;
   const format =
     radix && packingOption
-      ? { column: candidate.column, radix, packing: packingOption.packing, lineFilter: answers.lineFilter }
+      ? { column, radix, packing: packingOption.packing, minTokenLength, lineFilter: answers.lineFilter }
       : null;
   return { candidate, radix, packingOptions, packingOption, format };
 }

@@ -1,7 +1,6 @@
 import { answerFormat, parseTraceText, readTrace } from '../../../../test/support/traceFactories';
 import { runTaskSync } from '../../tasks/runTask';
 import { isUnambiguous } from './formatOptions';
-import { findTimestamp } from './logTokens';
 import { surveyTrace } from './surveyTrace';
 
 const VALUES = ['0x1D84', '0xFF09'];
@@ -29,6 +28,7 @@ describe('a log that has one reading', () => {
     ['JSON lines', '{"status": "0x1D84"}\n{"status":"0xFF09"}'],
     ['a label of hex letters', 'ADC 0x1D84\nADC 0xFF09'],
     ['a Chinese label', '状态=0x1D84\n状态=0xFF09'],
+    ['NULs between the lines', '0x1D84\0\r\n\0\0\x000xFF09\r\n\0'],
     ['a sentence', 'Status is 0x1D84.\nStatus is 0xFF09.'],
   ])('%s is read without a question', (_title, text) => {
     expect(isUnambiguous(surveyText(text))).toBe(true);
@@ -65,6 +65,14 @@ describe('a log that has several readings', () => {
 
   test('a hex column is suggested before a counter', () => {
     expect(readTrace('1200 0x1D84\n1300 0xFF09').values).toEqual(VALUES);
+  });
+
+  test.each([
+    ['the address of a repeated command', '# devmem 0x4000\n0x1D84\n# devmem 0x4000\n0xFF09'],
+    ['one item of a list', '[0x1D84, 0xFF09]'],
+    ['the first number of the only line', '0x1D84 0xFF09'],
+  ])('numbers that vary are suggested before %s', (_title, text) => {
+    expect(readTrace(text).values).toEqual(VALUES);
   });
 
   test('a column named like the register is suggested first', () => {
@@ -140,31 +148,4 @@ describe('radix', () => {
       skipped: { too_wide: [3] },
     });
   });
-});
-
-test.each([
-  ['0x11D84', 'too_wide'],
-  ['0x1G84', 'invalid_number'],
-  ['0x1D\uFFFD84', 'invalid_number'],
-  ['0x', 'invalid_number'],
-  ['-0x5', 'invalid_number'],
-  ['12.5', 'invalid_number'],
-  ['1984', 'no_prefix'],
-  ['bad', 'no_prefix'],
-  ['timeout', 'no_value'],
-])('SR=%s is skipped as %s', (token, reason) => {
-  expect(readTrace(`SR=0x1D84\nSR=${token}\nSR=0xFF09`, { radix: 'prefixed' })).toEqual({
-    values: VALUES,
-    skipped: { [reason]: [2] },
-  });
-});
-
-test.each([
-  ['[   12.345] SR=0x1', '12.345'],
-  ['[00:00:01.234,567] <inf> sr 0x1', '00:00:01.234,567'],
-  ['2027-01-09T14:02:11.5 0x1', '2027-01-09T14:02:11.5'],
-  ['14:02:11.503,123', '14:02:11.503'],
-  ['SR=0x1 after 1.5 s', ''],
-])('findTimestamp(%j) is %j', (lineText, timestamp) => {
-  expect(findTimestamp(lineText)).toBe(timestamp);
 });

@@ -1,50 +1,92 @@
-/** A token in a value's position, with the word before it. It may be a timestamp or garbled. */
-export type LabelledToken = { token: string; label: string };
+/**
+ * A word and the tokens in a value's position after it, which may be timestamps or garbled. The tokens before
+ * the first word of a line have an empty `label`.
+ */
+export type TokenGroup = { label: string; tokens: string[] };
 
 const DATE = String.raw`\d{4}-\d\d-\d\d`;
 const CLOCK_TIME = String.raw`(?:${DATE}[T ])?\d+:\d\d(?::\d\d(?:[.:]\d+(?:,\d{3}(?=\]))?)?|\.\d+)`;
 const EXPONENTIAL = String.raw`\d+(?:\.\d+)?[eE][-+]\d+`;
-/** Includes U+FFFD, so that a corrupted byte invalidates the number instead of shortening it. */
-const NUMBER = String.raw`(?:\B[-−])?\d[\w\uFFFD]*(?:\.\d\w*)*`;
+/** What terminals show for a corrupted byte: a control character, Arduino's "⸮" or U+FFFD. */
+const NOISE = String.raw`\x00-\x08\x0E-\x1F\x7F-\x9F\u2E2E\uFFFD`;
+/** Includes noise, Latin-1 letters and the "'h" of Verilog, which must invalidate a number, not shorten it. */
+const NUMBER_TAIL = String.raw`[\w\xC0-\xFF${NOISE}]*(?:(?:\.\d|'\w)\w*)*`;
+const NUMBER = String.raw`(?:\d|\B[-−]\d|[${NOISE}](?=[\dA-Fa-f]+\b))${NUMBER_TAIL}`;
 /** Latin, other alphabets and CJK. */
 const LETTERS = String.raw`A-Za-z_\u00C0-\u1FFF\u3040-\uD7FF`;
+const NAME_PART = String.raw`[${LETTERS}\d${NOISE}]*`;
 /** `STATUS`, `REG[3]`, `GPIOA->IDR`, `uart.status` or sigrok's `spi-1`. */
-const NAME = String.raw`[${LETTERS}](?:[${LETTERS}\d\uFFFD]+|->|\.(?=[A-Za-z])|\[\w+\]|-\d+(?=:))*`;
+const NAME = String.raw`[${LETTERS}]${NAME_PART}(?:(?:->|\.(?=[A-Za-z])|\[\w+\]|-\d+(?=:))${NAME_PART})*`;
 const GDB_HISTORY_NAME = String.raw`\$\d+(?= =)`;
-const WORD = String.raw`(?:${NAME}|${GDB_HISTORY_NAME})(?:"?\s*[=:])?`;
+const WORD = String.raw`(?:${NAME}|${GDB_HISTORY_NAME})(?:"?[ \t\xA0]*[=:])?`;
+/** Most tokens. `NUMBER` matches them too, but only after every form of timestamp has failed. */
+const PLAIN_NUMBER = String.raw`\d\w*(?![^ ,])`;
 
-const TOKEN_PATTERN = new RegExp([WORD, CLOCK_TIME, DATE, EXPONENTIAL, NUMBER].join('|'), 'g');
-const NUMBER_START_CHARACTERS = '0123456789-−';
-const HEX_WORD_PATTERN = /^(?:[\dA-Fa-f]+(?:_[\dA-Fa-f]{4})*|[\dA-F]+h)$/;
+const TOKEN_PATTERN = new RegExp([PLAIN_NUMBER, WORD, CLOCK_TIME, DATE, EXPONENTIAL, NUMBER].join('|'), 'g');
+const LAST_NUMBER_PATTERN = new RegExp(`^ *${PLAIN_NUMBER}$`);
 const TIMESTAMP_PATTERN = new RegExp(String.raw`^[[(]?\s*(${CLOCK_TIME}|${EXPONENTIAL}|-?\d+\.\d+)`);
+/** A print statement uses one letter case, so "Bad" is not a number. */
+const HEX_WORD_PATTERN = /^(?:[\dA-F]+(?:h|(?:_[\dA-F]{4})*)|[\da-f]+(?:_[\da-f]{4})*)$/;
+
+const NUMBER_START_CHARACTERS = '0123456789-−';
+const HEX_LETTERS = 'ABCDEFabcdef';
+const LABEL_END_CHARACTERS = '=:';
+const LABEL_PADDING_CHARACTERS = '" \t\xA0';
+const NOISE_START_PATTERN = new RegExp(`^[${NOISE}]`);
 
 /** Drops spacing and quotes. GDB numbers each printed value, so `$1=` and `$2=` become one label. */
 function normalizeLabel(word: string): string {
-  return word.startsWith('$') ? '$=' : word.replace(/[\s"]+/, '');
+  if (word[0] === '$') return '$=';
+  return LABEL_PADDING_CHARACTERS.includes(word.charAt(word.length - 2)) ? word.replace(/[\s"]+/, '') : word;
 }
 
 /** A word of hex letters is a value, except as in `ADC 0x1F`, where it names the value after it. */
-function isValueToken(token: string, nextToken = ''): boolean {
-  if (NUMBER_START_CHARACTERS.includes(token.charAt(0))) return true;
-  return !nextToken.startsWith('0x') && HEX_WORD_PATTERN.test(token);
+function isValueToken(token: string, nextToken: string | undefined): boolean {
+  const firstCharacter = token.charAt(0);
+  if (NUMBER_START_CHARACTERS.includes(firstCharacter)) return true;
+  if (LABEL_END_CHARACTERS.includes(token.charAt(token.length - 1))) return false;
+  if (!HEX_LETTERS.includes(firstCharacter)) return NOISE_START_PATTERN.test(token);
+  return !nextToken?.startsWith('0x') && HEX_WORD_PATTERN.test(token);
 }
 
-export function tokenizeLogLine(lineText: string): LabelledToken[] {
+/** Returns the unlabelled group, then one group for each word. */
+export function tokenizeLogLine(lineText: string): TokenGroup[] {
   const tokens = lineText.match(TOKEN_PATTERN) ?? [];
-  const labelledTokens: LabelledToken[] = [];
-  let label = '';
-  tokens.forEach((token, index) => {
-    if (isValueToken(token, tokens[index + 1])) labelledTokens.push({ token, label });
-    else label = normalizeLabel(token);
-  });
-  return labelledTokens;
+  let group: TokenGroup = { label: '', tokens: [] };
+  const groups = [group];
+  for (let index = 0; index < tokens.length; index++) {
+    const token = tokens[index] as string;
+    if (isValueToken(token, tokens[index + 1])) {
+      group.tokens.push(token);
+    } else {
+      group = { label: normalizeLabel(token), tokens: [] };
+      groups.push(group);
+    }
+  }
+  return groups;
 }
 
-/** Returns the line without its numbers. Lines that one print statement wrote share a template. */
-export function getLineTemplate(lineText: string): string {
-  const tokens = lineText.match(TOKEN_PATTERN) ?? [];
-  const words = tokens.filter((token, index) => !isValueToken(token, tokens[index + 1]));
-  return words.map(normalizeLabel).join(' ');
+/** Returns `label` without its `=` or `:`. */
+export function getLabelName(label: string): string {
+  return LABEL_END_CHARACTERS.includes(label.charAt(label.length - 1)) ? label.slice(0, -1) : label;
+}
+
+/** Returns the tokens of every group with `label`. Tokenizing is slow, so it covers only the text that it must. */
+export function findLabelTokens(lineText: string, label: string): string[] {
+  const labelIndex = lineText.indexOf(getLabelName(label));
+  if (labelIndex === -1) return [];
+  const text = lineText.slice(lineText.lastIndexOf(' ', labelIndex) + 1);
+
+  const remainder = text.slice(label.length);
+  const isLabelDelimited = label === '' || remainder[0] === ' ' || getLabelName(label) !== label;
+  if (isLabelDelimited && text.startsWith(label) && LAST_NUMBER_PATTERN.test(remainder))
+    return [remainder.trim()];
+
+  const tokens: string[] = [];
+  for (const group of tokenizeLogLine(text)) {
+    if (group.label === label) for (const token of group.tokens) tokens.push(token);
+  }
+  return tokens;
 }
 
 /** Returns the timestamp that starts the line, as written, or an empty string. */

@@ -24,7 +24,7 @@ export function isPrefixedToken(token: string): boolean {
 
 export function parseToken(token: string, radix: TraceRadix): bigint | 'no_prefix' | 'invalid_number' {
   // Plain digits bypass `parseValue`, which takes several times as long to accept every notation.
-  if (PREFIXED_HEX_PATTERN.test(token)) return BigInt(token);
+  if (token[1] === 'x' && PREFIXED_HEX_PATTERN.test(token)) return BigInt(token);
   if (radix !== 'prefixed' && PLAIN_DIGITS[radix].pattern.test(token)) {
     return BigInt(PLAIN_DIGITS[radix].prefix + token);
   }

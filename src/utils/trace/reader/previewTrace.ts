@@ -21,7 +21,7 @@ export function previewTrace(
   const decodedLines = new Map<SourceLine, DecodedLine>();
   for (const decodedLine of format ? decodeLines(lines, format, width) : []) {
     const isRepeat = decodedLines.has(decodedLine.line);
-    // A dump's `*` line can stand for millions of lines.
+    // A long line has thousands of values, and a dump's `*` line can stand for millions.
     if (isRepeat && decodedLine.skipReason !== 'incomplete_value') break;
     if (!isRepeat) decodedLines.set(decodedLine.line, decodedLine);
   }

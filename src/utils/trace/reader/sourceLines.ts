@@ -1,3 +1,5 @@
+import trim from 'lodash/trim';
+
 import type { Task } from '../../tasks/runTask';
 import type { LinePositions } from '../trace';
 
@@ -18,7 +20,9 @@ const SURVEY_WINDOW_LENGTH = 6_000;
 /** Keeps leading whitespace, where a tab stands for an empty cell. */
 function cleanLine(rawText: string): string {
   const hasEscapes = rawText.includes(ESCAPE_CHARACTER);
-  return (hasEscapes ? rawText.replace(ESCAPE_SEQUENCE_PATTERN, '') : rawText).trimEnd();
+  const text = (hasEscapes ? rawText.replace(ESCAPE_SEQUENCE_PATTERN, '') : rawText).trimEnd();
+  // Firmware that transmits its whole buffer sends NULs between the lines.
+  return text.includes('\0') ? trim(text, '\0\r ') : text;
 }
 
 /** CR ends a line only if the first lines have no LF, so that "\r\r\n" and "\n\r" count as one line ending. */

@@ -90,3 +90,7 @@ test.each([
   expect(readTrace(text, { column: '3 channels, first is bit 0' }).values).toEqual(['0x1', '0x6']);
   expect(readTrace(text, { column: '3 channels, last is bit 0' }).values).toEqual(['0x4', '0x3']);
 });
+
+test('a header that names the channels by number is no sample', () => {
+  expect(readTrace('Time,0,1,2,3\n0.1,1,0,1,1\n0.2,0,1,0,1').values).toEqual(['0xD', '0xA']);
+});

@@ -1,12 +1,12 @@
 import countBy from 'lodash/countBy';
 import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';
-import Papa from 'papaparse';
 
 import type { Task } from '../../tasks/runTask';
 import { visitItems } from '../../tasks/taskSteps';
 import { isIntegerToken } from './numberTokens';
 import { mapLines, type SourceLine } from './sourceLines';
+import { getCellToken, hasContent, isBitToken, selectCellTokens, splitCells } from './tableRows';
 import type { CellColumn, ChannelsColumn, ColumnMatch, TableShape } from './traceFormat';
 
 /** Comma is last: where it is the decimal separator, it also occurs in every row. */
@@ -19,52 +19,6 @@ type Table = { shape: TableShape; headings: string[]; rows: TableRow[] };
 
 /** `messageLines` are the rows in which one cell holds both a word and a number. */
 type TableSurvey = { matches: ColumnMatch[]; messageLines: SourceLine[]; hasHeader: boolean };
-
-function removeQuotes(cell: string): string {
-  return cell[0] === '"' && cell.length > 1 && cell.endsWith('"') ? cell.slice(1, -1) : cell;
-}
-
-/** Each line is split on its own, so that a stray quote in a log cannot swallow the lines after it. */
-function splitCells(lineText: string, delimiter: string): string[] {
-  const cells = lineText.split(delimiter).map(removeQuotes);
-  // Setting up the CSV parser costs more than the rest of a line's work, so it gets only the lines that need it.
-  if (!cells.some((cell) => cell.includes('"'))) return cells;
-  return Papa.parse<string[]>(lineText, { delimiter, newline: '\n' }).data[0] ?? [];
-}
-
-/** Saleae can write 97 as `'a' (0x61)` or `0b  0110  0001`, and pandas as `97.0`. */
-function getCellToken(cell = ''): string {
-  const text = cell.trim();
-  if (text.endsWith('.0')) return text.slice(0, -2);
-  if (text.startsWith('0b ')) return text.replace(/ /g, '');
-  return text.endsWith(')') ? (/\((0x\w+)\)$/.exec(text)?.[1] ?? text) : text;
-}
-
-function hasContent(cell: string): boolean {
-  return cell.trim() !== '';
-}
-
-function isBitToken(token: string): boolean {
-  return token === '0' || token === '1';
-}
-
-function selectTokens(cells: string[], column: CellColumn | ChannelsColumn): string[] {
-  if (column.kind === 'cell') {
-    const token = getCellToken(cells[column.cellIndex]);
-    return token === '' ? [] : [token];
-  }
-  const bits = column.cellIndexes.map((cellIndex) => getCellToken(cells[cellIndex]));
-  return bits.every(isBitToken) ? [bits.join('')] : [];
-}
-
-export function readTableTokens(line: SourceLine, column: CellColumn | ChannelsColumn): string[] {
-  const { delimiter, cellCount, dataOffset } = column.table;
-  if (line.offset < dataOffset) return [];
-  const cells = splitCells(line.text, delimiter);
-  // An extra cell shifts the others, whereas missing cells are empty ones that the writer left off the end.
-  const hasExtraCell = cells.slice(cellCount).some(hasContent);
-  return hasExtraCell ? [] : selectTokens(cells, column);
-}
 
 /** Requires a leading digit, because headings such as `ADC` and `D0` are valid hex. */
 function hasNumericCell({ cells }: TableRow): boolean {
@@ -79,12 +33,19 @@ function isHeaderOf(cells: string[], dataCells: string[]): boolean {
   return cells.length >= dataCells.length && !resemblesData && cells.some(hasContent);
 }
 
+/** sigrok names some analyzers' channels by number, so that their header looks like data. */
+function isNumberedHeader({ cells }: TableRow, nextRow: TableRow): boolean {
+  return /^(?:[^,]*,)?0,1,2,3\b/.test(cells.join()) && nextRow.cells.slice(1).every(isBitToken);
+}
+
 function* detectTable(lines: readonly SourceLine[], delimiter: string): Task<Table | null> {
   const delimitedLines = lines.filter(({ text }) => text.includes(delimiter));
   const allRows = yield* mapLines(delimitedLines, (line) => {
     const row = { line, cells: splitCells(line.text, delimiter) };
     return { ...row, isData: row.cells.length <= MAX_CELL_COUNT && hasNumericCell(row) };
   });
+  const [topRow, nextRow] = allRows.filter(({ isData }) => isData);
+  if (topRow && nextRow && isNumberedHeader(topRow, nextRow)) topRow.isData = false;
   const dataRows = allRows.filter(({ isData }) => isData);
   const rowCounts = countBy(dataRows, ({ cells }) => cells.length);
   const firstRow = maxBy(dataRows, ({ cells }) => rowCounts[cells.length]);
@@ -113,7 +74,7 @@ function* matchColumn(
   const tokens: string[] = [];
   let firstOffset = 0;
   yield* visitItems(rows, ({ line, cells }) => {
-    const [token = ''] = selectTokens(cells, column);
+    const [token = ''] = selectCellTokens(cells, column);
     if (!isIntegerToken(token)) return;
     if (tokens.length === 0) firstOffset = line.offset;
     tokens.push(token);

@@ -2,11 +2,16 @@ import type { ByteOrder } from '../../bits/byteOrder';
 import type { Radix } from '../../bits/formatValue';
 import type { SourceLine } from './sourceLines';
 
-/**
- * The numbers that follow `label` on a line. The label of the numbers before any word is empty. `only` selects
- * the first number of a label that is expected to have no other.
- */
-export type LogColumn = { kind: 'log'; label: string; numberIndex: number | 'all' | 'only' };
+/** The numbers that follow `label` on a line. The label of the numbers before any word is empty. */
+export type LogColumn = {
+  kind: 'log';
+  label: string;
+  numberIndex: number | 'all';
+  /** How many numbers follow `label` on most lines. A line with more is reported. */
+  usualNumberCount: number;
+  /** Whether most lines hold only numbers, so that a number which starts a sentence is no sample. */
+  isUsuallyWordless: boolean;
+};
 
 /** `dataOffset` is the offset of the first row below the header. */
 export type TableShape = { delimiter: string; cellCount: number; dataOffset: number };
@@ -33,6 +38,8 @@ export type TraceFormat = {
   radix: TraceRadix;
   /** `null` when each number is one sample. */
   packing: BytePacking | null;
+  /** A shorter number has lost digits. It is 0 unless the log pads its numbers with zeros. */
+  minTokenLength: number;
   /** Only lines that contain this text are read. */
   lineFilter: string;
 };

@@ -4,7 +4,7 @@ import { SegmentedControl } from '../../../component/inputs/SegmentedControl';
 import { SelectField } from '../../../component/inputs/SelectField';
 import { Section } from '../../../component/layout/Section';
 import type { FormatAnswers, FormatSelection } from '../../../utils/trace/reader/formatOptions';
-import type { ColumnCandidate } from '../../../utils/trace/reader/surveyTrace';
+import type { ColumnCandidate } from '../../../utils/trace/reader/profileColumn';
 import type { TraceRadix } from '../../../utils/trace/reader/traceFormat';
 
 type FormatQuestionsProps = {

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../component/Button';
 import { TextField } from '../../../component/inputs/TextField';
 import { BottomBar } from '../../../component/layout/BottomBar';
+import { Columns } from '../../../component/layout/Columns';
 import { ScrollContent } from '../../../component/layout/ScrollContent';
+import { SPACING } from '../../../component/theme/tokens';
 import type { TraceSource } from '../../../redux/trace/traceThunks';
 import type { FormatAnswers, FormatSelection } from '../../../utils/trace/reader/formatOptions';
-import type { ColumnCandidate } from '../../../utils/trace/reader/surveyTrace';
+import type { ColumnCandidate } from '../../../utils/trace/reader/profileColumn';
 import { AppScreen } from '../../shared/AppScreen';
 import { FormatQuestions } from './FormatQuestions';
 import { LinePreview } from './LinePreview';
@@ -25,6 +28,7 @@ type FormatViewProps = {
 };
 
 const MAX_LINE_FILTER_LENGTH = 200;
+const MIN_COLUMN_WIDTH = 280;
 
 function getConfirmLabel(selection: FormatSelection | null): string {
   if (!selection || selection.format) return 'Decode';
@@ -53,25 +57,33 @@ export function FormatView(props: FormatViewProps): ReactNode {
       }
     >
       <ScrollContent>
-        {selection && <LinePreview text={source.text} width={width} selection={selection} />}
-        {selection && (
-          <FormatQuestions
-            candidates={candidates}
-            selection={selection}
-            answers={answers}
-            onChange={onAnswersChange}
-          />
-        )}
-        <TextField
-          label="Only lines that contain"
-          hint="Optional: this register’s name or address."
-          error={selection ? null : 'No line with a number contains this text.'}
-          isCode
-          maxLength={MAX_LINE_FILTER_LENGTH}
-          value={answers.lineFilter}
-          onChangeText={(lineFilter) => onAnswersChange({ ...answers, lineFilter })}
-        />
+        <Columns minColumnWidth={MIN_COLUMN_WIDTH}>
+          {selection && <LinePreview text={source.text} width={width} selection={selection} />}
+          <View style={styles.questions}>
+            {selection && (
+              <FormatQuestions
+                candidates={candidates}
+                selection={selection}
+                answers={answers}
+                onChange={onAnswersChange}
+              />
+            )}
+            <TextField
+              label="Only lines that contain"
+              hint="Optional: this register’s name or address."
+              error={selection ? null : 'No line with a number contains this text.'}
+              isCode
+              maxLength={MAX_LINE_FILTER_LENGTH}
+              value={answers.lineFilter}
+              onChangeText={(lineFilter) => onAnswersChange({ ...answers, lineFilter })}
+            />
+          </View>
+        </Columns>
       </ScrollContent>
     </AppScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  questions: { gap: SPACING.md },
+});

@@ -7,7 +7,7 @@ import { Section } from '../../../component/layout/Section';
 import { formatHex } from '../../../utils/bits/formatValue';
 import type { FormatSelection } from '../../../utils/trace/reader/formatOptions';
 import { previewTrace } from '../../../utils/trace/reader/previewTrace';
-import { describeSkipReason } from '../../../utils/trace/trace';
+import { describeSkipReason } from '../../../utils/trace/skippedLines';
 
 type LinePreviewProps = { text: string; width: number; selection: FormatSelection };
 

@@ -2,11 +2,10 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { AppText } from '../../../component/AppText';
 import { getFieldColor } from '../../../component/theme/colors';
 import { useTheme } from '../../../component/theme/ThemeProvider';
 import { MAX_COMPACT_FONT_SCALE, SPACING } from '../../../component/theme/tokens';
-import { MONO_CHARACTER_WIDTH_EM, TEXT_VARIANTS } from '../../../component/theme/typography';
+import { useCharacterWidth } from '../../../component/theme/useCharacterWidth';
 import { formatCount } from '../../../utils/text/formatCount';
 import { describeValueRange, formatDecodedField } from '../../../utils/trace/describeSample';
 import type { Lane } from '../../../utils/trace/lanes/lane';
@@ -14,48 +13,38 @@ import { plotLane, plotMarkers } from '../../../utils/trace/lanes/laneShapes';
 import type { Viewport } from '../../../utils/trace/lanes/viewport';
 import { getSampleValue, type Trace } from '../../../utils/trace/trace';
 import { ChoiceSegments } from './ChoiceSegments';
+import { CompactText } from './CompactText';
 import { GRAPH_HEIGHTS, LANE_TITLE_HEIGHT } from './laneLayout';
 
 type LaneAreaProps = { viewport: Viewport; width: number };
+type PathGraphProps = { path: string; color: string; width: number; height: number };
 type LaneRowProps = { title: string; value: string; color: string; children?: ReactNode };
 
 const STROKE_WIDTH = 2;
-const TITLE_CHARACTER_WIDTH = TEXT_VARIANTS.monoTinyStrong.fontSize * MONO_CHARACTER_WIDTH_EM;
 
 function LaneRow({ title, value, color, children }: LaneRowProps): ReactNode {
   // The background keeps the text readable where the cursor passes behind it.
   const backgroundColor = useTheme().colors.surface;
-  const textProps = {
-    variant: 'monoTinyStrong',
-    numberOfLines: 1,
-    maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
-  } as const;
   return (
     <View accessible role="img" aria-label={`${title}: ${value}`}>
       <View style={styles.titleRow}>
-        <AppText {...textProps} ellipsizeMode="middle" style={[styles.title, { color, backgroundColor }]}>
+        <CompactText
+          variant="monoTinyStrong"
+          ellipsizeMode="middle"
+          style={[styles.title, { color, backgroundColor }]}
+        >
           {title}
-        </AppText>
-        <AppText {...textProps} style={[styles.value, { backgroundColor }]}>
+        </CompactText>
+        <CompactText variant="monoTinyStrong" style={[styles.value, { backgroundColor }]}>
           {value}
-        </AppText>
+        </CompactText>
       </View>
       {children}
     </View>
   );
 }
 
-function PathGraph({
-  path,
-  color,
-  width,
-  height,
-}: {
-  path: string;
-  color: string;
-  width: number;
-  height: number;
-}): ReactNode {
+function PathGraph({ path, color, width, height }: PathGraphProps): ReactNode {
   return (
     <Svg width={width} height={height} viewBox={`0 ${-STROKE_WIDTH / 2} ${width} ${height}`}>
       <Path d={path} fill="none" stroke={color} strokeWidth={STROKE_WIDTH} strokeLinejoin="round" />
@@ -69,6 +58,7 @@ export function FieldLane(
   const { trace, lane, viewport, width, cursorIndex } = props;
   const { field, kind } = lane;
   const color = getFieldColor(useTheme(), field);
+  const characterWidth = useCharacterWidth('monoTinyStrong', MAX_COMPACT_FONT_SCALE);
   const height = GRAPH_HEIGHTS[kind];
   const plot = useMemo(
     () =>
@@ -88,7 +78,7 @@ export function FieldLane(
         )
       : null;
   const rangeTitle = `${field.name} · ${valueRange}`;
-  const hasRoomForRange = `${rangeTitle}  ${cursorValue}`.length * TITLE_CHARACTER_WIDTH <= width;
+  const hasRoomForRange = `${rangeTitle}  ${cursorValue}`.length * characterWidth <= width;
   return (
     <LaneRow
       title={valueRange !== null && hasRoomForRange ? rangeTitle : field.name}

@@ -11,7 +11,7 @@ import { filterChanged, listModeChanged } from '../../../redux/trace/traceSlice'
 import { formatCount, formatInteger } from '../../../utils/text/formatCount';
 import type { TraceAnalysis } from '../../../utils/trace/analyzeTrace';
 import { describeFilter, type ListMode, type SampleFilter } from '../../../utils/trace/sampleRows';
-import { countSkippedLines } from '../../../utils/trace/trace';
+import { countSkippedLines } from '../../../utils/trace/skippedLines';
 import { useAppNavigation } from '../../navigation/routes';
 
 type ListControlsProps = {

@@ -1,18 +1,20 @@
 import { memo, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../../../component/AppText';
 import { Badge } from '../../../component/Badge';
 import { Icon } from '../../../component/Icon';
 import { CARD_PADDING } from '../../../component/layout/Card';
 import { createThemedStyles } from '../../../component/theme/createThemedStyles';
-import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE, SPACING } from '../../../component/theme/tokens';
-import { MONO_CHARACTER_WIDTH_EM, TEXT_VARIANTS } from '../../../component/theme/typography';
+import { MAX_COMPACT_FONT_SCALE, SPACING } from '../../../component/theme/tokens';
+import { useCharacterWidth } from '../../../component/theme/useCharacterWidth';
+import { useFontScale } from '../../../component/theme/useFontScale';
 import { Touchable } from '../../../component/Touchable';
 import { formatHex } from '../../../utils/bits/formatValue';
 import type { Field } from '../../../utils/model/field';
 import type { TraceAnalysis } from '../../../utils/trace/analyzeTrace';
 import { describeSample, getSampleNotes, type SampleNote } from '../../../utils/trace/describeSample';
+import { CompactText } from './CompactText';
 
 type SampleRowProps = {
   analysis: TraceAnalysis;
@@ -37,7 +39,7 @@ function fitNotes(notes: SampleNote[], availableWidth: number, fontScale: number
   const overflowIndex = notes.findIndex(({ label, isAnomaly }, index) => {
     usedWidth +=
       label.length * BADGE_CHARACTER_WIDTH * fontScale + BADGE_SPACING + (isAnomaly ? BADGE_ICON_WIDTH : 0);
-    return usedWidth + (index < notes.length - 1 ? OVERFLOW_LABEL_WIDTH : 0) > availableWidth;
+    return usedWidth + (index < notes.length - 1 ? OVERFLOW_LABEL_WIDTH * fontScale : 0) > availableWidth;
   });
   if (overflowIndex === 0) return notes.slice(0, 1).map((note) => ({ ...note, label: note.shortLabel }));
   return overflowIndex === -1 ? notes : notes.slice(0, overflowIndex);
@@ -46,20 +48,18 @@ function fitNotes(notes: SampleNote[], availableWidth: number, fontScale: number
 export const SampleRow = memo(function SampleRow(props: SampleRowProps): ReactNode {
   const { analysis, sampleIndex, filteredField, rowWidth, isSelected, onPress } = props;
   const styles = useStyles();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const sample = describeSample(analysis, sampleIndex);
   const notes = getSampleNotes(sample, filteredField);
 
   const valueText = formatHex(sample.registerValue, analysis.layout.width);
   const valueVariant = analysis.layout.width === 64 ? 'monoSmallStrong' : 'monoStrong';
   const lineText = `line ${sample.lineNumber}`;
-  const textWidth =
-    MONO_CHARACTER_WIDTH_EM *
-    Math.max(
-      valueText.length * TEXT_VARIANTS[valueVariant].fontSize,
-      lineText.length * TEXT_VARIANTS.monoSmall.fontSize,
-    );
-  const shownNotes = fitNotes(notes, rowWidth - 2 * CARD_PADDING - textWidth * fontScale, fontScale);
+  const textWidth = Math.max(
+    valueText.length * useCharacterWidth(valueVariant, MAX_COMPACT_FONT_SCALE),
+    lineText.length * useCharacterWidth('monoSmall', MAX_COMPACT_FONT_SCALE),
+  );
+  const shownNotes = fitNotes(notes, rowWidth - 2 * CARD_PADDING - textWidth, fontScale);
 
   return (
     <Touchable
@@ -74,12 +74,10 @@ export const SampleRow = memo(function SampleRow(props: SampleRowProps): ReactNo
       style={[styles.row, isSelected && styles.selectedRow]}
     >
       <View style={styles.value}>
-        <AppText variant={valueVariant} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-          {valueText}
-        </AppText>
-        <AppText variant="monoSmall" color="textMuted" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        <CompactText variant={valueVariant}>{valueText}</CompactText>
+        <CompactText variant="monoSmall" color="textMuted">
           {lineText}
-        </AppText>
+        </CompactText>
       </View>
       {shownNotes.map(({ label, field, isAnomaly }) =>
         isAnomaly ? (

@@ -39,7 +39,7 @@ export function SampleSheet({
       title={formatHex(registerValue, layout.width)}
       subtitle={`Sample ${formatInteger(sampleIndex + 1)} of ${formatInteger(trace.sampleCount)} · line ${lineNumber}`}
     >
-      <AppText variant="monoSmall" color="textMuted" selectable>
+      <AppText variant="monoSmall" color="textMuted" numberOfLines={6} selectable>
         {lineText.trim()}
       </AppText>
       {anomalies.map(({ message }) => (

@@ -5,6 +5,7 @@ import { useOverlay } from '../../../component/overlay/OverlayProvider';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { selectProject } from '../../../redux/projects/projectSelectors';
 import { filterChanged, type LoadedTrace, type TraceFilter } from '../../../redux/trace/traceSlice';
+import { getFileStem } from '../../../utils/exporters/fileStem';
 import type { TraceAnalysis } from '../../../utils/trace/analyzeTrace';
 import type { SampleFilter } from '../../../utils/trace/sampleRows';
 import { getTracedFields } from '../../../utils/trace/tracedFields';
@@ -46,7 +47,7 @@ export function TraceHeaderActions(props: TraceHeaderActionsProps): ReactNode {
     ));
     if (!csvExport) return;
     const file = {
-      name: `${symbolPrefix.toLowerCase()}_trace.csv`,
+      name: `${getFileStem({ symbolPrefix })}_trace.csv`,
       kind: 'trace_csv',
       text: csvExport.text,
     } as const;

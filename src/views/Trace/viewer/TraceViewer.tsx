@@ -5,7 +5,7 @@ import { selectLayout } from '../../../redux/layout/layoutSelectors';
 import { traceClosed, type LoadedTrace } from '../../../redux/trace/traceSlice';
 import { runTask, type TaskOptions } from '../../../utils/tasks/runTask';
 import { analyzeTrace } from '../../../utils/trace/analyzeTrace';
-import { useAppNavigation } from '../../navigation/routes';
+import { useGoBack } from '../../shared/useGoBack';
 import { useTaskState } from '../../shared/useTaskState';
 import { FailureView } from '../FailureView';
 import { ProgressView } from '../ProgressView';
@@ -19,7 +19,7 @@ export function TraceViewer({
 }: TraceMenuActions & { loadedTrace: LoadedTrace }): ReactNode {
   const { projectId, sourceName, trace } = loadedTrace;
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
+  const goBack = useGoBack();
   const layout = useAppSelector((state) => selectLayout(state, projectId));
   const decoding = useTaskState(
     useCallback((options: TaskOptions) => runTask(analyzeTrace(trace, layout), options), [trace, layout]),
@@ -32,7 +32,7 @@ export function TraceViewer({
           sourceName={sourceName}
           label="Decoding fields"
           progress={decoding.progress}
-          onCancel={() => navigation.goBack()}
+          onCancel={goBack}
         />
       );
     case 'failed':

@@ -1,0 +1,54 @@
+import Papa from 'papaparse';
+
+import type { SourceLine } from './sourceLines';
+import type { CellColumn, ChannelsColumn } from './traceFormat';
+
+/** Each line is split on its own, so that a stray quote in a log cannot swallow the lines after it. */
+export function splitCells(lineText: string, delimiter: string): string[] {
+  const cells = lineText.split(delimiter);
+  if (!lineText.includes('"')) return cells;
+  for (let index = 0; index < cells.length; index++) {
+    const cell = cells[index] as string;
+    if (!cell.includes('"')) continue;
+    // Setting up the CSV parser costs more than the rest of a line's work, so it gets only the lines that need it.
+    if (cell[0] !== '"' || cell.indexOf('"', 1) !== cell.length - 1) {
+      return Papa.parse<string[]>(lineText, { delimiter, newline: '\n' }).data[0] ?? [];
+    }
+    cells[index] = cell.slice(1, -1);
+  }
+  return cells;
+}
+
+/** Saleae can write 97 as `'a' (0x61)` or `0b  0110  0001`, and pandas as `97.0`. */
+export function getCellToken(cell = ''): string {
+  const text = cell.trim();
+  if (text.endsWith('.0')) return text.slice(0, -2);
+  if (text.startsWith('0b ')) return text.replace(/ /g, '');
+  return text.endsWith(')') ? (/\((0x\w+)\)$/.exec(text)?.[1] ?? text) : text;
+}
+
+export function hasContent(cell: string): boolean {
+  return cell.trim() !== '';
+}
+
+export function isBitToken(token: string): boolean {
+  return token === '0' || token === '1';
+}
+
+export function selectCellTokens(cells: string[], column: CellColumn | ChannelsColumn): string[] {
+  if (column.kind === 'cell') {
+    const token = getCellToken(cells[column.cellIndex]);
+    return token === '' ? [] : [token];
+  }
+  const bits = column.cellIndexes.map((cellIndex) => getCellToken(cells[cellIndex]));
+  return bits.every(isBitToken) ? [bits.join('')] : [];
+}
+
+export function readTableTokens(line: SourceLine, column: CellColumn | ChannelsColumn): string[] {
+  const { delimiter, cellCount, dataOffset } = column.table;
+  if (line.offset < dataOffset) return [];
+  const cells = splitCells(line.text, delimiter);
+  // An extra cell shifts the others, whereas missing cells are empty ones that the writer left off the end.
+  const hasExtraCell = cells.length > cellCount && cells.slice(cellCount).some(hasContent);
+  return hasExtraCell ? [] : selectCellTokens(cells, column);
+}
