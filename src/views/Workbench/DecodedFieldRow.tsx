@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../component/AppText';
 import { FieldColorBar } from '../../component/fields/FieldRow';
-import { useCharacterWidth } from '../../component/FilePreview/useCharacterWidth';
+import { useCharacterWidth } from '../../component/theme/useCharacterWidth';
 import { CARD_PADDING } from '../../component/layout/Card';
 import { createThemedStyles } from '../../component/theme/createThemedStyles';
 import { SPACING } from '../../component/theme/tokens';
