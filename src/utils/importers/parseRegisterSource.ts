@@ -30,7 +30,7 @@ export function assertSourceFileSize(fileName: string, sizeBytes: number): void 
 /** Markdown can also start with a comment or a tag, so "<" alone does not identify XML. */
 function isXml(text: string, prefix: string): boolean {
   if (/^<(?:\?xml|!doctype|html|peripheral|register)/i.test(prefix)) return true;
-  return prefix.startsWith('<') && text.includes('<device');
+  return prefix.startsWith('<') && (text.includes('<device') || text.includes(':device'));
 }
 
 /** Recognizes the format of `text` by its content, and parses it. */

@@ -52,8 +52,10 @@ export function convertAccess(
     return 'RSVD';
   }
 
-  const writeEffect = field.modifiedWriteValues ?? register.modifiedWriteValues ?? '';
-  const readEffect = field.readAction ?? register.readAction ?? '';
+  // A register's side effect does not reach a field that itself forbids the operation.
+  const writeEffect =
+    field.modifiedWriteValues ?? (field.access === 'read-only' ? '' : (register.modifiedWriteValues ?? ''));
+  const readEffect = field.readAction ?? (field.access === 'write-only' ? '' : (register.readAction ?? ''));
   const { access, isExact } = findNearestAccess(
     permission.toLowerCase(),
     writeEffect.toLowerCase(),

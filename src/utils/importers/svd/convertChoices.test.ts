@@ -95,6 +95,39 @@ test('the description is the label only if the name is missing or repeats the va
     { description: 'Crystal', value: 1 },
     { name: '128', description: 'Divide by 128', value: '#10' },
     { name: 'B_0x3', description: 'PLL', value: '0x3' },
+    { name: 'F_4', description: 'RTC', value: '0x4' },
+    { name: '5', description: 'Pin', value: '#101' },
   ];
-  expect(parseValues(values).choices).toEqual(['0=Bus clock', '1=Crystal', '2=128', '3=PLL']);
+  expect(parseValues(values).choices).toEqual([
+    '0=Bus clock',
+    '1=Crystal',
+    '2=128',
+    '3=PLL',
+    '4=RTC',
+    '5=Pin',
+  ]);
+});
+
+test('a placeholder description is never the label', () => {
+  expect(parseValues([{ name: 'F_1', description: 'no description available', value: 1 }]).choices).toEqual([
+    '1=F_1',
+  ]);
+});
+
+describe('values with only the digits 0 and 1', () => {
+  const values = [
+    { name: 'A', value: '0010' },
+    { name: 'B', value: '0100' },
+  ];
+
+  test('are binary if they do not fit as decimal', () => {
+    expect(parseValues(values, { bitRange: '[3:0]' })).toEqual({
+      choices: ['2=A', '4=B'],
+      messages: ['Choice values are read as binary: they have only 0s and 1s, and don’t fit as decimal.'],
+    });
+  });
+
+  test('are decimal if they fit', () => {
+    expect(parseValues(values, { bitRange: '[7:0]' })).toEqual({ choices: ['10=A', '100=B'], messages: [] });
+  });
 });

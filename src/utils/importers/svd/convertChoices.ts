@@ -1,5 +1,3 @@
-import partition from 'lodash/partition';
-
 import type { Access } from '../../model/access';
 import { MAX_CHOICE_COUNT } from '../../model/limits';
 import { formatCount } from '../../text/formatCount';
@@ -11,6 +9,7 @@ import { parseSvdNumber } from './svdNumber';
 /** More copies of a default label, usually "reserved", would bury the named values in a list of choices. */
 const MAX_DEFAULT_CHOICE_COUNT = 32;
 
+const PLACEHOLDER_DESCRIPTION = 'no description available';
 const BIT_PATTERN = /^\+?(?:#|0b)([01x]{1,64})$/i;
 
 /** Lists the values that match binary digits with "do not care" bits: `1x0` gives 4 and 6. */
@@ -50,31 +49,59 @@ function listDefaultChoices(
   return values.map((value) => ({ value: BigInt(value), label }));
 }
 
-/** Some vendors name a value after itself, NXP `01` and ST `B_0x1`, and explain it only in the description. */
-function isLabelledByDescription({ name, value, description }: SvdProperties): boolean {
-  return description !== undefined && (name === undefined || value === `#${name}` || name === `B_${value}`);
+/**
+ * Some vendors name a value after itself and explain it only in the description: NXP `101` or `MODE_5`,
+ * ST `B_0x5`, and Nuvoton `5` for `#101`.
+ */
+function isLabelledByDescription(
+  { name, description }: SvdProperties,
+  valueText: string,
+  value: bigint | null,
+  fieldName = '',
+): boolean {
+  if (description === undefined || description === PLACEHOLDER_DESCRIPTION) return false;
+  if (name === undefined || name === `B_${valueText}`) return true;
+  if (name.startsWith(fieldName) && name === `${fieldName}_${value}`) return true;
+  if (valueText[0] !== '#') return false;
+  return valueText === `#${name.padStart(valueText.length - 1, '0')}` || name === `${value}`;
+}
+
+/** Nuvoton writes some binary values without their "#". Read as decimal, `0010` would label the value 10. */
+function isUnprefixedBinary({ children }: SvdElement, fieldWidth: number): boolean {
+  const valueTexts = children.map(({ properties }) => properties.value ?? '');
+  return (
+    valueTexts.some((text) => Number(text) >= 2 ** fieldWidth) &&
+    valueTexts.every((text) => /^[01]+$/.test(text))
+  );
 }
 
 /** Returns exact values, then patterns, then the default: the first choice for a value is the one kept. */
-function convertValueList(valueList: SvdElement, fieldWidth: number, report: ReportAdjustment): RawChoice[] {
+function convertValueList(
+  valueList: SvdElement,
+  fieldName: string | undefined,
+  fieldWidth: number,
+  report: ReportAdjustment,
+): RawChoice[] {
   const exactChoices: RawChoice[] = [];
   const patternChoices: RawChoice[] = [];
   let defaultLabel: string | null = null;
   let hasDescriptionLabels = false;
+  const isBinary = isUnprefixedBinary(valueList, fieldWidth);
+  if (isBinary)
+    report('Choice values are read as binary: they have only 0s and 1s, and don’t fit as decimal.');
 
   for (const { properties } of valueList.children) {
-    const usesDescription = isLabelledByDescription(properties);
+    const valueText = (isBinary ? '#' : '') + (properties.value ?? '');
+    const exactValue = parseSvdNumber(valueText);
+    const usesDescription = isLabelledByDescription(properties, valueText, exactValue, fieldName);
     const label = usesDescription ? getDescription(properties) : (properties.name ?? '');
-    const exactValue = parseSvdNumber(properties.value);
     hasDescriptionLabels ||= usesDescription;
     if (exactValue !== null) {
       exactChoices.push({ value: exactValue, label });
     } else if (properties.isDefault === 'true' || properties.isDefault === '1') {
       defaultLabel = label;
     } else {
-      listPatternValues(properties.value ?? '', label, report).forEach((value) =>
-        patternChoices.push({ value, label }),
-      );
+      listPatternValues(valueText, label, report).forEach((value) => patternChoices.push({ value, label }));
     }
   }
 
@@ -96,7 +123,9 @@ export function convertChoices(
 ): RawChoice[] {
   if (field.children.length === 0) return [];
   const secondaryUsage = access === 'WO' ? 'read' : 'write';
-  return partition(field.children, (valueList) => valueList.properties.usage !== secondaryUsage)
-    .flat()
-    .flatMap((valueList) => convertValueList(valueList, fieldWidth, report));
+  const isSecondary = ({ properties }: SvdElement): boolean => properties.usage === secondaryUsage;
+  return field.children
+    .filter((valueList) => !isSecondary(valueList))
+    .concat(field.children.filter(isSecondary))
+    .flatMap((valueList) => convertValueList(valueList, field.properties.name, fieldWidth, report));
 }

@@ -19,6 +19,13 @@ describe('bit ranges', () => {
     [{ bitOffset: 4, bitWidth: 3 }, 'F[6:4]', []],
     [{ lsb: 4, msb: '0x6' }, 'F[6:4]', []],
     [{ bitRange: '[6:4]' }, 'F[6:4]', []],
+    [{ bitRange: '6:4' }, 'F[6:4]', []],
+    [{ bitOffset: 4, bitRange: '[6:4]' }, 'F[6:4]', []],
+    [
+      { bitOffset: 4, bitWidth: 3, lsb: 4, msb: 7 },
+      'F[6:4]',
+      ['[6:4] is used, but the file also gives [7:4].'],
+    ],
     [{ lsb: 6, msb: 4 }, 'F[6:4]', ['[4:6] is read as [6:4].']],
     [{ bitOffset: 4 }, 'F[4:4]', ['No bitWidth is given, so it’s read as 1 bit.']],
     [{ bitOffset: 4, bitWidth: 0 }, '', ['Skipped: it has no valid bit range.']],
@@ -138,6 +145,13 @@ describe('access', () => {
     test(`on a register makes its field ${access}`, () => {
       expect(parseAccess(properties, {})).toMatchObject({ fields: [{ access }], messages: [] });
     });
+  });
+
+  test.each([
+    [{ modifiedWriteValues: 'oneToClear' }, 'read-only', 'RO'],
+    [{ readAction: 'clear' }, 'write-only', 'WO'],
+  ])('%j on a register leaves a %s field %s', (properties, access, expectedAccess) => {
+    expect(parseAccess(properties, { access }).fields[0].access).toBe(expectedAccess);
   });
 
   test('a read-only field that is described as reserved is RSVD', () => {

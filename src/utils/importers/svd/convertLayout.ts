@@ -1,4 +1,4 @@
-import { createBitRange, formatBitRange, getFieldWidth } from '../../bits/bitRange';
+import { getFieldWidth } from '../../bits/bitRange';
 import { getMaxValue } from '../../bits/fieldMath';
 import { formatHex } from '../../bits/formatValue';
 import { UserFacingError } from '../../errors/UserFacingError';
@@ -7,7 +7,7 @@ import { MAX_FIELD_COUNT, MAX_REGISTER_WIDTH } from '../../model/limits';
 import { runTaskSync } from '../../tasks/runTask';
 import type { RawAdjustment, RawField, RawLayout, ReportAdjustment } from '../rawRegister';
 import { quoteText } from '../shortenText';
-import { parseBitPosition } from './bitPosition';
+import { convertBitPosition } from './bitPosition';
 import { convertAccess } from './convertAccess';
 import { convertChoices } from './convertChoices';
 import { listInstances, substituteIndex } from './dimension';
@@ -33,17 +33,11 @@ function convertField(
   const adjustmentMessages = derivationMessage === null ? [] : [derivationMessage];
   const report: ReportAdjustment = (message) => adjustmentMessages.push(message);
 
-  const position = parseBitPosition(properties);
-  if (position === null) {
+  const bitRange = convertBitPosition(properties, report);
+  if (bitRange === null) {
     report('Skipped: it has no valid bit range.');
     adjustmentMessages.forEach((message) => adjustments.push({ fieldName: properties.name ?? '', message }));
     return [];
-  }
-  const bitRange = createBitRange(position.lsb, position.msb);
-  if (position.lsb > position.msb)
-    report(`${formatBitRange(position)} is read as ${formatBitRange(bitRange)}.`);
-  if (properties.bitOffset !== undefined && properties.bitWidth === undefined) {
-    report('No bitWidth is given, so it’s read as 1 bit.');
   }
 
   const description = getDescription(properties);

@@ -9,6 +9,7 @@ import {
 } from '../../../../test/support/svdFactories';
 import { indexSvdDevice } from './indexSvdDevice';
 import { parseSvdPeripheral } from './parseSvdPeripheral';
+import { CHUNK_LENGTH } from './xml/xmlDocument';
 
 const REGISTER_XML = buildRegisterXml({}, buildFieldXml({ name: 'EN', bitRange: '[0:0]' }));
 const DEVICE_XML = buildDeviceXml(
@@ -60,6 +61,13 @@ describe('peripheral list', () => {
       'P (alt)',
     ]);
   });
+
+  test('lists the new name of a peripheral as an adjustment', () => {
+    const xml = buildDeviceXml({}, buildPeripheralXml(), buildPeripheralXml({}, REGISTER_XML));
+    expect(parseDeviceXml(xml, 'P (alt)').messages).toEqual([
+      'The peripheral is named “P (alt)”: another has the same name.',
+    ]);
+  });
 });
 
 describe('well-formed XML', () => {
@@ -102,7 +110,14 @@ describe('well-formed XML', () => {
       'an interrupt before the name',
       DEVICE_XML.replaceAll('<peripheral>', '$&<interrupt><name>IRQ</name></interrupt>'),
     ],
-    ['HTML tag names', DEVICE_XML.replace('<field>', '$&<link>manual</link>')],
+    ['HTML tag names', DEVICE_XML.replace('<field>', '$&<link>manual</link><style>bold</style >')],
+    ['a namespace prefix', DEVICE_XML.replace(/<\/?/g, '$&svd:').replace('>', ' xmlns:svd="urn:svd">')],
+    ['names in another namespace', DEVICE_XML.replaceAll('</name>', '$&<v:name xmlns:v="urn:v">X</v:name>')],
+    [
+      'nested entities that hold markup',
+      `<!DOCTYPE device [<!ENTITY r '${REGISTER_XML}'><!ENTITY all "&r;">]><!-- &none; -->` +
+        DEVICE_XML.replace(REGISTER_XML, '&all;'),
+    ],
     ['the size after the peripherals', DEVICE_XML.replace(/(<size>32<\/size>)([^]*<\/peripherals>)/, '$2$1')],
     [
       'peripherals in vendor extensions',
@@ -113,10 +128,22 @@ describe('well-formed XML', () => {
     ],
   ])('is read with %s', (_, xml) => expectUnchangedResult(xml));
 
-  test('a description is unwrapped and decoded', () => {
-    const description = 'Set if a &lt; b\n      and <![CDATA[c &amp; d]]> hold.\\n 5 µs';
+  test.each(['<!--', '<?', '</registers>'])('is read wherever a chunk of the text ends in %s', (markup) => {
+    const xml = DEVICE_XML.replace('<fields>', `<!--${INERT_XML}--><?tool ${INERT_XML}?>$&`);
+    for (let index = 0; index < markup.length; index++) {
+      expectUnchangedResult(' '.repeat(CHUNK_LENGTH - xml.lastIndexOf(markup) - index) + xml);
+    }
+  });
+
+  test.each([
+    ['a &lt; 5 µs', 'a < 5 µs'],
+    ['a <![CDATA[&amp;]]> b', 'a &amp; b'],
+    ['a\n      b', 'a b'],
+    ['a\rb', 'a b'],
+    ['a\\n b', 'a b'],
+  ])('the description %j is read as %j', (description, expectedDescription) => {
     expect(parseRegistersXml(buildRegisterXml({ description })).registers[0].description).toBe(
-      'Set if a < b and c &amp; d hold. 5 µs',
+      expectedDescription,
     );
   });
 });
@@ -141,8 +168,16 @@ describe('invalid input', () => {
     [buildDeviceXml(), 'This SVD file has no peripherals.'],
     [DEVICE_XML.replace('</registers>', ''), 'The XML element at line 4 has a missing or mismatched tag.'],
     [
-      `<!DOCTYPE device [<!ENTITY port "P">]>${DEVICE_XML.replace('>P<', '>&port;<')}`,
-      'This file uses the custom XML entity “&port;”. Expand its entities, then import it again.',
+      `<!DOCTYPE device [<!ENTITY port SYSTEM "port.xml">]>${DEVICE_XML.replace('>P<', '>&port;<')}`,
+      'The XML entity “&port;” isn’t defined in this file. Replace it with its text, then import the file again.',
+    ],
+    [
+      `<!DOCTYPE device [<!ENTITY port "&port;&port;">]>${DEVICE_XML.replace('>P<', '>&port;<')}`,
+      'The XML entity “&port;” expands to too much text. Replace it with its text, then import the file again.',
+    ],
+    [
+      DEVICE_XML.replace('>R<', '>Sets the <style> bit<'),
+      'The XML element at line 5 has a missing or mismatched tag.',
     ],
   ])('input %# is refused with its cause', (xml, expectedMessage) => {
     expect(getFailureMessage(xml)).toBe(expectedMessage);

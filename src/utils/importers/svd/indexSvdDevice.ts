@@ -3,9 +3,11 @@ import { MAX_SVD_SIZE_BYTES } from '../../model/limits';
 import { runTaskSync, type Task } from '../../tasks/runTask';
 import { formatByteSize } from '../../text/byteSize';
 import { createUniqueName } from '../../text/names';
-import { listInstances, MAX_ARRAY_LENGTH, substituteIndex } from './dimension';
+import { quoteText } from '../shortenText';
+import { listInstances, substituteIndex } from './dimension';
+import { inheritProperties } from './inheritElement';
 import { loadDevice } from './loadElements';
-import { inheritProperties, MAX_DERIVATION_DEPTH } from './resolveElement';
+import { MAX_DERIVATION_DEPTH } from './resolveElement';
 import { getDescription, type SvdElement, type SvdProperties } from './svdElement';
 import { parseSvdNumber } from './svdNumber';
 
@@ -45,6 +47,34 @@ function getListedProperties(
   return properties;
 }
 
+/** Lists the members of a peripheral array, or the peripheral itself, and adds their names to `usedNames`. */
+function expandPeripheral(
+  element: SvdElement,
+  properties: SvdProperties,
+  usedNames: Set<string>,
+): SvdPeripheral[] {
+  const baseAddress = parseSvdNumber(properties.baseAddress);
+  const adjustmentMessages: string[] = [];
+  const instances = listInstances(properties, MAX_EXPANDED_PERIPHERAL_COUNT - usedNames.size, (message) =>
+    adjustmentMessages.push(message),
+  );
+  return instances.map((instance) => {
+    const name = createUniqueName(instance.name || 'PERIPHERAL', usedNames, 'alt');
+    usedNames.add(name);
+    const renameCause = instance.name ? 'another has the same name' : 'it has no name';
+    return {
+      name,
+      description: substituteIndex(getDescription(properties), instance.indexText),
+      baseAddress: baseAddress === null ? null : baseAddress + instance.offset,
+      element,
+      adjustmentMessages:
+        name === instance.name
+          ? adjustmentMessages
+          : [...adjustmentMessages, `The peripheral is named ${quoteText(name)}: ${renameCause}.`],
+    };
+  });
+}
+
 export function* createSvdIndexTask(text: string): Task<SvdDeviceIndex> {
   assertSvdSize(text.length);
   const device = yield* loadDevice(text);
@@ -56,23 +86,7 @@ export function* createSvdIndexTask(text: string): Task<SvdDeviceIndex> {
   const usedNames = new Set<string>();
   const peripherals: SvdPeripheral[] = [];
   for (const element of device.children) {
-    const properties = getListedProperties(element, elementsByName);
-    const baseAddress = parseSvdNumber(properties.baseAddress);
-    const adjustmentMessages: string[] = [];
-    const maxLength = Math.min(MAX_ARRAY_LENGTH, MAX_EXPANDED_PERIPHERAL_COUNT - peripherals.length);
-    for (const instance of listInstances(properties, maxLength, (message) =>
-      adjustmentMessages.push(message),
-    )) {
-      const name = createUniqueName(instance.name || 'PERIPHERAL', usedNames, 'alt');
-      usedNames.add(name);
-      peripherals.push({
-        name,
-        description: substituteIndex(getDescription(properties), instance.indexText),
-        baseAddress: baseAddress === null ? null : baseAddress + instance.offset,
-        element,
-        adjustmentMessages,
-      });
-    }
+    peripherals.push(...expandPeripheral(element, getListedProperties(element, elementsByName), usedNames));
     yield 1;
   }
   return { device, peripherals };

@@ -30,6 +30,16 @@ describe('a derived peripheral', () => {
     expect(parseWithBase({ derivedFrom: 'BASE' }).addresses).toEqual({ P_R0: '0x1000' });
   });
 
+  test.each([`derivedFrom = 'BASE'`, 'note="a/b"\nderivedFrom="&#66;ASE" '])(
+    'is read from %j',
+    (attributes) => {
+      const peripheralXml = buildPeripheralXml().replace('>', ` ${attributes}>`);
+      expect(parseDeviceXml(buildDeviceXml({}, peripheralXml, BASE_XML)).addresses).toEqual({
+        P_R0: '0x1000',
+      });
+    },
+  );
+
   test('adds its own registers', () => {
     const { layouts } = parseWithBase({ derivedFrom: 'BASE' }, buildRegisterXml({ name: 'R1' }, ENABLE_XML));
     expect(layouts).toEqual({ P_R0: 'MODE[6:4]', P_R1: 'EN[0:0]' });
@@ -91,10 +101,26 @@ describe('a derived register', () => {
     expect(layouts).toEqual({ 'P_CH[0]': 'EN[0:0]', 'P_CH[1]': 'EN[0:0]', P_R: 'EN[0:0]' });
   });
 
-  test('replaces the inherited fields with its own', () => {
+  test('adds its own fields to the inherited ones', () => {
     expect(parseRegistersXml(R0_XML, buildRegisterXml({ derivedFrom: 'R0' }, ENABLE_XML))).toMatchObject({
-      layouts: { P_R: 'EN[0:0]' },
-      messages: ['Its own fields replace those of “R0”.'],
+      layouts: { P_R: 'MODE[6:4] EN[0:0]' },
+      messages: ['Inherits 1 field from “R0”, beside its own.'],
+    });
+  });
+
+  test('overrides a field by name', () => {
+    const fieldXml = buildFieldXml({ name: 'MODE', bitRange: '[7:4]' });
+    expect(parseRegistersXml(R0_XML, buildRegisterXml({ derivedFrom: 'R0' }, fieldXml))).toMatchObject({
+      layouts: { P_R: 'MODE[7:4]' },
+      messages: [],
+    });
+  });
+
+  test('replaces the inherited fields if its own overlap them', () => {
+    const fieldXml = buildFieldXml({ bitRange: '[4:0]' });
+    expect(parseRegistersXml(R0_XML, buildRegisterXml({ derivedFrom: 'R0' }, fieldXml))).toMatchObject({
+      layouts: { P_R: 'F[4:0]' },
+      messages: ['Its own fields replace those of “R0”, which they overlap.'],
     });
   });
 });
@@ -104,13 +130,25 @@ describe('a derived field', () => {
     [{}, 'F[6:4]'],
     [{ bitOffset: 8 }, 'F[10:8]'],
     [{ bitWidth: 1 }, 'F[4:4]'],
+    [{ msb: 7 }, 'F[7:4]'],
     [{ bitRange: '[1:0]' }, 'F[1:0]'],
+    [{ bitRange: '[1:0]', bitWidth: 2 }, 'F[1:0]'],
   ])('with %j is at %s', (properties, expectedLayout) => {
     const fieldXml = buildFieldXml({ derivedFrom: 'BASE.R0.MODE', ...properties });
     expect(parseWithBase({}, buildRegisterXml({}, fieldXml))).toMatchObject({
       layouts: { P_R: expectedLayout },
       fields: [{ access: 'RO', choices: [{ value: '0x1', label: 'FAST' }] }],
     });
+  });
+
+  test.each([
+    [undefined, ['STOP']],
+    ['write', ['FAST', 'STOP']],
+  ])('with its own values of usage %s has the choices %j', (usage, expectedLabels) => {
+    const valueListXml = buildValueListXml({ usage }, buildValueXml({ name: 'STOP', value: 0 }));
+    const fieldXml = buildFieldXml({ derivedFrom: 'BASE.R0.MODE' }, valueListXml);
+    const { fields } = parseWithBase({}, buildRegisterXml({}, fieldXml));
+    expect(fields[0].choices.map(({ label }) => label)).toEqual(expectedLabels);
   });
 
   test('overrides an inherited bitOffset with lsb and msb', () => {

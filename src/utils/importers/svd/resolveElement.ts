@@ -2,10 +2,10 @@ import noop from 'lodash/noop';
 
 import type { Task } from '../../tasks/runTask';
 import { quoteText } from '../shortenText';
-import { getBitPositionOverrides } from './bitPosition';
-import { INDEX_PLACEHOLDER, listInstances, MAX_ARRAY_LENGTH } from './dimension';
+import { listInstances, MAX_ARRAY_LENGTH } from './dimension';
+import { inheritElement } from './inheritElement';
 import { loadChildren } from './loadElements';
-import type { SvdElement, SvdProperties } from './svdElement';
+import type { SvdElement } from './svdElement';
 
 /** Bounds the recursion through bases that are themselves derived. */
 export const MAX_DERIVATION_DEPTH = 64;
@@ -78,26 +78,6 @@ function* findBase(
   return undefined;
 }
 
-export function inheritProperties(own: SvdProperties, base: SvdProperties): SvdProperties {
-  const isArray = (own.name ?? base.name)?.includes(INDEX_PLACEHOLDER);
-  return { ...base, ...getBitPositionOverrides(own, base), dim: isArray ? base.dim : undefined, ...own };
-}
-
-/** Own registers and clusters override inherited ones by name. Own fields or values replace the whole list. */
-function inheritChildren(element: SvdElement, base: SvdElement): void {
-  if (element.children.length === 0) {
-    element.children = base.children;
-    return;
-  }
-  const ownNames = new Set(element.children.map((child) => child.properties.name));
-  const otherChildren = base.children.filter((child) => !ownNames.has(child.properties.name));
-  if (element.tagName === 'peripheral' || element.tagName === 'cluster') {
-    element.children = otherChildren.concat(element.children);
-  } else if (element.tagName === 'register' && otherChildren.length > 0) {
-    element.derivationMessage = `Its own fields replace those of ${quoteText(base.properties.name ?? '')}.`;
-  }
-}
-
 /** Loads the children of `element` and merges in the base that its `derivedFrom` names. */
 export function* resolveElement(element: SvdElement, chain: DerivationChain = []): Task<void> {
   if (element.deferredTags.length > 0) yield* loadChildren(element);
@@ -118,7 +98,5 @@ export function* resolveElement(element: SvdElement, chain: DerivationChain = []
     element.derivationMessage = `Nothing is inherited from ${quoteText(reference)}: ${cause}.`;
     return;
   }
-  element.derivationMessage = base.derivationMessage;
-  element.properties = inheritProperties(element.properties, base.properties);
-  inheritChildren(element, base);
+  inheritElement(element, base);
 }

@@ -1,11 +1,23 @@
 import sortedLastIndex from 'lodash/sortedLastIndex';
 
-import { createSyntaxError, createTruncationError, type XmlDocument } from './xmlDocument';
+import { findText, getLocalName, type XmlDocument } from './xmlDocument';
+import { createSyntaxError, createTruncationError } from './xmlErrors';
 
 /** `start` and `end` are the offsets of the tag itself. An empty element, `<fields/>`, has no end tag. */
-export type StartTag = { name: string; start: number; end: number; isEmpty: boolean };
+export type StartTag = {
+  name: string;
+  localName: string;
+  attributeText: string;
+  start: number;
+  end: number;
+  isEmpty: boolean;
+};
 
-const TAG_PATTERN = /<(\/?)([^\s<>/]+)(?=[\s/>])[^"'<>]*(?:(?:"[^"]*"|'[^']*')[^"'<>]*)*>/y;
+const TAG_PATTERN = /<([^\s<>/]+)(?=[\s/>])([^"'<>/]*(?:(?:"[^"]*"|'[^']*')[^"'<>/]*)*)\/?>/y;
+const PLAIN_ELEMENT_PATTERN = /[^<]*<(\w+)>([^<&]*)<\/\1>/y;
+const ROOT_END_TAG_PATTERN = /<\/(?:[^\s<>]+:)?device\s*>/;
+/** Leaves room for comments after the root element. */
+const ROOT_END_SEARCH_LENGTH = 20_000;
 const NAME_TERMINATORS = '> \t\r\n/';
 
 /** Moves forward through elements without parsing them. Skipping one costs a native string search. */
@@ -24,20 +36,33 @@ export class XmlCursor {
   /** Moves to the next `searchText` that is outside every opaque range. Returns whether there is one. */
   seekMarkup(searchText: string): boolean {
     const { text, opaqueStarts, opaqueEnds } = this.document;
-    let offset = text.indexOf(searchText, this.offset);
+    let offset = findText(this.document, searchText, this.offset);
     while (offset >= (opaqueStarts[this.opaqueIndex] ?? text.length)) {
       const opaqueEnd = opaqueEnds[this.opaqueIndex++] ?? text.length;
-      if (offset < opaqueEnd) offset = text.indexOf(searchText, opaqueEnd);
+      if (offset < opaqueEnd) offset = findText(this.document, searchText, opaqueEnd);
     }
     this.offset = offset === -1 ? text.length : offset;
     return offset !== -1;
+  }
+
+  /** Moves past consecutive elements that hold only plain text, as most do, and passes each to `visitElement`. */
+  readPlainElements(visitElement: (name: string, content: string) => void): void {
+    for (;;) {
+      PLAIN_ELEMENT_PATTERN.lastIndex = this.offset;
+      const match = PLAIN_ELEMENT_PATTERN.exec(this.document.text);
+      if (!match) return;
+      this.offset = PLAIN_ELEMENT_PATTERN.lastIndex;
+      visitElement(match[1] ?? '', match[2] ?? '');
+    }
   }
 
   /** Moves past the next start tag, or past the end tag of `parent`, in which case it returns `null`. */
   readChildTag(parent: StartTag | null): StartTag | null {
     if (parent?.isEmpty) return null;
     if (!this.seekMarkup('<')) throw this.createError(parent?.start ?? 0);
-    return this.readTag(this.offset, parent);
+    if (!parent || this.document.text[this.offset + 1] !== '/') return this.readStartTag(this.offset, parent);
+    this.skipEndTag(this.offset, parent);
+    return null;
   }
 
   /** Moves past the end of the element whose start tag, `tag`, was just read. */
@@ -51,9 +76,9 @@ export class XmlCursor {
       if (!NAME_TERMINATORS.includes(text.charAt(this.offset))) continue;
 
       if (text[nameOffset - 1] === '<') {
-        if (!this.readTag(nameOffset - 1, tag)?.isEmpty) depth++;
+        if (!this.readStartTag(nameOffset - 1, tag).isEmpty) depth++;
       } else if (text[nameOffset - 1] === '/' && text[nameOffset - 2] === '<') {
-        this.offset = text.indexOf('>', this.offset) + 1 || text.length;
+        this.skipEndTag(nameOffset - 2, tag);
         depth--;
       }
     }
@@ -65,21 +90,33 @@ export class XmlCursor {
     return this.document.text.slice(tag.start, this.offset);
   }
 
-  private readTag(start: number, parent: StartTag | null): StartTag | null {
+  private readStartTag(start: number, parent: StartTag | null): StartTag {
     const { text } = this.document;
     TAG_PATTERN.lastIndex = start;
     const match = TAG_PATTERN.exec(text);
-    const name = match?.[2];
-    const isEndTag = match?.[1] === '/';
-    if (name === undefined || (isEndTag && name !== parent?.name))
-      throw this.createError(parent?.start ?? start);
+    if (!match?.[1]) throw this.createError(parent?.start ?? start);
 
     this.offset = TAG_PATTERN.lastIndex;
-    return isEndTag ? null : { name, start, end: this.offset, isEmpty: text[this.offset - 2] === '/' };
+    return {
+      name: match[1],
+      localName: getLocalName(this.document, match[1]),
+      attributeText: match[2] ?? '',
+      start,
+      end: this.offset,
+      isEmpty: text[this.offset - 2] === '/',
+    };
+  }
+
+  private skipEndTag(start: number, tag: StartTag): void {
+    const { text } = this.document;
+    const end = text.indexOf('>', start);
+    if (end === -1 || text.slice(start + 2, end).trimEnd() !== tag.name) throw this.createError(tag.start);
+    this.offset = end + 1;
   }
 
   private createError(elementOffset: number): Error {
-    const isTruncated = !/<\/device\s*>/.test(this.document.text);
-    return isTruncated ? createTruncationError() : createSyntaxError(this.document, elementOffset);
+    const { text } = this.document;
+    const isComplete = ROOT_END_TAG_PATTERN.test(text.slice(-ROOT_END_SEARCH_LENGTH));
+    return isComplete ? createSyntaxError(text, elementOffset) : createTruncationError();
   }
 }
