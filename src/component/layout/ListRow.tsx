@@ -8,7 +8,10 @@ import { SPACING } from '../theme/tokens';
 import { Touchable, type TouchableProps } from '../Touchable';
 import { CARD_PADDING } from './Card';
 
-export type ListRowProps = Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-expanded'> & {
+export type ListRowProps = Pick<
+  TouchableProps,
+  'role' | 'aria-checked' | 'aria-expanded' | 'accessibilityHint'
+> & {
   title: string;
   /** A short value at the end of the title's line, such as an address. */
   titleDetail?: string | null;

@@ -1,8 +1,8 @@
 import groupBy from 'lodash/groupBy';
 
 import { formatHex } from '../bits/formatValue';
+import { runTaskSync, type Task } from '../tasks/runTask';
 import { visitItems } from '../tasks/taskSteps';
-import type { Task } from '../tasks/runTask';
 import { formatCount } from '../text/formatCount';
 import type { ImportResult } from './importResult';
 import type { RegisterEntry, RegisterListing } from './registerListing';
@@ -19,7 +19,12 @@ export type CatalogGroup = {
 };
 
 /** The registers of one source, in the same shape for every format. `summary` reads "42 peripherals". */
-export type RegisterCatalog = { summary: string; groups: CatalogGroup[] };
+export type RegisterCatalog = {
+  summary: string;
+  groups: CatalogGroup[];
+  /** Present if the source is a header or table with exactly one register. */
+  soleRegisterListing?: RegisterListing;
+};
 
 function memoizeListing(listRegisters: () => Task<RegisterListing>): () => Task<RegisterListing> {
   let cachedListing: RegisterListing | undefined;
@@ -62,5 +67,6 @@ export function createParsedCatalog(formatName: string, result: ImportResult): R
   return {
     summary: formatCount(result.registers.length, 'register'),
     groups: [{ name: formatName, description: '', address: null, listRegisters }],
+    soleRegisterListing: result.registers.length === 1 ? runTaskSync(listRegisters()) : undefined,
   };
 }

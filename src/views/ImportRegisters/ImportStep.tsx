@@ -9,7 +9,8 @@ import { runTask, type TaskOptions } from '../../utils/tasks/runTask';
 import { ImportJobView } from '../ImportJob/ImportJobView';
 import { useAppNavigation } from '../navigation/routes';
 import { useTaskState } from '../shared/useTaskState';
-import { FLOW_TITLE, ProgressStep, StepScreen } from './StepScreen';
+import { ProgressStep } from './ProgressStep';
+import { FLOW_TITLE, StepScreen } from './StepScreen';
 
 type ImportStepProps = { sourceName: string; registers: readonly Register[]; onBack: () => void };
 

@@ -15,11 +15,17 @@ import type { ParsedSource, SourceOptions } from '../../utils/importers/parseReg
 import { MAX_NAME_LENGTH } from '../../utils/model/limits';
 import { parseName } from '../../utils/text/names';
 import { StepScreen } from './StepScreen';
+import { useDiscardGuard } from './useDiscardGuard';
+
+const DISCARD_PROMPT = {
+  title: 'Discard the name?',
+  message: 'The table hasn’t been imported.',
+  cancelLabel: 'Keep editing',
+};
 
 type QuestionsStepProps = Omit<ParsedSource, 'catalog'> & {
   sourceName: string;
-  /** The answers from earlier rounds. */
-  options: SourceOptions;
+  initialOptions: SourceOptions;
   onSubmit: (options: SourceOptions) => void;
   onBack: () => void;
 };
@@ -29,27 +35,28 @@ export function QuestionsStep({
   sourceName,
   questions,
   isNameNeeded,
-  options,
+  initialOptions: { defaultRegisterName: initialName = '', answers: initialAnswers = {} },
   onSubmit,
   onBack,
 }: QuestionsStepProps): ReactNode {
-  const [nameText, setNameText] = useState('');
-  const [answers, setAnswers] = useState(options.answers ?? {});
+  const [nameText, setNameText] = useState(initialName);
+  const [answers, setAnswers] = useState(initialAnswers);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const name = parseName(nameText);
   const unansweredQuestion = questions.find(({ id }) => answers[id] === undefined);
+  const leaveQuestions = useDiscardGuard(nameText !== initialName, DISCARD_PROMPT, onBack);
 
   function handleContinue(): void {
     setIsSubmitted(true);
-    if (unansweredQuestion) return;
-    if (name.status === 'valid') onSubmit({ answers, defaultRegisterName: name.value });
-    else if (!isNameNeeded) onSubmit({ ...options, answers });
+    const defaultRegisterName = name.status === 'valid' ? name.value : undefined;
+    if (!unansweredQuestion && (defaultRegisterName || !isNameNeeded))
+      onSubmit({ answers, defaultRegisterName });
   }
 
   return (
     <StepScreen
       subtitle={sourceName}
-      onBack={onBack}
+      onBack={leaveQuestions}
       footer={
         <BottomBar variant="panel">
           {/* The question itself can be scrolled out of view. */}
@@ -71,6 +78,7 @@ export function QuestionsStep({
             maxLength={MAX_NAME_LENGTH}
             error={isSubmitted && name.status === 'invalid' ? name.message : null}
             autoFocus={questions.length === 0}
+            onSubmitEditing={unansweredQuestion ? undefined : handleContinue}
             hasCounter
             isCode
           />

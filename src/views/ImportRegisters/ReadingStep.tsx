@@ -8,24 +8,29 @@ import type { SourceOptions } from '../../utils/importers/parseRegisterSource';
 import type { TaskOptions } from '../../utils/tasks/runTask';
 import { READ_FAILURE_MESSAGE } from '../shared/usePickFile';
 import { useTaskState } from '../shared/useTaskState';
-import { BrowseStep } from './BrowseStep';
+import { ProgressStep } from './ProgressStep';
 import { QuestionsStep } from './QuestionsStep';
+import { SelectionStep } from './SelectionStep';
 import { SourceButtons, type SourceButtonsProps } from './SourceButtons';
-import { ProgressStep, StepScreen } from './StepScreen';
+import { StepScreen } from './StepScreen';
 
-type ReadingStepProps = SourceButtonsProps & {
+/** `submittedOptions` holds the answers already given to the questions that this request raises. */
+export type ReadingRequest = {
   source: RegisterSource;
   options: SourceOptions;
-  onChangeOptions: (options: SourceOptions) => void;
-  onBack: () => void;
+  submittedOptions?: SourceOptions;
 };
+
+type ReadingStepProps = ReadingRequest &
+  SourceButtonsProps & { onSubmitOptions: (options: SourceOptions) => void; onBack: () => void };
 
 /** Parses `source` with `options`, then shows the step that the result calls for. */
 export function ReadingStep({
   source,
   options,
+  submittedOptions,
   onSelectSource,
-  onChangeOptions,
+  onSubmitOptions,
   onBack,
 }: ReadingStepProps): ReactNode {
   const dispatch = useAppDispatch();
@@ -59,14 +64,14 @@ export function ReadingStep({
 
   const { catalog, questions, isNameNeeded } = reading.result;
   if (questions.length === 0 && !isNameNeeded)
-    return <BrowseStep sourceName={source.name} catalog={catalog} onBack={onBack} />;
+    return <SelectionStep sourceName={source.name} catalog={catalog} onBack={onBack} />;
   return (
     <QuestionsStep
       sourceName={source.name}
       questions={questions}
       isNameNeeded={isNameNeeded}
-      options={options}
-      onSubmit={onChangeOptions}
+      initialOptions={submittedOptions ?? options}
+      onSubmit={onSubmitOptions}
       onBack={onBack}
     />
   );

@@ -1,13 +1,14 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 
 import type { NormalizedRegister } from '../../utils/importers/normalizeRegister';
 import { previewEntry, type RegisterEntry } from '../../utils/importers/registerListing';
-import { runTask, type Task } from '../../utils/tasks/runTask';
+import { runTask, runTaskSync, type Task } from '../../utils/tasks/runTask';
 
 type RegistersByEntry = ReadonlyMap<RegisterEntry, NormalizedRegister>;
 
 export type RegisterSelection = {
-  registersByEntry: RegistersByEntry;
+  registers: readonly NormalizedRegister[];
+  isSelected: (entry: RegisterEntry) => boolean;
   /** The progress of a `selectEntries` call that outlasts one time slice, otherwise `null`. */
   progress: number | null;
   selectEntries: (entries: readonly RegisterEntry[]) => void;
@@ -25,8 +26,8 @@ function* resolveEntries(entries: readonly RegisterEntry[]): Task<RegistersByEnt
 }
 
 /** An entry is resolved as it is selected, so the adjustments of the selection are always known. */
-export function useRegisterSelection(): RegisterSelection {
-  const [registersByEntry, setRegistersByEntry] = useState<RegistersByEntry>(new Map());
+export function useRegisterSelection(initialEntries: readonly RegisterEntry[]): RegisterSelection {
+  const [registersByEntry, setRegistersByEntry] = useState(() => runTaskSync(resolveEntries(initialEntries)));
   const [progress, setProgress] = useState<number | null>(null);
   const abortControllerRef = useRef<AbortController | null>(null);
 
@@ -51,5 +52,7 @@ export function useRegisterSelection(): RegisterSelection {
     setRegistersByEntry((current) => new Map([...current].filter(([entry]) => !removedEntries.has(entry))));
   }, []);
 
-  return { registersByEntry, progress, selectEntries, deselectEntries, cancelSelecting };
+  const registers = useMemo(() => [...registersByEntry.values()], [registersByEntry]);
+  const isSelected = (entry: RegisterEntry): boolean => registersByEntry.has(entry);
+  return { registers, isSelected, progress, selectEntries, deselectEntries, cancelSelecting };
 }

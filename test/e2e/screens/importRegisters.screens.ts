@@ -1,5 +1,6 @@
 import { EXAMPLE_SVD_FILE } from '../../support/exampleSvdFile';
 import { expect, test } from '../support/fixtures';
+import { suspendNextTask } from '../support/suspendNextTask';
 
 const HEADER_TEXT = `#define SPI_CR_EN_Pos 0 /* Enables the port. */
 #define SPI_CR_EN_Msk 0x1
@@ -65,8 +66,6 @@ test('import registers: pasted text', { tag: '@main' }, async ({ app, page, capt
   await app.tap('Back');
   await app.setClipboardText(HEADER_TEXT);
   await app.tap('Paste');
-  await captureScreen('registers-header');
-  await app.tap('Review');
   await captureScreen('registers-header-review');
   await app.tap('Import 1 register');
   await expect(page.getByRole('button', { name: 'Open project' })).toBeVisible();
@@ -82,10 +81,36 @@ test('import registers: long names', { tag: '@main' }, async ({ app, captureScre
   await captureScreen('registers-long-names');
 });
 
-test('import registers: reading', async ({ app, page, captureScreen }) => {
+test('import registers: progress', { tag: '@main' }, async ({ app, page, captureScreen }) => {
+  async function captureProgress(name) {
+    await expect(page.getByRole('progressbar', { name })).toBeVisible();
+    await captureScreen(`registers-${name.toLowerCase()}`);
+  }
+
   await openImport(app);
   await app.setFaults({ readDelayMs: 60_000 });
   await chooseFile(app);
-  await expect(page.getByRole('progressbar', { name: 'Reading' })).toBeVisible();
-  await captureScreen('registers-reading');
+  await captureProgress('Reading');
+  await app.tap('Cancel');
+  await app.setFaults({ readDelayMs: 0 });
+  await chooseFile(app);
+
+  await expect(page.getByRole('searchbox')).toBeVisible();
+  await suspendNextTask(page, 18);
+  await page.getByRole('searchbox').fill('uart');
+  await captureProgress('Searching');
+  await app.tap('Clear search');
+
+  await app.tap('DMA1');
+  await expect(page.getByRole('checkbox', { name: 'DMA1_CTRL' })).toBeVisible();
+  await suspendNextTask(page, 2);
+  await app.tap('Select all in DMA1');
+  await captureProgress('Selecting');
+
+  // The suspended task never ends, so a second one completes the selection.
+  await app.tap('Select all in DMA1');
+  await expect(page.getByRole('progressbar')).toBeHidden();
+  await suspendNextTask(page, 2);
+  await app.tap('Import 5 registers');
+  await captureProgress('Preparing');
 });

@@ -1,15 +1,15 @@
 import { useCallback, useState, type ReactNode } from 'react';
 
-import { EmptyState } from '../../component/EmptyState';
-import { FixedContent } from '../../component/layout/FixedContent';
-import { Notice } from '../../component/Notice';
-import type { CatalogGroup } from '../../utils/importers/registerCatalog';
-import { searchCatalog, type SearchResult } from '../../utils/importers/searchCatalog';
-import { runTask, type TaskOptions } from '../../utils/tasks/runTask';
-import { formatCount } from '../../utils/text/formatCount';
-import { useTaskState } from '../shared/useTaskState';
+import { EmptyState } from '../../../component/EmptyState';
+import { FixedContent } from '../../../component/layout/FixedContent';
+import { Notice } from '../../../component/Notice';
+import type { CatalogGroup } from '../../../utils/importers/registerCatalog';
+import { searchCatalog, type SearchResult } from '../../../utils/importers/searchCatalog';
+import { runTask, type TaskOptions } from '../../../utils/tasks/runTask';
+import { formatCount } from '../../../utils/text/formatCount';
+import { useTaskState } from '../../shared/useTaskState';
 import { CatalogList, type SharedListProps } from './CatalogList';
-import { ProgressCard } from './StepScreen';
+import { ProgressCard } from '../ProgressStep';
 
 type SearchResultsProps = SharedListProps & { groups: CatalogGroup[]; query: string };
 
@@ -34,19 +34,20 @@ export function SearchResults({ groups, query, ...listProps }: SearchResultsProp
   if (!result)
     return search.status === 'running' && <ProgressCard label="Searching" progress={search.progress} />;
 
-  const unreadableCount = result.unreadableGroups.length;
+  const [firstUnreadableGroup] = result.unreadableGroups;
   return (
     <>
-      {unreadableCount > 0 && (
+      {firstUnreadableGroup && (
         <FixedContent>
           <Notice
             tone="warning"
-            title={`${formatCount(unreadableCount, 'peripheral')} couldn’t be searched`}
+            title={`${formatCount(result.unreadableGroups.length, 'peripheral')} couldn’t be searched`}
+            message={`Open ${firstUnreadableGroup.name} to see why.`}
           />
         </FixedContent>
       )}
       {result.groups.length > 0 || result.sections.length > 0 ? (
-        <CatalogList groups={result.groups} sections={result.sections} contentKey={result} {...listProps} />
+        <CatalogList groups={result.groups} sections={result.sections} {...listProps} />
       ) : (
         <EmptyState
           icon="magnify"

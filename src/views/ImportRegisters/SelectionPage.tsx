@@ -1,15 +1,22 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 
 import { Button } from '../../component/Button';
 import { LabeledProgress } from '../../component/LabeledProgress';
 import { BottomBar } from '../../component/layout/BottomBar';
 import { formatCount } from '../../utils/text/formatCount';
+import { StepScreen } from './StepScreen';
 import type { RegisterSelection } from './useRegisterSelection';
 
 type SelectionBarProps = { selection: RegisterSelection; onReview?: () => void; onImport: () => void };
 
-export function SelectionBar({ selection, onReview, onImport }: SelectionBarProps): ReactNode {
-  const registerCount = selection.registersByEntry.size;
+export type SelectionPageProps = SelectionBarProps & {
+  title?: string;
+  subtitle: string;
+  onBack?: () => void;
+};
+
+function SelectionBar({ selection, onReview, onImport }: SelectionBarProps): ReactNode {
+  const registerCount = selection.registers.length;
   if (selection.progress !== null) {
     return (
       <BottomBar>
@@ -32,5 +39,20 @@ export function SelectionBar({ selection, onReview, onImport }: SelectionBarProp
         onPress={onImport}
       />
     </BottomBar>
+  );
+}
+
+/** A page whose footer imports the selection. */
+export function SelectionPage({
+  selection,
+  onReview,
+  onImport,
+  ...screenProps
+}: PropsWithChildren<SelectionPageProps>): ReactNode {
+  return (
+    <StepScreen
+      footer={<SelectionBar selection={selection} onReview={onReview} onImport={onImport} />}
+      {...screenProps}
+    />
   );
 }

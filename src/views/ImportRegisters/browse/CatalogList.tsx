@@ -1,14 +1,15 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import countBy from 'lodash/countBy';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 
-import { List } from '../../component/layout/List';
-import type { CatalogGroup } from '../../utils/importers/registerCatalog';
-import type { RegisterEntry } from '../../utils/importers/registerListing';
-import type { CatalogSection } from '../../utils/importers/searchCatalog';
-import { GroupRow, SectionHeading } from './GroupRows';
+import { List } from '../../../component/layout/List';
+import type { CatalogGroup } from '../../../utils/importers/registerCatalog';
+import type { RegisterEntry } from '../../../utils/importers/registerListing';
+import type { CatalogSection } from '../../../utils/importers/searchCatalog';
+import type { RegisterSelection } from '../useRegisterSelection';
+import { GroupRow } from './GroupRow';
 import { RegisterRow } from './RegisterRow';
-import type { RegisterSelection } from './useRegisterSelection';
+import { SectionHeading } from './SectionHeading';
 
 export type SharedListProps = {
   selection: RegisterSelection;
@@ -17,10 +18,8 @@ export type SharedListProps = {
 };
 
 type CatalogListProps = SharedListProps & {
-  groups: readonly CatalogGroup[];
-  sections: readonly CatalogSection[];
-  /** The list returns to the top when this changes. */
-  contentKey?: unknown;
+  groups?: readonly CatalogGroup[];
+  sections?: readonly CatalogSection[];
 };
 
 type Row = { key: string } & (
@@ -42,25 +41,27 @@ function createSectionRows(section: CatalogSection): Row[] {
   ];
 }
 
-/** Lists `groups` as rows that open, then the registers of each section as checkboxes. */
+function createRows(groups: readonly CatalogGroup[] = [], sections: readonly CatalogSection[] = []): Row[] {
+  return groups
+    .map((group): Row => ({ kind: 'group', key: group.name, group }))
+    .concat(sections.flatMap(createSectionRows));
+}
+
+/** Lists `groups`, then the registers of `sections`. A new array for either returns the list to the top. */
 export function CatalogList({
   groups,
   sections,
-  contentKey,
   selection,
   footer,
   onOpenGroup,
 }: CatalogListProps): ReactNode {
-  const { registersByEntry, selectEntries, deselectEntries } = selection;
-  const listRef = useRef<FlashListRef<Row>>(null);
-  useEffect(() => listRef.current?.scrollToTop(), [contentKey]);
-
-  const rows = groups
-    .map((group): Row => ({ kind: 'group', key: group.name, group }))
-    .concat(sections.flatMap(createSectionRows));
-  const selectedCounts = new Map(
-    Object.entries(countBy([...registersByEntry.keys()], ({ metadata }) => metadata.groupName)),
+  const rows = useMemo(() => createRows(groups, sections), [groups, sections]);
+  const selectedCounts = useMemo(
+    () => new Map(Object.entries(countBy(selection.registers, ({ register }) => register.groupName))),
+    [selection.registers],
   );
+  const listRef = useRef<FlashListRef<Row>>(null);
+  useEffect(() => listRef.current?.scrollToTop(), [rows]);
 
   function renderRow(row: Row): ReactNode {
     switch (row.kind) {
@@ -75,13 +76,13 @@ export function CatalogList({
       case 'heading':
         return <SectionHeading section={row.section} selection={selection} />;
       case 'register': {
-        const isSelected = registersByEntry.has(row.entry);
+        const isSelected = selection.isSelected(row.entry);
         return (
           <RegisterRow
             entry={row.entry}
             groupName={row.groupName}
             isSelected={isSelected}
-            onToggle={isSelected ? deselectEntries : selectEntries}
+            onToggle={isSelected ? selection.deselectEntries : selection.selectEntries}
           />
         );
       }

@@ -1,11 +1,11 @@
 import sumBy from 'lodash/sumBy';
 import type { ReactNode } from 'react';
 
-import { Icon } from '../../component/Icon';
-import { RowGroup } from '../../component/layout/Card';
-import { ListRow } from '../../component/layout/ListRow';
-import { formatCount } from '../../utils/text/formatCount';
-import type { ReviewProps } from './ReviewList';
+import { Icon } from '../../../component/Icon';
+import { RowGroup } from '../../../component/layout/Card';
+import { ListRow } from '../../../component/layout/ListRow';
+import { formatCount } from '../../../utils/text/formatCount';
+import type { ReviewProps } from '../preview/ReviewList';
 
 export function AdjustmentsCard({
   registers,

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../component/AppText';
-import { Icon } from '../../component/Icon';
-import { CARD_PADDING } from '../../component/layout/Card';
-import { SPACING } from '../../component/theme/tokens';
-import type { Adjustment } from '../../utils/importers/importResult';
+import { AppText } from '../../../component/AppText';
+import { Icon } from '../../../component/Icon';
+import { CARD_PADDING } from '../../../component/layout/Card';
+import { SPACING } from '../../../component/theme/tokens';
+import type { Adjustment } from '../../../utils/importers/importResult';
 
 export function AdjustmentRow({ adjustment: { fieldName, message } }: { adjustment: Adjustment }): ReactNode {
   return (
