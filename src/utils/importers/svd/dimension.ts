@@ -10,7 +10,7 @@ export const MAX_ARRAY_LENGTH = 4096;
 export const INDEX_PLACEHOLDER = '%s';
 
 /** One member of a `dim` array. `offset` is from the first member, in bytes or, for fields, in bits. */
-export type Instance = { name: string; indexText: string | null; offset: bigint };
+type Instance = { name: string; indexText: string | null; offset: bigint };
 
 /** Returns the first `count` indices, or `null` if `dimIndex` does not define `length` of them. */
 function parseDimIndex(dimIndex: string, length: number, count: number): string[] | null {
