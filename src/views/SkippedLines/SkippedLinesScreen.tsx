@@ -29,7 +29,7 @@ const EXPLANATIONS: Record<SkipReason, string> = {
   invalid_number: 'These numbers are garbled, negative, fractional or in another radix.',
   missing_digits: 'This log pads its values with zeros. These are shorter, so characters were lost.',
   no_prefix: 'Other values in this log start with 0x, so the radix of these is unknown.',
-  extra_numbers: 'These lines have more numbers than the others. Only the one that you chose was read.',
+  extra_numbers: 'Only a part of each line was read. Two lines may have run together.',
   incomplete_value: 'The last bytes of these lines don’t fill a whole value.',
   line_too_long: `A line holds at most ${formatCount(MAX_LINE_LENGTH, 'character')}. Add line breaks.`,
   no_value: 'These lines don’t have the number that you chose.',

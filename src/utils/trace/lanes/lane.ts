@@ -3,6 +3,7 @@ import type { Field } from '../../model/field';
 import type { Task } from '../../tasks/runTask';
 import { createFieldReader, hasNegativeScale, isFloatField, subtractSamples } from '../fieldReader';
 import type { Samples } from '../trace';
+import { isEnumeration } from '../tracedFields';
 import {
   buildExtremesIndex,
   getBucketExtremes,
@@ -10,7 +11,6 @@ import {
   type Extremes,
   type ExtremesIndex,
 } from './extremesIndex';
-import { isEnumeration } from '../tracedFields';
 import { getBucketSize, type Viewport } from './viewport';
 
 export type LaneKind = 'flag' | 'choice' | 'number' | 'constant';

@@ -36,13 +36,21 @@ test.each([
   expect(readTrace(buildLongLog(usualLine, line)).skipped).toEqual({ extra_numbers: [2_751] });
 });
 
+test('a list in which a value is garbled into a word is reported', () => {
+  const { skipped } = readTrace('0x1 0x2\n0x3 ?x4 0x5\n0x6 0x7', { column: 'Every number' });
+  expect(skipped).toEqual({ extra_numbers: [2] });
+});
+
 describe('among bare values', () => {
-  test.each(['ADC ready', 'Bad', '3 sensors found', '0 errors'])('the message %j is no sample', (line) => {
-    expect(readTrace(`1D84\n${line}\nFF09`, { radix: 16 })).toEqual({
-      values: VALUES,
-      skipped: { no_value: [2] },
-    });
-  });
+  test.each(['ADC ready', 'Bad', '3 sensors found', '0 errors in 10'])(
+    'the message %j is no sample',
+    (line) => {
+      expect(readTrace(`1D84\n${line}\nFF09`, { radix: 16 })).toEqual({
+        values: VALUES,
+        skipped: { no_value: [2] },
+      });
+    },
+  );
 
   test.each(['0x5 glitch', '5 // glitch', '5 <- glitch'])('the annotated value %j is a sample', (line) => {
     expect(readTrace(`1D84\nFF09\n${line}`, { radix: 16 }).values).toEqual([...VALUES, '0x5']);

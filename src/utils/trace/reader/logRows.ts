@@ -14,13 +14,21 @@ export function selectLastToken(groups: readonly TokenGroup[]): string[] {
 }
 
 function isSentenceStart(token: string, lineText: string): boolean {
-  if (lineText.endsWith(token)) return false;
   const tokenIndex = ` ${lineText}`.indexOf(` ${token} `);
   return tokenIndex !== -1 && SENTENCE_PATTERN.test(lineText.slice(tokenIndex));
 }
 
+/** In a list, a value that is garbled into a word hides the values after it, because it becomes their label. */
+function hasExtraNumbers(lineText: string, labelTokens: string[], column: LogColumn): boolean {
+  if (column.numberIndex !== 'all') return labelTokens.length > column.usualNumberCount;
+  const lastToken = labelTokens.at(-1) ?? '';
+  return (
+    column.isUsuallyWordless && /\d/.test(lineText.slice(lineText.lastIndexOf(lastToken) + lastToken.length))
+  );
+}
+
 export function readLogRow(line: SourceLine, column: LogColumn): TokenRow {
-  const { label, numberIndex, usualNumberCount, isUsuallyWordless } = column;
+  const { label, numberIndex, isUsuallyWordless } = column;
   const labelTokens = findLabelTokens(line.text, label);
   const tokens = selectTokens(labelTokens, numberIndex);
   const lastToken = labelTokens[labelTokens.length - 1] ?? '';
@@ -30,6 +38,6 @@ export function readLogRow(line: SourceLine, column: LogColumn): TokenRow {
     tokens: isProse ? [] : tokens,
     // "RX: 1D 84" is a frame of its own, so a byte too many or too few does not shift later samples.
     isContinuation: numberIndex !== 'all' || label === '',
-    hasExtraNumbers: numberIndex !== 'all' && labelTokens.length > usualNumberCount,
+    hasExtraNumbers: hasExtraNumbers(line.text, labelTokens, column),
   };
 }

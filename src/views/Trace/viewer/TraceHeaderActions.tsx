@@ -27,7 +27,7 @@ export function TraceHeaderActions(props: TraceHeaderActionsProps): ReactNode {
   const { loadedTrace, analysis, rows, filter, onChangeFormat, onPaste, onPickFile } = props;
   const dispatch = useAppDispatch();
   const overlay = useOverlay();
-  const { sendFile, saveFile } = useFileActions();
+  const { pendingAction, sendFile, saveFile } = useFileActions();
   const symbolPrefix = useAppSelector(
     (state) => selectProject(state, loadedTrace.projectId)?.symbolPrefix ?? '',
   );
@@ -80,7 +80,12 @@ export function TraceHeaderActions(props: TraceHeaderActionsProps): ReactNode {
         isDisabled={fields.length === 0}
         onPress={() => void editFilter()}
       />
-      <IconButton icon="export-variant" accessibilityLabel="Export CSV" onPress={() => void exportCsv()} />
+      <IconButton
+        icon="export-variant"
+        accessibilityLabel="Export CSV"
+        isDisabled={pendingAction !== null}
+        onPress={() => void exportCsv()}
+      />
       <IconButton icon="dots-horizontal" accessibilityLabel="Log options" onPress={showSourceMenu} />
     </>
   );
