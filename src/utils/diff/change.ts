@@ -40,11 +40,6 @@ export function diffProperty(
   return [{ impact, label, detail: formatTransition(before ?? 'not set', after ?? 'not set') }];
 }
 
-/** No firmware depends on a value that was unset, so setting it is additive. Any other change is breaking. */
-export function diffOptionalProperty(label: string, before: string | null, after: string | null): Change[] {
-  return diffProperty(label, before, after, before === null ? 'additive' : 'breaking');
-}
-
 export function diffText(label: string, before: string | null, after: string | null): Change[] {
   const quoteText = (text: string | null): string | null => (text ? `“${text}”` : null);
   return diffProperty(label, quoteText(before), quoteText(after), 'documentation');

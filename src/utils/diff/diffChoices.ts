@@ -2,7 +2,7 @@ import type { Choice } from '../model/field';
 import { formatTransition, type Change, type ChangeImpact } from './change';
 import { matchItems } from './matchItems';
 
-function formatChoice({ value, label }: Choice): string {
+export function formatChoice({ value, label }: Choice): string {
   return `${value} ${label}`;
 }
 

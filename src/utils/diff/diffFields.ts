@@ -1,8 +1,8 @@
 import { formatBitRange, getFieldWidth } from '../bits/bitRange';
+import { PLAIN_NUMBER_FORMAT } from '../forms/numberFormatForm';
 import { sortFields } from '../layout/sortFields';
 import { isReserved, type Field, type NumberFormat } from '../model/field';
 import {
-  diffOptionalProperty,
   diffProperty,
   diffText,
   getHighestImpact,
@@ -12,8 +12,6 @@ import {
 } from './change';
 import { diffChoices } from './diffChoices';
 import { matchItems } from './matchItems';
-
-const RAW_NUMBER_FORMAT: NumberFormat = { encoding: 'unsigned', scale: '1', valueOffset: '0', unit: '' };
 
 /** A reserved field has no generated symbols. It reaches firmware only through the register's reset value. */
 function isVisibleToFirmware(field: Field): boolean {
@@ -25,13 +23,12 @@ function getPlacementImpact(field: Field, visibleImpact: ChangeImpact): ChangeIm
 }
 
 function diffNumberFormats(beforeFormat: NumberFormat | null, afterFormat: NumberFormat | null): Change[] {
-  const before = beforeFormat ?? RAW_NUMBER_FORMAT;
-  const after = afterFormat ?? RAW_NUMBER_FORMAT;
-  const scalingImpact = beforeFormat === null ? 'additive' : 'breaking';
+  const before = beforeFormat ?? PLAIN_NUMBER_FORMAT;
+  const after = afterFormat ?? PLAIN_NUMBER_FORMAT;
   return [
     ...diffProperty('Encoding', before.encoding, after.encoding, 'breaking'),
-    ...diffProperty('Scale', before.scale, after.scale, scalingImpact),
-    ...diffProperty('Offset', before.valueOffset, after.valueOffset, scalingImpact),
+    ...diffProperty('Scale', before.scale, after.scale, 'breaking'),
+    ...diffProperty('Offset', before.valueOffset, after.valueOffset, 'breaking'),
     ...diffText('Unit', before.unit, after.unit),
   ];
 }
@@ -46,11 +43,11 @@ export function diffFieldMapping(before: Field, after: Field): Change[] {
   ];
 }
 
-function diffFieldDefinition(before: Field, after: Field): Change[] {
+export function diffFieldDefinition(before: Field, after: Field): Change[] {
   return [
     ...diffFieldMapping(before, after),
-    ...diffProperty('Access', before.access, after.access, isReserved(before) ? 'additive' : 'breaking'),
-    ...diffOptionalProperty('Reset', before.resetValue, after.resetValue),
+    ...diffProperty('Access', before.access, after.access, 'breaking'),
+    ...diffProperty('Reset', before.resetValue, after.resetValue, 'breaking'),
     ...diffChoices(before.choices, after.choices),
     ...diffNumberFormats(before.numberFormat, after.numberFormat),
     ...diffText('Description', before.description, after.description),
@@ -73,7 +70,7 @@ function describePlacement(label: string, field: Field, visibleImpact: ChangeImp
 export function diffFields(
   beforeFields: readonly Field[],
   afterFields: readonly Field[],
-  diffPair: (before: Field, after: Field) => Change[] = diffFieldDefinition,
+  diffPair: (before: Field, after: Field) => Change[],
 ): FieldChange[] {
   const { pairs, removed, added } = matchItems(beforeFields, afterFields, [
     (field) => field.id,

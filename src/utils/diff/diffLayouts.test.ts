@@ -35,14 +35,14 @@ describe('a changed field', () => {
     expect(describeFieldChanges([MODE], [{ ...MODE, ...overrides }])).toEqual([expected]);
   });
 
-  test('a reset value that was unknown is additive', () => {
+  test('a reset value that was unknown is breaking', () => {
     expect(describeFieldChanges([{ ...MODE, resetValue: null }], [MODE])).toEqual([
-      'additive: Reset not set → 0x0',
+      'breaking: Reset not set → 0x0',
     ]);
   });
 
   test.each([
-    [null, { ...CELSIUS, unit: '' }, 'additive: Scale 1 → 0.5'],
+    [null, { ...CELSIUS, unit: '' }, 'breaking: Scale 1 → 0.5'],
     [CELSIUS, { ...CELSIUS, encoding: 'signed' }, 'breaking: Encoding unsigned → signed'],
     [CELSIUS, { ...CELSIUS, scale: '0.25' }, 'breaking: Scale 0.5 → 0.25'],
     [CELSIUS, { ...CELSIUS, valueOffset: '-40' }, 'breaking: Offset 0 → -40'],
@@ -55,6 +55,27 @@ describe('a changed field', () => {
 
   test('reordered choices are not a change', () => {
     expect(describeFieldChanges([MODE], [{ ...MODE, choices: [FAST, IDLE] }])).toEqual([]);
+  });
+});
+
+describe('an addition that renames a generated constant is breaking', () => {
+  test('for a choice that repeats a label', () => {
+    const choices = [IDLE, FAST, { value: '0x4', label: 'Fast' }];
+
+    expect(describeFieldChanges([MODE], [{ ...MODE, choices }])).toEqual([
+      'additive: Choice added 0x4 Fast',
+      'breaking: Constant renamed MODE_FAST → MODE_0x3_FAST',
+    ]);
+  });
+
+  test('for a field whose constant has the name of another field’s', () => {
+    const txField = buildField('TX[1]', { choices: [{ value: '0x1', label: 'DMA on' }] });
+    const dmaField = buildField('TX_DMA[0]', { choices: [{ value: '0x0', label: 'On' }] });
+
+    expect(describeFieldChanges([txField], [txField, dmaField])).toEqual([
+      'breaking: Constant renamed TX_DMA_ON → TX_0x1_DMA_ON',
+      'additive: Added [0]',
+    ]);
   });
 });
 
@@ -90,10 +111,10 @@ describe('a reserved field', () => {
     ]);
   });
 
-  test('can become a named field without a breaking change', () => {
-    expect(describeFieldChanges([RESERVED], [{ ...RESERVED, name: 'DIV', access: 'RW' }])).toEqual([
-      'documentation: Renamed RSVD → DIV',
-      'additive: Access RSVD → RW',
+  test('is breaking to give another access, because a read-modify-write now has an effect', () => {
+    expect(describeFieldChanges([RESERVED], [{ ...RESERVED, name: 'ERR', access: 'W1C' }])).toEqual([
+      'documentation: Renamed RSVD → ERR',
+      'breaking: Access RSVD → W1C',
     ]);
   });
 
@@ -109,7 +130,7 @@ describe('a changed register property', () => {
     [{}, { width: 16 }, 'breaking: Width 32 bits → 16 bits'],
     [{}, { symbolPrefix: 'DMA' }, 'breaking: Symbol prefix CTRL → DMA'],
     [{ address: '0x40' }, { address: '0x44' }, 'breaking: Address 0x40 → 0x44'],
-    [{}, { address: '0x0' }, 'additive: Address not set → 0x0'],
+    [{}, { address: '0x0' }, 'breaking: Address not set → 0x0'],
     [{}, { groupName: 'DMA1' }, 'documentation: Group not set → “DMA1”'],
     [{ description: 'Old' }, {}, 'documentation: Description “Old” → not set'],
   ])('%j to %j is reported as "%s"', (before, after, expected) => {
