@@ -2,15 +2,13 @@ import { getMaxValue } from '../bits/fieldMath';
 import type { Field } from '../model/field';
 import { MAX_RECORD_SIZE_BYTES } from '../model/limits';
 import type { ProjectBundle } from '../model/projectBundle';
-import { formatByteSize, getUtf8SizeBytes } from '../text/byteSize';
-import type { BackupItem } from './backupItem';
+import { formatByteSize } from '../text/byteSize';
+import { isJsonWithinSize, isWithinRecordLimit } from '../workspace/recordSize';
+import { getItemLayout, type BackupItem } from './backupItem';
 import { describeRecord } from './describeIssue';
 
 // Rules that span several properties or records, which the schemas cannot check. Each function returns a clause
 // for the error message, or `null`.
-
-/** The largest number of UTF-8 bytes for one UTF-16 code unit. */
-const MAX_BYTES_PER_CODE_UNIT = 3;
 
 type LayoutWithValue = { width: number; currentValue: string; fields: readonly Field[] };
 type ChildRecord = { id: string; projectId?: string };
@@ -70,24 +68,19 @@ function findBundleInconsistency(bundle: ProjectBundle): string | null {
   );
 }
 
-function isOversized(record: unknown): boolean {
-  return getUtf8SizeBytes(JSON.stringify(record)) > MAX_RECORD_SIZE_BYTES;
-}
-
 /** The limits of the schemas already keep project and reference records small. */
 function findOversizedRecord(item: BackupItem): string | null {
-  if (isOversized(item.kind === 'project' ? item.bundle.fields : item.template)) return 'the layout';
+  if (!isWithinRecordLimit(getItemLayout(item).fields)) return 'the layout';
   if (item.kind === 'template') return null;
-  const version = item.bundle.versions.find(isOversized);
+
+  const version = item.bundle.versions.find(({ snapshot }) => !isWithinRecordLimit(snapshot.fields));
   if (version) return `version “${version.name}”`;
-  const review = item.bundle.reviews.find(isOversized);
+  const review = item.bundle.reviews.find((candidate) => !isJsonWithinSize(candidate, MAX_RECORD_SIZE_BYTES));
   return review ? `review “${review.title}”` : null;
 }
 
-/** `jsonLength` is the length of the whole item as JSON. The records of a short item need no measuring. */
-export function findInconsistency(item: BackupItem, jsonLength: number): string | null {
-  const isShort = jsonLength * MAX_BYTES_PER_CODE_UNIT <= MAX_RECORD_SIZE_BYTES;
-  const oversizedRecord = isShort ? null : findOversizedRecord(item);
+export function findInconsistency(item: BackupItem): string | null {
+  const oversizedRecord = findOversizedRecord(item);
   if (oversizedRecord)
     return `${oversizedRecord} is over the limit of ${formatByteSize(MAX_RECORD_SIZE_BYTES)}`;
   return item.kind === 'project'

@@ -57,14 +57,19 @@ function createItemError({ kind, json, index }: RawItem, clause: string): UserFa
   );
 }
 
-/** Gives the same text however the file was formatted. The schemas fix the order of all keys but those of `expected`. */
-function formatCanonicalJson(item: BackupItem): string {
-  if (item.kind === 'template') return JSON.stringify(item.template);
+/**
+ * Gives the same hash however the file was formatted: the schemas fix the order of all keys but those of
+ * `expected`. Snapshots are most of a backup and never change, so the id of a version stands for its snapshot.
+ */
+function hashItem(item: BackupItem): string {
+  if (item.kind === 'template') return hashText(JSON.stringify(item.template));
+
   const references = item.bundle.references.map((reference) => ({
     ...reference,
     expected: Object.entries(reference.expected).sort(),
   }));
-  return JSON.stringify({ ...item.bundle, references });
+  const versions = item.bundle.versions.map(({ id, name }) => ({ id, name }));
+  return hashText(JSON.stringify({ ...item.bundle, references, versions }));
 }
 
 /** Adds the id of the item to `seenIds`. */
@@ -73,15 +78,14 @@ function parseItem(rawItem: RawItem, itemIndex: number, seenIds: Set<string>): I
   if (!result.success) throw createItemError(rawItem, describeIssue(result.issues[0]));
 
   const content = result.output;
-  const contentJson = formatCanonicalJson(content);
-  const inconsistency = findInconsistency(content, contentJson.length);
+  const inconsistency = findInconsistency(content);
   if (inconsistency) throw createItemError(rawItem, inconsistency);
 
   const { id, name } = getItemRecord(content);
   if (seenIds.has(id)) throw createItemError(rawItem, 'the id is the same as that of another item');
   seenIds.add(id);
 
-  const key = formatItemKey(itemIndex, hashText(contentJson));
+  const key = formatItemKey(itemIndex, hashItem(content));
   return { key, name, summary: formatItemSummary(content), content };
 }
 

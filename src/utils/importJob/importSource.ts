@@ -1,4 +1,4 @@
-import { buf as computeCrc32 } from 'crc-32';
+import { str as computeCrc32 } from 'crc-32';
 
 import type { BackupItem } from '../backup/backupItem';
 import type { Register } from '../model/register';
@@ -17,10 +17,9 @@ export type ImportItem = {
 /** A template precedes the projects made from it, so that they can link to its copy. */
 export type ImportSource = { fileName: string; sourceHash: string; items: ImportItem[] };
 
-/** Returns the byte count and CRC-32 of `text`. The hash only recognizes content; it is not a signature. */
+/** Returns the length and CRC-32 of `text`. The hash only recognizes content; it is not a signature. */
 export function hashText(text: string): string {
-  const bytes = new TextEncoder().encode(text);
-  return `${bytes.length.toString(36)}-${(computeCrc32(bytes) >>> 0).toString(36)}`;
+  return `${text.length.toString(36)}-${(computeCrc32(text) >>> 0).toString(36)}`;
 }
 
 export function formatItemKey(index: number, contentHash: string): string {
