@@ -1,4 +1,5 @@
 import { ACCESS_KINDS } from '../../src/utils/model/access';
+import { verifyReferenceStatus } from '../../src/utils/references/recheckReference';
 import { createValueArbitrary, fc, widthArbitrary } from './arbitraries';
 import { buildProjectBundle, buildWorkspace } from './recordFactories';
 
@@ -110,7 +111,9 @@ function assignIds(records, prefix) {
 }
 
 function linkRecords({ id, references, versions, reviews, ...properties }) {
-  const linkedReferences = assignIds(references, `${id}-reference`);
+  const linkedReferences = assignIds(references, `${id}-reference`).map((record) =>
+    verifyReferenceStatus(record, properties),
+  );
   return buildProjectBundle({
     ...properties,
     id,

@@ -6,6 +6,7 @@ import { buildImportSource, failStorageAfter, getStoredNames } from '../../../te
 import { buildRegister } from '../../../test/support/layoutFactories';
 import {
   buildProjectBundle,
+  buildReference,
   buildTemplate,
   buildVersion,
   buildWorkspace,
@@ -75,6 +76,25 @@ describe('a successful import', () => {
     for (const source of times(3, () => buildSource(['A']))) await store.dispatch(runImportJob(source));
     expect(getProjectNames(store)).toEqual(['A', 'A (imported 2)', 'A (imported)']);
   });
+
+  test.each([
+    ['pass', '0x0', 'pass'],
+    ['fail', '0x1', 'fail'],
+    ['pass', '0x1', 'stale'],
+    ['fail', '0x0', 'stale'],
+    ['unchecked', '0x1', 'unchecked'],
+  ])(
+    'turns status %s of a reference that expects %s of a clear bit into %s',
+    async (lastStatus, expectedHex, expectedStatus) => {
+      const references = [buildReference({ lastStatus, expected: { EN: expectedHex } })];
+      const bundles = [buildProjectBundle({ fields: ['EN[0]'], references })];
+      const { store } = await openTestStore();
+
+      await store.dispatch(runImportJob(buildImportSource(buildWorkspace({ bundles }))));
+
+      expect(getRecords(store, 'references')).toMatchObject([{ lastStatus: expectedStatus }]);
+    },
+  );
 
   test('replaces the record of the previous finished job', async () => {
     const { store } = await openTestStore();

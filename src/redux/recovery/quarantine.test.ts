@@ -33,6 +33,7 @@ const WORKSPACE = buildWorkspace({
   templates: [buildTemplate()],
   preferences: { lastBackupAt: null, favoriteRecipeIds: ['recipe-gpio'] },
 });
+const STALE_REFERENCES = { 'reference-1': buildReference({ lastStatus: 'stale' }) };
 const ENTRIES = serializeWorkspace(WORKSPACE);
 
 /** A `null` value removes the key. */
@@ -63,10 +64,14 @@ describe('a damaged project record', () => {
   test.each([
     ['is unparsable', '\0\0\0'],
     ['is missing', null],
-  ])('keeps all children when it %s', async (_damage, rawValue) => {
+  ])('keeps all children, with stale references, when it %s', async (_damage, rawValue) => {
     const workspace = await recoverWorkspace(createDamagedServices({ 'projects:project-1': rawValue }));
 
-    expect({ ...workspace, projects: null }).toEqual({ ...WORKSPACE, projects: null });
+    expect({ ...workspace, projects: null }).toEqual({
+      ...WORKSPACE,
+      projects: null,
+      references: STALE_REFERENCES,
+    });
     expect(workspace.projects['project-1']).toMatchObject({ name: 'Recovered project', width: 32 });
   });
 
@@ -79,6 +84,19 @@ describe('a damaged project record', () => {
       address: null,
       updatedAt: expect.any(String),
     });
+  });
+
+  test('gets a value that fits its width', async () => {
+    const rawValue = JSON.stringify({
+      ...BUNDLE.project,
+      favorite: 'yes',
+      width: 16,
+      currentValue: '0x10030',
+    });
+
+    const { projects } = await recoverWorkspace(createDamagedServices({ 'projects:project-1': rawValue }));
+
+    expect(projects['project-1']).toMatchObject({ width: 16, currentValue: '0x30' });
   });
 
   test('takes a truncated property from the latest version', async () => {
@@ -107,7 +125,7 @@ test('damaged fields leave the project with its versions and with stale referenc
   expect(workspace).toEqual({
     ...WORKSPACE,
     fields: { 'project-1': [] },
-    references: { 'reference-1': buildReference({ lastStatus: 'stale' }) },
+    references: STALE_REFERENCES,
   });
 });
 

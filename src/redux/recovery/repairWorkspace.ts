@@ -2,6 +2,8 @@ import { createNextState } from '@reduxjs/toolkit';
 import maxBy from 'lodash/maxBy';
 import type * as v from 'valibot';
 
+import { truncateValue } from '../../utils/bits/fieldMath';
+import { formatHex } from '../../utils/bits/formatValue';
 import { getFittingWidth } from '../../utils/importers/normalizeLayout';
 import { createTimestamp } from '../../utils/model/primitives';
 import { ProjectSchema, type Project } from '../../utils/model/project';
@@ -32,11 +34,14 @@ function rebuildProject(projectId: string, rawValue: string | null, validRecords
     BigInt(currentValue).toString(2).length,
     ...(validRecords.fields[projectId] ?? []).map((field) => field.msb + 1),
   );
+  const width = salvageProperty(rawValue, 'width', PROPERTY_SCHEMAS.width) ?? getFittingWidth(usedBitCount);
+
   return {
     id: projectId,
     name,
-    width: salvageProperty(rawValue, 'width', PROPERTY_SCHEMAS.width) ?? getFittingWidth(usedBitCount),
-    currentValue,
+    width,
+    // A backup with a value wider than its register would not import.
+    currentValue: formatHex(truncateValue(BigInt(currentValue), width)),
     favorite: recover('favorite', false),
     sourceTemplateId: recover('sourceTemplateId', null),
     createdAt: recover('createdAt', createTimestamp()),
@@ -60,7 +65,8 @@ export function repairWorkspace({ validRecords, damagedRecords }: WorkspaceDamag
       projects[recordKey.recordId] = rebuildProject(recordKey.recordId, rawValue, validRecords);
     }
     for (const reference of Object.values(references)) {
-      if (!(reference.projectId in fields)) reference.lastStatus = 'stale';
+      const isRebuilt = !(reference.projectId in validRecords.projects && reference.projectId in fields);
+      if (isRebuilt) reference.lastStatus = 'stale';
     }
     for (const projectId of Object.keys(projects)) fields[projectId] ??= [];
   });

@@ -1,5 +1,6 @@
 import type { ProjectBundle } from '../model/projectBundle';
 import type { Template } from '../model/template';
+import { verifyReferenceStatus } from '../references/recheckReference';
 import { copyProjectBundle, copyTemplate } from '../workspace/copyRecords';
 import { createProjectBundle } from '../workspace/createProjectBundle';
 import type { PlannedItem } from './planImport';
@@ -14,6 +15,14 @@ export function mapTemplateIds(plannedItems: readonly PlannedItem[]): Map<string
     if (item.content.kind === 'template' && createdId) templateIds.set(item.content.template.id, createdId);
   }
   return templateIds;
+}
+
+function verifyStatuses(bundle: ProjectBundle): ProjectBundle {
+  const layout = { width: bundle.project.width, fields: bundle.fields };
+  return {
+    ...bundle,
+    references: bundle.references.map((reference) => verifyReferenceStatus(reference, layout)),
+  };
 }
 
 /** Creates records with new ids and the planned names. Adds each copied template to `templateIds`. */
@@ -32,7 +41,9 @@ export function copyImportItems(
       return template.id;
     }
     const bundle =
-      content.kind === 'project' ? copyProjectBundle(content.bundle) : createProjectBundle(content.register);
+      content.kind === 'project'
+        ? copyProjectBundle(verifyStatuses(content.bundle))
+        : createProjectBundle(content.register);
     const oldTemplateId = bundle.project.sourceTemplateId;
     const sourceTemplateId = oldTemplateId && (templateIds.get(oldTemplateId) ?? oldTemplateId);
     bundles.push({ ...bundle, project: { ...bundle.project, name, sourceTemplateId } });

@@ -1,5 +1,3 @@
-import forOwn from 'lodash/forOwn';
-
 import { getMaxValue } from '../bits/fieldMath';
 import { decodeFieldValue } from '../layout/decodeField';
 import type { Field } from '../model/field';
@@ -65,13 +63,15 @@ export function compareReference(
 
   const matchers = getMatchersByName(layout);
   const comparison: ReferenceComparison = { status: 'pass', rows: [], overflowMessage: null };
-  forOwn(reference.expected, (expectedHex, fieldName) => {
+  // On Hermes, `for…in` is several times faster than `Object.entries`.
+  for (const fieldName in reference.expected) {
+    const expectedHex = reference.expected[fieldName] as string;
     const isMatch = matchers.get(fieldName)?.isMatch(rawValue, expectedHex) ?? false;
     if (!isMatch) comparison.status = 'fail';
     if (!isMatch || rowFilter === 'all') {
       comparison.rows.push(createRow(reference, layout, fieldName, BigInt(expectedHex)));
     }
-  });
+  }
   return comparison;
 }
 

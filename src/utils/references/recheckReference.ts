@@ -17,3 +17,12 @@ export function recheckReference(
   const mismatches = rows.map(createMismatch);
   return { ...reference, lastStatus: status, lastCheckedAt: checkedAt, mismatches };
 }
+
+/** Marks `reference` stale if its stored result is not the one that `layout` gives, as in an edited backup. */
+export function verifyReferenceStatus(reference: ReferenceInput, layout: Layout): ReferenceInput {
+  const { lastStatus } = reference;
+  if (lastStatus === 'unchecked' || lastStatus === 'stale') return reference;
+
+  const { status } = compareReference(reference, layout, 'failing');
+  return status === lastStatus ? reference : { ...reference, lastStatus: 'stale' };
+}
