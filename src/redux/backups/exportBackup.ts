@@ -1,14 +1,12 @@
 import type { TransferStatus } from '../../api/fileSystem';
 import { formatBackupFileName, serializeBackup, type SizedItem } from '../../utils/backup/serializeBackup';
 import { assertItemsFitBackup } from '../../utils/backup/splitBackup';
-import { UserFacingError } from '../../utils/errors/UserFacingError';
 import type { GeneratedFile } from '../../utils/files/generatedFile';
 import { createTimestamp } from '../../utils/model/primitives';
 import { runTask, type TaskOptions } from '../../utils/tasks/runTask';
-import { saveWorkspace } from '../persistence/saveThunks';
 import { backupCompleted } from '../preferences/preferencesSlice';
 import type { FileDestination } from '../savedFiles/outgoingFiles';
-import { deleteSavedFile, saveGeneratedFile, sendGeneratedFile } from '../savedFiles/savedFileThunks';
+import { saveGeneratedFile, sendGeneratedFile } from '../savedFiles/savedFileThunks';
 import type { AppThunk } from '../types';
 
 export type BackupDestination = FileDestination | 'savedFiles';
@@ -21,24 +19,16 @@ export type BackupRequest = {
   exportedFileCount: number;
 };
 
+/** `paused` means that a file was shared, and that the user starts the next one. */
+export type BackupStatus = TransferStatus | 'paused';
+
 type BackupOptions = TaskOptions & { onFileExported?: (exportedFileCount: number) => void };
 
 function deliverFile(file: GeneratedFile, destination: BackupDestination): AppThunk<Promise<TransferStatus>> {
   return async (dispatch) => {
     if (destination !== 'savedFiles') return dispatch(sendGeneratedFile(file, destination));
 
-    const savedFile = await dispatch(saveGeneratedFile(file, null));
-    try {
-      await dispatch(saveWorkspace());
-    } catch (cause) {
-      // Without a stored record, the file would be unreachable after a restart.
-      await dispatch(deleteSavedFile(savedFile));
-      throw new UserFacingError(
-        `Failed to store the record of ${savedFile.name}`,
-        'Saved Files can’t keep a backup while changes aren’t being saved. Save it to a folder or share it instead.',
-        { cause },
-      );
-    }
+    await dispatch(saveGeneratedFile(file, null));
     return 'completed';
   };
 }
@@ -47,7 +37,7 @@ function deliverFile(file: GeneratedFile, destination: BackupDestination): AppTh
 export function exportBackup(
   { files, destination, exportedAt, exportedFileCount }: BackupRequest,
   { onProgress, onFileExported, signal }: BackupOptions = {},
-): AppThunk<Promise<TransferStatus>> {
+): AppThunk<Promise<BackupStatus>> {
   return async (dispatch) => {
     assertItemsFitBackup(files.flat());
     for (const [fileIndex, sizedItems] of [...files.entries()].slice(exportedFileCount)) {
@@ -63,6 +53,9 @@ export function exportBackup(
       const status = await dispatch(deliverFile({ name, kind: 'backup', text: outcome.result }, destination));
       if (status === 'cancelled') return status;
       onFileExported?.(fileIndex + 1);
+
+      // Android resolves a share as soon as its target is chosen, so the next sheet would cover that app.
+      if (destination === 'share' && fileIndex < files.length - 1) return 'paused';
     }
     dispatch(backupCompleted({ completedAt: createTimestamp() }));
     return 'completed';

@@ -76,11 +76,18 @@ describe('an export', () => {
     expect(screen.getByText('Backup saved')).toBeOnTheScreen();
   });
 
-  test('to Saved Files is stored, and says that it is still only on this phone', async () => {
+  test('to Saved Files is stored', async () => {
     const services = await renderBackups();
     await exportBackup('Save to Saved Files');
     const { savedFiles } = (await restartTestStore(services)).store.getState().workspace;
     expect(Object.values(savedFiles)).toMatchObject([{ kind: 'backup', projectId: null }]);
+  });
+
+  test('to Saved Files says that it is still only on this phone', async () => {
+    await renderBackups();
+
+    await exportBackup('Save to Saved Files');
+
     expect(screen.getByText(/^It’s still only on this phone/)).toBeOnTheScreen();
   });
 
@@ -111,18 +118,39 @@ describe('a split export', () => {
     expect(getItemNames(services.filePicker.savedFiles)).toEqual(SPLIT_NAMES);
   });
 
-  test('that was cancelled after one file continues with the next', async () => {
+  async function cancelSecondFile() {
     const services = await renderBackups();
-    const { shareFile } = services.share;
+    const { saveFile } = services.filePicker;
     jest
-      .spyOn(services.share, 'shareFile')
-      .mockImplementationOnce(shareFile)
+      .spyOn(services.filePicker, 'saveFile')
+      .mockImplementationOnce(saveFile)
       .mockResolvedValueOnce('cancelled');
-    await exportBackup('Share', '2');
+    await exportBackup('Save to a folder', '2');
+    return services;
+  }
+
+  test('that was cancelled after one file does not count as a backup', async () => {
+    await cancelSecondFile();
+
     expect(screen.getByText('Backup stopped after 1 of 2 files')).toBeOnTheScreen();
     expect(screen.getByText('No backup yet')).toBeOnTheScreen();
+  });
+
+  test('that was cancelled after one file continues with the next', async () => {
+    const services = await cancelSecondFile();
 
     await pressButton('Export the rest');
+
+    expect(getItemNames(services.filePicker.savedFiles)).toEqual(SPLIT_NAMES);
+  });
+
+  test('opens each later share sheet only on request', async () => {
+    const services = await renderBackups();
+    await exportBackup('Share', '2');
+    expect(services.share.sharedFiles).toHaveLength(1);
+
+    await pressButton('Share next file');
+
     expect(getItemNames(services.share.sharedFiles)).toEqual(SPLIT_NAMES);
   });
 

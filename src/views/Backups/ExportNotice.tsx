@@ -25,11 +25,22 @@ export function ExportNotice({
   const navigation = useAppNavigation();
   const { files, destination, exportedAt, exportedFileCount } = result.request;
   const successTitle = SUCCESS_TITLES[destination];
+  const fraction = `${formatInteger(exportedFileCount)} of ${formatCount(files.length, 'file')}`;
+  const pausedTitle = `Shared ${fraction}`;
   useAnnouncement(result.status === 'completed' ? successTitle : null);
+  useAnnouncement(result.status === 'paused' ? pausedTitle : null);
+
+  if (result.status === 'paused') {
+    return (
+      <Notice title={pausedTitle} message="The backup is complete once you’ve shared them all.">
+        <Button label="Share next file" size="small" onPress={onContinue} />
+      </Notice>
+    );
+  }
 
   if (result.status !== 'completed') {
     const isPartial = exportedFileCount > 0;
-    const fraction = `${formatInteger(exportedFileCount)} of ${formatCount(files.length, 'file')}`;
+
     return (
       <Notice
         tone={result.status === 'failed' ? 'error' : 'warning'}

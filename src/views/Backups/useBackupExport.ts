@@ -1,12 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { exportBackup, type BackupRequest } from '../../redux/backups/exportBackup';
+import { exportBackup, type BackupRequest, type BackupStatus } from '../../redux/backups/exportBackup';
 import { useAppDispatch } from '../../redux/hooks';
 import { getUserMessage } from '../../utils/errors/UserFacingError';
 
 /** Passing the `request` of an export that stopped to `startExport` continues it. */
 export type ExportResult = { request: BackupRequest } & (
-  { status: 'completed' | 'cancelled' } | { status: 'failed'; message: string }
+  { status: BackupStatus } | { status: 'failed'; message: string }
 );
 
 type BackupExport = {
