@@ -6,7 +6,7 @@ import { isTemplate, type LayoutOwner } from '../model/layoutOwner';
 import type { Workspace } from '../model/workspace';
 import { RECIPES } from '../recipes/recipes';
 
-/** One row of the Library. `getSearchText` returns upper-case text, built on first use. */
+/** One row of the Library. `getSearchText` builds its text on first use. */
 export type LibraryEntry = { owner: LayoutOwner; fields: Field[]; getSearchText: () => string };
 
 function buildSearchText(owner: LayoutOwner, fields: Field[]): string {
@@ -15,7 +15,7 @@ function buildSearchText(owner: LayoutOwner, fields: Field[]): string {
     if (owner.groupName) words.push(owner.groupName);
     if (owner.address) words.push(owner.address, formatAddress(owner.address));
   }
-  return words.join(' ').toUpperCase();
+  return words.join(' ');
 }
 
 function createEntry(owner: LayoutOwner, fields: Field[]): LibraryEntry {

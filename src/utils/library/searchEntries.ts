@@ -1,9 +1,6 @@
 import { isTemplate } from '../model/layoutOwner';
+import { filterByQuery, getSearchTerms } from '../text/search';
 import type { LibraryEntry } from './libraryEntries';
-
-export function getSearchTerms(query: string): string[] {
-  return query.toUpperCase().match(/\S+/g) ?? [];
-}
 
 export function getGroupName({ owner }: LibraryEntry): string | null {
   return isTemplate(owner) ? null : owner.groupName;
@@ -15,10 +12,7 @@ export function listGroupNames(entries: readonly LibraryEntry[]): string[] {
 
 /** Keeps the entries in whose name, group, address or field names every word of `query` occurs. */
 export function searchEntries(entries: LibraryEntry[], query: string): LibraryEntry[] {
-  return getSearchTerms(query).reduce(
-    (matches, term) => matches.filter((entry) => entry.getSearchText().includes(term)),
-    entries,
-  );
+  return filterByQuery(entries, query, (entry) => entry.getSearchText());
 }
 
 /** Returns the name of a field that explains a match which the entry's own name does not. */

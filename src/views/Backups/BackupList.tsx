@@ -19,19 +19,21 @@ import {
   type BackupItem,
 } from '../../utils/backup/backupItem';
 import { getBackupSizeBytes } from '../../utils/backup/splitBackup';
-import { getSearchTerms } from '../../utils/library/searchEntries';
 import { formatByteSize } from '../../utils/text/byteSize';
 import { formatInteger } from '../../utils/text/formatCount';
+import { filterByQuery } from '../../utils/text/search';
 import { DamagedRecordsNotice } from './DamagedRecordsNotice';
 import type { BackupSelection } from './useBackupSelection';
 
 function ItemRow({ item, selection }: { item: BackupItem; selection: BackupSelection }): ReactNode {
   const { name } = getItemRecord(item);
+  const summary = formatItemSummary(item);
   const sizeBytes = selection.getSizeBytes(item);
   return (
     <CheckboxRow
       title={name}
       accessibilityLabel={item.kind === 'template' ? `${name}, template` : name}
+      accessibilityHint={summary}
       isChecked={selection.isSelected(item)}
       onChange={(isChecked) => selection.setSelected([item], isChecked)}
     >
@@ -40,7 +42,7 @@ function ItemRow({ item, selection }: { item: BackupItem; selection: BackupSelec
       </View>
       <View style={styles.details}>
         <AppText variant="small" color="textMuted" style={styles.summary}>
-          {formatItemSummary(item)}
+          {summary}
         </AppText>
         <AppText variant="small" color="textMuted">
           {sizeBytes !== undefined && formatByteSize(sizeBytes)}
@@ -64,11 +66,8 @@ type BackupListProps = {
 
 export function BackupList({ selection, exportNotice, ref }: BackupListProps): ReactNode {
   const [searchText, setSearchText] = useState('');
-  const searchTerms = getSearchTerms(searchText);
-  const isSearching = searchTerms.length > 0;
-  const matches = selection.items.filter((item) =>
-    searchTerms.every((term) => getItemRecord(item).name.toUpperCase().includes(term)),
-  );
+  const isSearching = searchText.trim() !== '';
+  const matches = filterByQuery(selection.items, searchText, (item) => getItemRecord(item).name);
 
   const header = (
     <>

@@ -9,6 +9,7 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectSavedFiles } from '../../redux/savedFiles/savedFileSelectors';
 import { findMissingFileIds } from '../../redux/savedFiles/savedFileThunks';
 import { FILE_TYPES } from '../../utils/files/generatedFile';
+import { filterByQuery } from '../../utils/text/search';
 import type { RouteProps } from '../navigation/routes';
 import { AppScreen } from '../shared/AppScreen';
 import { SavedFileRow } from './SavedFileRow';
@@ -36,9 +37,10 @@ export function SavedFilesScreen({ navigation }: RouteProps<'SavedFiles'>): Reac
     );
   }
 
-  const searchText = query.trim().toLowerCase();
-  const matchingFiles = savedFiles.filter(({ name, kind }) =>
-    `${name} ${FILE_TYPES[kind].label}`.toLowerCase().includes(searchText),
+  const matchingFiles = filterByQuery(
+    savedFiles,
+    query,
+    ({ name, kind }) => `${name} ${FILE_TYPES[kind].label}`,
   );
   return (
     <AppScreen title="Saved Files">
