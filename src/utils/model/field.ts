@@ -1,3 +1,4 @@
+import range from 'lodash/range';
 import * as v from 'valibot';
 
 import { AccessSchema } from './access';
@@ -10,7 +11,8 @@ import {
   MAX_REGISTER_WIDTH,
   MAX_UNIT_LENGTH,
 } from './limits';
-import { DescriptionSchema, HexStringSchema, IdSchema } from './primitives';
+import { memoizeSchema } from './memoizeSchema';
+import { createPatternSchema, DescriptionSchema, HexStringSchema, IdSchema } from './primitives';
 
 export const FIELD_NAME_PATTERN = /^[A-Z_][A-Z0-9_]*$/;
 
@@ -20,12 +22,7 @@ export const FieldNameSchema = v.pipe(
   v.maxLength(MAX_FIELD_NAME_LENGTH),
 );
 
-export const BitIndexSchema = v.pipe(
-  v.number(),
-  v.integer(),
-  v.minValue(0),
-  v.maxValue(MAX_REGISTER_WIDTH - 1),
-);
+export const BitIndexSchema = v.picklist(range(MAX_REGISTER_WIDTH));
 
 const DecimalStringSchema = v.pipe(v.string(), v.regex(/^-?\d+(?:\.\d+)?$/), v.maxLength(MAX_DECIMAL_LENGTH));
 
@@ -51,7 +48,7 @@ export const FieldSchema = v.object({
   lsb: BitIndexSchema,
   msb: BitIndexSchema,
   description: DescriptionSchema,
-  color: v.pipe(v.string(), v.regex(/^#[0-9A-Fa-f]{6}$/)),
+  color: createPatternSchema(/^#[0-9A-Fa-f]{6}$/),
   access: AccessSchema,
   resetValue: v.nullable(HexStringSchema),
   choices: v.pipe(v.array(ChoiceSchema), v.maxLength(MAX_CHOICE_COUNT)),
@@ -59,12 +56,21 @@ export const FieldSchema = v.object({
 });
 export type Field = v.InferOutput<typeof FieldSchema>;
 
-export const FieldListSchema = v.pipe(v.array(FieldSchema), v.maxLength(MAX_FIELD_COUNT));
+function createFieldListSchema<Item>(
+  itemSchema: v.GenericSchema<unknown, Item>,
+): v.GenericSchema<unknown, Item[]> {
+  return v.pipe(v.array(itemSchema), v.maxLength(MAX_FIELD_COUNT));
+}
+
+export const FieldListSchema = createFieldListSchema(FieldSchema);
 
 const ProjectFieldSchema = v.object({ ...FieldSchema.entries, projectId: IdSchema });
 export type ProjectField = v.InferOutput<typeof ProjectFieldSchema>;
 
-export const ProjectFieldListSchema = v.pipe(v.array(ProjectFieldSchema), v.maxLength(MAX_FIELD_COUNT));
+export const ProjectFieldListSchema = createFieldListSchema(ProjectFieldSchema);
+
+/** Most fields are the same in every version of a project. */
+export const SnapshotFieldListSchema = createFieldListSchema(memoizeSchema(ProjectFieldSchema));
 
 export function isReserved(field: Pick<Field, 'access'>): boolean {
   return field.access === 'RSVD';

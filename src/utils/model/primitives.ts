@@ -2,10 +2,15 @@ import * as v from 'valibot';
 
 import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from './limits';
 
-export const IdSchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9][\w-]{0,63}$/));
+/** Every launch validates every record, and on Hermes one step is faster than a pipe of two. */
+export function createPatternSchema(pattern: RegExp): v.GenericSchema<string> {
+  return v.custom<string>((input) => typeof input === 'string' && pattern.test(input));
+}
+
+export const IdSchema = createPatternSchema(/^[A-Za-z0-9][\w-]{0,63}$/);
 
 /** `0x` and up to 16 upper-case digits, unpadded, so equal values have equal strings. */
-export const HexStringSchema = v.pipe(v.string(), v.regex(/^0x(?:0|[1-9A-F][0-9A-F]{0,15})$/));
+export const HexStringSchema = createPatternSchema(/^0x(?:0|[1-9A-F][0-9A-F]{0,15})$/);
 
 export const TimestampSchema = v.pipe(
   v.string(),

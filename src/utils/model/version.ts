@@ -1,13 +1,13 @@
 import * as v from 'valibot';
 
-import { ProjectFieldListSchema } from './field';
+import { SnapshotFieldListSchema } from './field';
 import { HexStringSchema, IdSchema, NameSchema, TimestampSchema } from './primitives';
 import { RegisterMetadataSchema, RegisterWidthSchema } from './register';
 
 const SnapshotSchema = v.object({
   width: RegisterWidthSchema,
   currentValue: HexStringSchema,
-  fields: ProjectFieldListSchema,
+  fields: SnapshotFieldListSchema,
   ...RegisterMetadataSchema.entries,
 });
 export type Snapshot = v.InferOutput<typeof SnapshotSchema>;
