@@ -13,6 +13,7 @@ import type { TaskOptions } from '../../utils/tasks/runTask';
 import { ImportJobView } from '../ImportJob/ImportJobView';
 import type { RouteProps } from '../navigation/routes';
 import { AppScreen } from '../shared/AppScreen';
+import { useGoBack } from '../shared/useGoBack';
 import { READ_FAILURE_MESSAGE } from '../shared/usePickFile';
 import { useTaskState } from '../shared/useTaskState';
 import { BackupSummary } from './BackupSummary';
@@ -22,6 +23,7 @@ const TITLE = 'Import backup';
 
 export function ImportBackupScreen({ navigation, route: { params } }: RouteProps<'ImportBackup'>): ReactNode {
   const dispatch = useAppDispatch();
+  const goBack = useGoBack();
   const pickBackup = usePickBackup();
   const file = useAppSelector((state) =>
     'pickedFile' in params ? params.pickedFile : selectSavedFile(state, params.savedFileId),
@@ -43,7 +45,7 @@ export function ImportBackupScreen({ navigation, route: { params } }: RouteProps
         source={reading.result.source}
         itemNoun="item"
         summary={<BackupSummary backup={reading.result} />}
-        onCancel={() => navigation.goBack()}
+        onCancel={goBack}
         onDone={() => navigation.popToTop()}
       />
     );

@@ -10,6 +10,7 @@ import type { ImportSource } from '../../utils/importJob/importSource';
 import type { PlannedItem } from '../../utils/importJob/planImport';
 import { formatCount } from '../../utils/text/formatCount';
 import { AppScreen } from '../shared/AppScreen';
+import { useHardwareBack } from '../shared/useHardwareBack';
 import { ImportStatus } from './ImportStatus';
 import { useImportJob } from './useImportJob';
 
@@ -25,7 +26,7 @@ type ImportJobViewProps = {
   isAutoStarted?: boolean;
   /** Called when the user leaves before every item is saved. */
   onCancel: () => void;
-  onDone: (createdIds: string[]) => void;
+  onDone: () => void;
   /** Offers to open the project after an import of exactly one. */
   onOpenProject?: (projectId: string) => void;
 };
@@ -54,7 +55,8 @@ export function ImportJobView({
   const { state, plannedItems, startImport, stopImport } = useImportJob(source, isAutoStarted);
   const { status } = state;
   const createdIds = plannedItems.map(({ createdId }) => createdId).filter((createdId) => createdId !== null);
-  const closeView = status === 'completed' ? () => onDone(createdIds) : onCancel;
+  const closeView = status === 'completed' ? onDone : onCancel;
+  useHardwareBack(true, closeView);
 
   // The status scrolls with the list, so a new one is brought into view.
   const listRef = useRef<FlashListRef<PlannedItem>>(null);

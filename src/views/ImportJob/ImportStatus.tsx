@@ -14,7 +14,9 @@ const NO_DUPLICATES = 'Nothing will be imported twice.';
 export function ImportStatus({ state, savedCount, itemCount, itemNoun }: ImportStatusProps): ReactNode {
   const fraction = `${formatInteger(savedCount)} of ${formatInteger(itemCount)}`;
   const successTitle = `Imported ${formatCount(itemCount, itemNoun)}`;
+  const stoppedTitle = `Import stopped after ${fraction}`;
   useAnnouncement(state.status === 'completed' ? successTitle : null);
+  useAnnouncement(state.status === 'cancelled' ? stoppedTitle : null);
 
   switch (state.status) {
     case 'previewing':
@@ -39,18 +41,12 @@ export function ImportStatus({ state, savedCount, itemCount, itemNoun }: ImportS
       return (
         <Notice
           tone="warning"
-          title={`Import stopped after ${fraction}`}
+          title={stoppedTitle}
           message={`Resume now, or choose the same file later. ${NO_DUPLICATES}`}
         />
       );
     case 'failed':
-      return (
-        <Notice
-          tone="error"
-          title={`Import stopped after ${fraction}`}
-          message={`${state.message} ${NO_DUPLICATES}`}
-        />
-      );
+      return <Notice tone="error" title={stoppedTitle} message={`${state.message} ${NO_DUPLICATES}`} />;
     case 'completed':
       return <Notice tone="success" title={successTitle} message="Everything is saved in your library." />;
   }

@@ -1,9 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
-import { useStore } from 'react-redux';
 
-import { useAppDispatch } from '../../redux/hooks';
+import { useAppDispatch, useAppStore } from '../../redux/hooks';
 import { describeImportFailure, runImportJob } from '../../redux/imports/runImportJob';
-import type { RootState } from '../../redux/types';
 import type { ImportSource } from '../../utils/importJob/importSource';
 import { planImport, type PlannedItem } from '../../utils/importJob/planImport';
 
@@ -21,7 +19,7 @@ type ImportJobControls = {
 /** Drives the import of `source`, which must not change. Unmounting stops the import after the current write. */
 export function useImportJob(source: ImportSource, isAutoStarted: boolean): ImportJobControls {
   const dispatch = useAppDispatch();
-  const store = useStore<RootState>();
+  const store = useAppStore();
   const [state, setState] = useState<ImportState>({ status: isAutoStarted ? 'saving' : 'previewing' });
   const [plannedItems, setPlannedItems] = useState(
     () => planImport(store.getState().workspace, source).plannedItems,

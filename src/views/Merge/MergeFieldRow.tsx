@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual';
-import { memo, type ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../component/AppText';
@@ -25,10 +25,13 @@ type MergeFieldRowProps = {
   onDeselect: (fieldId: string) => void;
 };
 
-function OutcomeBadge({ item, hasTargetConflict }: MergeFieldRowProps): ReactNode {
-  if (item?.mergedField) return <Badge field={item.mergedField} icon="plus" label="Add" />;
-  if (item?.nameError === null) return <Badge tone="warning" icon="alert-outline" label="Skipped" />;
-  return (item ?? hasTargetConflict) && <Badge icon="alert-outline" label="Conflict" />;
+function describeOutcome({
+  item,
+  hasTargetConflict,
+}: MergeFieldRowProps): ComponentProps<typeof Badge> | null {
+  if (item?.mergedField) return { field: item.mergedField, icon: 'plus', label: 'Add' };
+  if (item?.nameError === null) return { tone: 'warning', icon: 'alert-outline', label: 'Skipped' };
+  return item || hasTargetConflict ? { icon: 'alert-outline', label: 'Conflict' } : null;
 }
 
 function ConflictResolution({
@@ -80,13 +83,17 @@ function ConflictResolution({
 // Each plan creates new items, so the props are compared by value.
 export const MergeFieldRow = memo(function MergeFieldRow(props: MergeFieldRowProps): ReactNode {
   const { field, item, onSelect, onDeselect } = props;
+  const subtitle = `${formatBitRange(field)} ${field.access}`;
+  const outcome = describeOutcome(props);
+
   return (
     <View>
       <CheckboxRow
         isCode
         title={field.name}
-        subtitle={`${formatBitRange(field)} ${field.access}`}
-        trailing={<OutcomeBadge {...props} />}
+        subtitle={subtitle}
+        accessibilityHint={outcome ? `${subtitle}, ${outcome.label}` : subtitle}
+        trailing={outcome && <Badge {...outcome} />}
         isChecked={item !== undefined}
         onChange={(isChecked) => (isChecked ? onSelect(field.id, null) : onDeselect(field.id))}
       />

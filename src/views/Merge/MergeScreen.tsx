@@ -31,6 +31,7 @@ function SourceProjectRow({
       title={owner.name}
       subtitle={describeLayout(layout)}
       accessibilityLabel={`Merge from ${owner.name}`}
+      accessibilityHint={describeLayout(layout)}
       trailing={<Icon name="chevron-right" color="textMuted" />}
       onPress={onPress}
     >

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import type { Services } from '../../api/services';
 import { useOverlay } from '../../component/overlay/OverlayProvider';
@@ -45,14 +45,19 @@ export function useRecovery({ services, failure, reloadWorkspace }: RecoveryProp
   const showToast = useShowToast();
   const showError = useShowError();
   const [runningOperation, setRunningOperation] = useState<Operation | null>(null);
+  const isRunningRef = useRef(false);
 
-  // One at a time: two concurrent reloads would open two stores.
+  // One at a time: two concurrent reloads would open two stores. A dialog's callback holds outdated state.
   function runOperation(operation: Operation, run: () => Promise<void>): void {
-    if (runningOperation) return;
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
     setRunningOperation(operation);
     run()
       .catch((error: unknown) => showError(error, FAILURE_MESSAGES[operation]))
-      .finally(() => setRunningOperation(null));
+      .finally(() => {
+        isRunningRef.current = false;
+        setRunningOperation(null);
+      });
   }
 
   function retryLoad(): void {

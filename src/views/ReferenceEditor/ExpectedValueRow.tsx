@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../component/AppText';
 import { Badge } from '../../component/Badge';
@@ -14,7 +14,7 @@ import { formatFieldValue, getValueLabel } from '../../utils/layout/decodeField'
 import { isReserved, type Field } from '../../utils/model/field';
 import { parseExpectedValue } from '../../utils/references/referenceForm';
 
-// Past either limit, the input goes below the name instead of beside it.
+// Past either limit, and with enlarged text, the input goes below the name instead of beside it.
 const MAX_INLINE_FIELD_WIDTH = 16;
 const MAX_INLINE_NAME_LENGTH = 20;
 
@@ -36,8 +36,11 @@ export const ExpectedValueRow = memo(function ExpectedValueRow({
   const expected = parsed?.status === 'valid' ? parsed.value : null;
   const error = parsed && getParseError(parsed);
   const valueLabel = expected === null ? null : getValueLabel(field, expected);
+  const { fontScale } = useWindowDimensions();
   const isInline =
-    getFieldWidth(field) <= MAX_INLINE_FIELD_WIDTH && field.name.length <= MAX_INLINE_NAME_LENGTH;
+    fontScale <= 1 &&
+    getFieldWidth(field) <= MAX_INLINE_FIELD_WIDTH &&
+    field.name.length <= MAX_INLINE_NAME_LENGTH;
   return (
     <View style={styles.row}>
       <FieldColorBar field={field} />

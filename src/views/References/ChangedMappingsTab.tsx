@@ -5,7 +5,14 @@ import { FieldChangeRow } from '../../component/evidence/ChangeRows';
 import { SelectField } from '../../component/inputs/SelectField';
 import { FixedContent } from '../../component/layout/FixedContent';
 import { List } from '../../component/layout/List';
+import type { FieldChange } from '../../utils/diff/change';
 import type { ChangedMappings } from './useChangedMappings';
+
+/** A reference stores no field colors, so a removed field is drawn in the muted color of reserved bits. */
+function muteRemovedField(fieldChange: FieldChange): FieldChange {
+  if (fieldChange.kind !== 'removed') return fieldChange;
+  return { ...fieldChange, field: { ...fieldChange.field, access: 'RSVD' } };
+}
 
 export function ChangedMappingsTab({
   options,
@@ -37,7 +44,7 @@ export function ChangedMappingsTab({
         <List
           items={fieldChanges}
           getKey={({ field }, index) => `${field.id}:${index}`}
-          renderItem={(fieldChange) => <FieldChangeRow fieldChange={fieldChange} />}
+          renderItem={(fieldChange) => <FieldChangeRow fieldChange={muteRemovedField(fieldChange)} />}
         />
       )}
     </>

@@ -31,6 +31,7 @@ export function ReferenceCard({
   onUpdateExpected,
 }: ReferenceCardProps): ReactNode {
   const styles = useStyles();
+  const rawValueText = formatHex(BigInt(reference.rawValue), layout.width);
   // Any layout change makes a reference stale, so a failed one still fails against the current layout.
   const failure = reference.lastStatus === 'fail' ? compareReference(reference, layout, 'failing') : null;
   const isUpdatable =
@@ -39,6 +40,7 @@ export function ReferenceCard({
     <RowGroup>
       <Touchable
         aria-label={`${reference.name}, ${REFERENCE_STATUS_LABELS[reference.lastStatus]}`}
+        accessibilityHint={`${rawValueText}. Shows expected and actual values`}
         onPress={onPress}
         style={styles.content}
         pressedStyle={styles.pressed}
@@ -47,7 +49,7 @@ export function ReferenceCard({
           <View style={styles.titles}>
             <AppText variant="bodyStrong">{reference.name}</AppText>
             <AppText variant="monoSmall" color="textMuted">
-              {formatHex(BigInt(reference.rawValue), layout.width)}
+              {rawValueText}
             </AppText>
           </View>
           <ReferenceStatusBadge status={reference.lastStatus} />

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../component/AppText';
+import { useCharacterWidth } from '../../component/FilePreview/useCharacterWidth';
 import { InlineError } from '../../component/inputs/InlineError';
 import { useMeasuredWidth } from '../../component/layout/useMeasuredWidth';
 import { getFieldColor } from '../../component/theme/colors';
 import { useTheme } from '../../component/theme/ThemeProvider';
-import { MAX_FONT_SCALE, SPACING } from '../../component/theme/tokens';
-import { MONO_CHARACTER_WIDTH_EM, TEXT_VARIANTS } from '../../component/theme/typography';
+import { SPACING } from '../../component/theme/tokens';
 import { getFieldWidth } from '../../utils/bits/bitRange';
 import { getMaxValue } from '../../utils/bits/fieldMath';
 import { findChoice, formatFieldValue } from '../../utils/layout/decodeField';
@@ -21,7 +21,6 @@ import {
 import { formatCount } from '../../utils/text/formatCount';
 
 const COLUMN_TITLES = ['Field', 'Expected', 'Actual'];
-const CHARACTER_WIDTH = TEXT_VARIANTS.monoSmall.fontSize * MONO_CHARACTER_WIDTH_EM;
 
 function describeValue(field: Field | null, fieldValue: bigint): string {
   // An expected value that the field can no longer hold has no scaled value.
@@ -88,7 +87,7 @@ type ReferenceTableProps = { comparison: ReferenceComparison; maxRowCount?: numb
 export function ReferenceTable({ comparison, maxRowCount = Infinity }: ReferenceTableProps): ReactNode {
   const { rows, overflowMessage } = comparison;
   const [tableWidth, handleLayout] = useMeasuredWidth();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const characterWidth = useCharacterWidth('monoSmall');
   if (overflowMessage) {
     return <InlineError message={`${overflowMessage} Edit the reference or widen the register.`} />;
   }
@@ -100,7 +99,7 @@ export function ReferenceTable({ comparison, maxRowCount = Infinity }: Reference
     .flatMap(({ row, expectedText, actualText }) =>
       `${row.fieldName} ${expectedText} ${actualText}`.split(' '),
     )
-    .some((word) => word.length * CHARACTER_WIDTH * fontScale > columnWidth);
+    .some((word) => word.length * characterWidth > columnWidth);
   return (
     <View onLayout={handleLayout} style={styles.table}>
       {!isStacked && (

@@ -1,26 +1,14 @@
 import { memo, type ReactNode } from 'react';
 
-import { AppText } from '../../component/AppText';
 import { ReferenceStatusBadge } from '../../component/evidence/ReferenceStatusBadge';
 import { Icon } from '../../component/Icon';
 import { RowGroup } from '../../component/layout/Card';
 import { ListRow } from '../../component/layout/ListRow';
 import { Section } from '../../component/layout/Section';
-import { useAppSelector } from '../../redux/hooks';
-import { selectWidth } from '../../redux/layout/layoutSelectors';
-import { formatHex } from '../../utils/bits/formatValue';
 import type { ReferenceInput } from '../../utils/model/reference';
 import { useAppNavigation } from '../navigation/routes';
 import { useRecheckAll } from '../References/useRecheckAll';
-
-export function RawValueText({ reference }: { reference: ReferenceInput }): ReactNode {
-  const width = useAppSelector((state) => selectWidth(state, reference.projectId));
-  return (
-    <AppText variant="monoSmall" color="textMuted">
-      {formatHex(BigInt(reference.rawValue), width)}
-    </AppText>
-  );
-}
+import { RawValueText } from './RawValueText';
 
 type LinkedReferencesProps = { projectId: string; reviewId: string; references: ReferenceInput[] };
 

@@ -11,13 +11,16 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectProjectReferences } from '../../redux/references/referenceSelectors';
 import { selectReview } from '../../redux/reviews/reviewSelectors';
 import { editReview } from '../../redux/reviews/reviewThunks';
+import { REFERENCE_STATUS_LABELS } from '../../utils/model/reference';
 import type { RouteProps } from '../navigation/routes';
 import { AppScreen } from '../shared/AppScreen';
-import { RawValueText } from './LinkedReferences';
+import { useGoBack } from '../shared/useGoBack';
+import { RawValueText } from './RawValueText';
 
 export function ReviewLinksScreen({ navigation, route }: RouteProps<'ReviewLinks'>): ReactNode {
   const { projectId, reviewId } = route.params;
   const dispatch = useAppDispatch();
+  const goBack = useGoBack();
   const review = useAppSelector((state) => selectReview(state, reviewId));
   const references = useAppSelector((state) => selectProjectReferences(state, projectId));
   const linkedIds = review?.referenceIds ?? [];
@@ -28,7 +31,7 @@ export function ReviewLinksScreen({ navigation, route }: RouteProps<'ReviewLinks
       footer={
         references.length > 0 && (
           <BottomBar>
-            <Button label="Done" isExpanded onPress={() => navigation.goBack()} />
+            <Button label="Done" isExpanded onPress={goBack} />
           </BottomBar>
         )
       }
@@ -51,6 +54,7 @@ export function ReviewLinksScreen({ navigation, route }: RouteProps<'ReviewLinks
           renderItem={(reference) => (
             <CheckboxRow
               title={reference.name}
+              accessibilityHint={REFERENCE_STATUS_LABELS[reference.lastStatus]}
               trailing={<ReferenceStatusBadge status={reference.lastStatus} />}
               isChecked={linkedIds.includes(reference.id)}
               onChange={() =>

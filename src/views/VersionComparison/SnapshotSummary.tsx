@@ -6,7 +6,7 @@ import { LayoutStrip } from '../../component/fields/LayoutStrip';
 import { Card } from '../../component/layout/Card';
 import { createThemedStyles } from '../../component/theme/createThemedStyles';
 import { SPACING } from '../../component/theme/tokens';
-import { extractFieldValue } from '../../utils/bits/fieldMath';
+import { extractFieldValue, getMaxValue } from '../../utils/bits/fieldMath';
 import { formatDigits } from '../../utils/bits/formatValue';
 import type { Snapshot } from '../../utils/model/version';
 
@@ -41,9 +41,11 @@ export function SnapshotSummary({ from, to }: { from: NamedSnapshot; to: NamedSn
   const styles = useStyles();
   const maxWidth = Math.max(from.snapshot.width, to.snapshot.width);
   const changedMask = BigInt(from.snapshot.currentValue) ^ BigInt(to.snapshot.currentValue);
+  // A narrower `to` has no digits for these bits.
+  const droppedMask = changedMask & ~getMaxValue(to.snapshot.width);
   return (
     <Card style={styles.card}>
-      <ValueLine name={from.name} snapshot={from.snapshot} markedMask={0n} />
+      <ValueLine name={from.name} snapshot={from.snapshot} markedMask={droppedMask} />
       {[from, to].map(({ snapshot }, index) => (
         <View key={index} style={[styles.strip, { width: `${(100 * snapshot.width) / maxWidth}%` }]}>
           <LayoutStrip layout={snapshot} />

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../component/AppText';
@@ -13,15 +13,12 @@ import type { Snapshot, Version } from '../../utils/model/version';
 import { formatCount } from '../../utils/text/formatCount';
 import { describeVersion } from './describeVersion';
 
-function ChangeBadge({ before, after }: { before: Snapshot; after: Snapshot }): ReactNode {
-  const { breaking, additive, documentation } = useMemo(
-    () => countChanges(diffLayouts(before, after)),
-    [before, after],
-  );
-  if (breaking > 0) return <Badge tone="error" label={formatCount(breaking, 'breaking change')} />;
-  if (additive + documentation > 0)
-    return <Badge label={formatCount(additive + documentation, 'compatible change')} />;
-  return <Badge tone="success" icon="check" label="Current layout" />;
+function summarizeChanges(before: Snapshot, after: Snapshot): ComponentProps<typeof Badge> {
+  const { breaking, additive, documentation } = countChanges(diffLayouts(before, after));
+  const compatibleCount = additive + documentation;
+  if (breaking > 0) return { tone: 'error', label: formatCount(breaking, 'breaking change') };
+  if (compatibleCount > 0) return { label: formatCount(compatibleCount, 'compatible change') };
+  return { tone: 'success', icon: 'check', label: 'Current layout' };
 }
 
 type VersionCardProps = {
@@ -32,10 +29,17 @@ type VersionCardProps = {
 };
 
 export function VersionCard({ version, currentSnapshot, onPress, onMenuPress }: VersionCardProps): ReactNode {
+  const description = describeVersion(version);
+  const changeSummary = useMemo(
+    () => summarizeChanges(version.snapshot, currentSnapshot),
+    [version.snapshot, currentSnapshot],
+  );
+
   return (
     <View>
       <TouchableCard
         aria-label={`Compare ${version.name}`}
+        accessibilityHint={`${description}, ${changeSummary.label}`}
         onPress={onPress}
         onLongPress={onMenuPress}
         style={styles.card}
@@ -46,9 +50,9 @@ export function VersionCard({ version, currentSnapshot, onPress, onMenuPress }: 
         <LayoutStrip layout={version.snapshot} />
         <View style={styles.details}>
           <AppText variant="caption" color="textMuted">
-            {describeVersion(version)}
+            {description}
           </AppText>
-          <ChangeBadge before={version.snapshot} after={currentSnapshot} />
+          <Badge {...changeSummary} />
         </View>
       </TouchableCard>
       <IconButton
