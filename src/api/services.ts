@@ -6,20 +6,20 @@ export type ShareService = {
   shareFile(file: OutgoingFile): Promise<TransferStatus>;
 };
 
-export type ClipboardService = {
+type ClipboardService = {
   getText(): Promise<string>;
   setText(text: string): void;
 };
 
 /** Neither platform has an unlock event: returning and unlocking both report `active`. */
-export type AppStatus = 'active' | 'inactive' | 'background';
+type AppStatus = 'active' | 'inactive' | 'background';
 
 export type AppStateService = {
   /** Returns a function that removes `listener`. */
   addListener(listener: (status: AppStatus) => void): () => void;
 };
 
-export type LaunchScreenService = {
+type LaunchScreenService = {
   hide(): Promise<void>;
 };
 

@@ -11,7 +11,7 @@ type Orphan = {
 };
 
 /** Returns the records whose project is not in `workspace`. */
-export function findOrphans(workspace: Workspace): Orphan[] {
+function findOrphans(workspace: Workspace): Orphan[] {
   const orphans: Orphan[] = [];
   for (const collectionName of CHILD_COLLECTION_NAMES) {
     for (const recordId of Object.keys(workspace[collectionName])) {

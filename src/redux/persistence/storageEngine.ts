@@ -10,7 +10,7 @@ const AUTOSAVE_DEBOUNCE_MS = 500;
 /** Bounds the work that a crash can lose during continuous editing. */
 const AUTOSAVE_MAX_DELAY_MS = 5_000;
 
-export type StorageEngine = Storage & {
+type StorageEngine = Storage & {
   /** Writes the workspace that redux-persist last passed to `setItem`, and resolves to it. */
   commitStagedWorkspace(): Promise<Workspace>;
 };

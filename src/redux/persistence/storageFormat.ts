@@ -29,9 +29,9 @@ export type StorageEntry = [key: string, value: string];
 export const SCHEMA_VERSION_ENTRY: StorageEntry = [SCHEMA_VERSION_KEY, String(STORAGE_SCHEMA_VERSION)];
 
 /** Stored whole, under its name. */
-export type SingletonName = 'preferences' | 'draft';
+type SingletonName = 'preferences' | 'draft';
 /** Stored one record per key, under `<name>:<id>`. */
-export type CollectionName = Exclude<keyof Workspace, SingletonName>;
+type CollectionName = Exclude<keyof Workspace, SingletonName>;
 
 // The app loads the output of these schemas, so a migration is a schema that also accepts the earlier shape.
 

@@ -8,7 +8,7 @@ import { isProjectKey, planBatches } from './planBatches';
 import { serializeChanges } from './serializeWorkspace';
 import { formatRecordKey, MAX_BATCH_KEY_COUNT, TOMBSTONE } from './storageFormat';
 
-export type WorkspaceWriter = {
+type WorkspaceWriter = {
   /** Resolves when storage holds `workspace`. Calls run one at a time, in order. */
   writeWorkspace(workspace: Workspace): Promise<void>;
 };

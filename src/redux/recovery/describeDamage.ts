@@ -7,7 +7,7 @@ import { repairWorkspace } from './repairWorkspace';
 import { salvageProperty } from './salvageProperty';
 
 /** `consequence` tells the user what continuing without the record means. */
-export type DamagedItem = { key: string; title: string; consequence: string };
+type DamagedItem = { key: string; title: string; consequence: string };
 
 const DESCRIPTIONS: Record<keyof Workspace | 'unknown', { label: string; consequence: string }> = {
   projects: {

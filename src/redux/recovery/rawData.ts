@@ -10,7 +10,7 @@ import type { AppThunk, RootState } from '../types';
 
 type RawData = { entries: Record<string, string>; unreadableKeys: string[] };
 
-export type RawDataExport = { status: TransferStatus; unreadableKeyCount: number };
+type RawDataExport = { status: TransferStatus; unreadableKeyCount: number };
 
 /** Reads key by key, so that one unreadable value does not hide the others. */
 async function readRawData(

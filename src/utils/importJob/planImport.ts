@@ -44,7 +44,7 @@ function createNameResolver(
   });
 }
 
-export function isTemplateItem(item: ImportItem): boolean {
+function isTemplateItem(item: ImportItem): boolean {
   return item.content.kind === 'template';
 }
 

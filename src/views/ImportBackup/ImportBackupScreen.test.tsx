@@ -70,7 +70,7 @@ describe('an import', () => {
     expect(await getStoredNames(services)).toEqual(ITEM_NAMES);
   });
 
-  test('on a full disk names the cause and marks the saved items', async () => {
+  test('on a full disk names the cause', async () => {
     const services = await renderImport();
     services.fileSystem.freeSpaceBytes = 0;
     failStorageAfter(services.storage, 1);
@@ -80,6 +80,14 @@ describe('an import', () => {
         'This phone is out of storage. Free some space and retry. Nothing will be imported twice.',
       ),
     ).toBeOnTheScreen();
+  });
+
+  test('that fails marks the saved items', async () => {
+    const services = await renderImport();
+    failStorageAfter(services.storage, 1);
+
+    await pressButton('Import 4 items');
+
     expect(screen.getAllByText('Saved')).toHaveLength(1);
     expect(screen.getAllByText('Waiting')).toHaveLength(3);
   });

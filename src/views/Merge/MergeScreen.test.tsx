@@ -41,11 +41,20 @@ test('search filters the source projects', async () => {
   expect(screen.getByRole('heading', { name: 'No matches' })).toBeOnTheScreen();
 });
 
-test('shows every conflict, and offers a rename only for a naming conflict', async () => {
+test('shows every conflict', async () => {
   await selectAllSourceFields();
   expect(screen.getByText('Doesn’t fit in 16 bits.')).toBeOnTheScreen();
   expect(screen.getByText('Overlaps MODE [6:4] on bit 6.')).toBeOnTheScreen();
   expect(screen.getByText('Same name as MODE [6:4].')).toBeOnTheScreen();
+});
+
+test('tells a screen reader that a selected field is skipped', async () => {
+  await selectAllSourceFields();
+  expect(screen.getByHintText('[6] RW, Skipped')).toHaveAccessibleName('READY');
+});
+
+test('offers a rename only for a naming conflict', async () => {
+  await selectAllSourceFields();
   expect(screen.getAllByRole('radio', { name: /^Rename and keep/ })).toHaveLength(1);
 });
 

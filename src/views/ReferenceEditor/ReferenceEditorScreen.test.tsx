@@ -23,9 +23,13 @@ function renderEditor(params = {}, projectOverrides = {}) {
   return renderApp({ workspace: buildWorkspace({ bundles: [bundle] }), routes: buildRoutes(params) });
 }
 
-test('expected values are pre-filled from the canvas, and again when the raw value changes', async () => {
+test('expected values are pre-filled from the canvas', async () => {
   await renderEditor();
   expect(screen.getByLabelText('Expected MODE')).toHaveDisplayValue('3');
+});
+
+test('expected values are pre-filled again when the raw value changes', async () => {
+  await renderEditor();
   await enterText('Raw value', '50');
   expect(screen.getByLabelText('Expected MODE')).toHaveDisplayValue('5');
 });

@@ -17,6 +17,8 @@ test('backups', { tag: '@main' }, async ({ app, captureScreen }) => {
   await app.tap('Export backup');
   await app.tap('Increase Number of files');
   await captureScreen('backups-export-sheet');
+  await app.receiveFile(() => app.tap('Share'));
+  await captureScreen('backups-share-next');
 });
 
 test('backups: results of an export and a search', async ({ app, page, captureScreen }) => {

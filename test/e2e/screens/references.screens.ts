@@ -1,5 +1,5 @@
 import { test } from '../support/fixtures';
-import { openProjectTool } from '../support/openProjectTool';
+import { createBlankProject, openProjectTool, openTool } from '../support/openProjectTool';
 
 test('references', { tag: '@main' }, async ({ app, page, captureScreen }) => {
   await app.open('sample');
@@ -45,4 +45,30 @@ test('references with the longest names', { tag: '@main' }, async ({ app, captur
   await app.tap(/^Capture.*Fail$/);
   await app.tap('Edit');
   await captureScreen('references-long-editor');
+});
+
+test('references after the register is narrowed', async ({ app, page, captureScreen }) => {
+  await createBlankProject(app, page);
+  await openTool(app, 'References');
+  await app.tap('Add reference');
+  await captureScreen('references-editor-no-fields');
+
+  await app.tap('Add field');
+  await page.getByRole('textbox', { name: 'Name' }).fill('EN');
+  await app.tap(/^Save/);
+  await page.getByRole('textbox', { name: 'Raw value' }).fill('0x180000001');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Boot capture');
+  await captureScreen('references-editor-too-wide');
+  await page.getByRole('textbox', { name: 'Raw value' }).fill('0x80000001');
+  await app.tap('Save reference');
+
+  await app.tap('Back');
+  await openTool(app, 'Project settings');
+  await app.tap('8 bits', 'radio');
+  await app.tap(/^Save/);
+  await openTool(app, 'References');
+  await app.tap('Recheck all');
+  await captureScreen('references-too-wide');
+  await app.tap('Boot capture, Fail');
+  await captureScreen('references-too-wide-sheet');
 });

@@ -1,5 +1,5 @@
 import { test } from '../support/fixtures';
-import { openProjectTool, openTool } from '../support/openProjectTool';
+import { createBlankProject, openProjectTool, openTool } from '../support/openProjectTool';
 
 test('versions', { tag: '@main' }, async ({ app, page, captureScreen }) => {
   await app.open('sample');
@@ -55,4 +55,10 @@ test('merge', { tag: '@main' }, async ({ app, page, captureScreen }) => {
   await captureScreen('merge-conflicts');
   await page.getByLabel('New name for BOD_EN').fill('PKEY');
   await captureScreen('merge-name-error');
+});
+
+test('merge without another project', async ({ app, page, captureScreen }) => {
+  await createBlankProject(app, page);
+  await openTool(app, 'Merge from project');
+  await captureScreen('merge-empty');
 });

@@ -9,3 +9,11 @@ export async function openProjectTool(app, projectName, toolName) {
   await app.tap(projectName);
   await openTool(app, toolName);
 }
+
+/** Opens the Workbench of a 32-bit project without fields, in an otherwise empty workspace. */
+export async function createBlankProject(app, page) {
+  await app.open();
+  await app.tap('Create project');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Clock control');
+  await app.tap('Create project');
+}
