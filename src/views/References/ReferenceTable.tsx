@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../component/AppText';
-import { useCharacterWidth } from '../../component/FilePreview/useCharacterWidth';
+import { useCharacterWidth } from '../../component/theme/useCharacterWidth';
 import { InlineError } from '../../component/inputs/InlineError';
 import { useMeasuredWidth } from '../../component/layout/useMeasuredWidth';
 import { getFieldColor } from '../../component/theme/colors';
