@@ -1,4 +1,4 @@
-import { getLayouts, getMessages } from '../../../../../test/support/importSummaries';
+import { getField, getLayouts, getMessages } from '../../../../../test/support/importSummaries';
 import { parseFieldTable } from '../parseFieldTable';
 
 test.each([
@@ -18,4 +18,22 @@ test('an offset that repeats is an address', () => {
   expect(parseFieldTable('Name,Offset,Bits\nEN,4,1\nIE,4,2').registers).toMatchObject([
     { address: '0x4', fields: [{ lsb: 1 }, { lsb: 2 }] },
   ]);
+});
+
+test('a Bits column of widths is laid out from the most significant bit, and listed', () => {
+  const result = parseFieldTable('Field,Bits\nVERSION,4\nIHL,4\nDSCP,6\nECN,2');
+  expect(getField(result, 'IHL')).toMatchObject({ msb: 11, lsb: 8 });
+  expect(getMessages(result, 'IHL')).toEqual([
+    '4 is read as its width, with the first row in the most significant bits.',
+  ]);
+});
+
+test('a Bits column of widths beside an LSB column keeps those positions', () => {
+  const result = parseFieldTable('Field,LSB,Bits\nLO,0,4\nHI,4,4');
+  expect(getField(result, 'LO')).toMatchObject({ msb: 3, lsb: 0 });
+});
+
+test('ordered single bits that add up to 8 stay positions', () => {
+  const result = parseFieldTable('Field,Bits\nA,4\nB,3\nC,1');
+  expect(getField(result, 'A')).toMatchObject({ msb: 4, lsb: 4 });
 });
