@@ -4,7 +4,7 @@ import { buildField } from '../../../test/support/layoutFactories';
 import { buildProjectBundle, buildWorkspace } from '../../../test/support/recordFactories';
 import { openTestStore } from '../../../test/support/testStore';
 import { editLayout, redoEdit, undoEdit } from './editLayout';
-import { deleteField, saveField } from './fieldThunks';
+import { deleteField, reserveBitRanges, saveField } from './fieldThunks';
 import { selectFields, selectHasRedoStep, selectHasUndoStep, selectRegisterValue } from './layoutSelectors';
 import { setRegisterValue, toggleBit } from './valueThunks';
 
@@ -59,6 +59,12 @@ test('saving an unchanged field leaves the workspace untouched', () => {
   const { workspace } = store.getState();
   store.dispatch(saveField(OWNER_ID, buildField('MODE[6:4]')));
   expect(store.getState().workspace).toBe(workspace);
+});
+
+test('reserving a range twice adds one field', () => {
+  store.dispatch(reserveBitRanges(OWNER_ID, [{ msb: 3, lsb: 0 }]));
+  store.dispatch(reserveBitRanges(OWNER_ID, [{ msb: 3, lsb: 0 }]));
+  expect(select(selectFields).map(({ name }) => name)).toEqual(['MODE', 'RSVD_3_0']);
 });
 
 test('a 129th field is refused', () => {

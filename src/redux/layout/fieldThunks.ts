@@ -1,9 +1,11 @@
-import type { BitRange } from '../../utils/bits/bitRange';
+import { getMaskRanges, type BitRange } from '../../utils/bits/bitRange';
+import { combineMasks } from '../../utils/bits/fieldMath';
+import { getUnassignedRanges } from '../../utils/layout/coverage';
 import { createReservedField, upsertField } from '../../utils/layout/createField';
 import type { Field } from '../../utils/model/field';
 import type { AppThunk } from '../types';
 import { editLayout } from './editLayout';
-import { selectFields } from './layoutSelectors';
+import { selectFields, selectLayout } from './layoutSelectors';
 
 export function saveField(ownerId: string, field: Field): AppThunk {
   return (dispatch, getState) => {
@@ -18,11 +20,15 @@ export function deleteField(ownerId: string, fieldId: string): AppThunk {
   };
 }
 
+/** Reserves the bits of `bitRanges` that are still unassigned, so a repeated call adds nothing. */
 export function reserveBitRanges(ownerId: string, bitRanges: readonly BitRange[]): AppThunk {
   return (dispatch, getState) => {
-    const currentFields = selectFields(getState(), ownerId);
-    const usedNames = new Set(currentFields.map((field) => field.name));
-    const reservedFields = bitRanges.map((bitRange) => createReservedField(bitRange, usedNames));
-    dispatch(editLayout(ownerId, { fields: [...currentFields, ...reservedFields] }));
+    const layout = selectLayout(getState(), ownerId);
+    const reservedMask = combineMasks(bitRanges) & combineMasks(getUnassignedRanges(layout));
+    const usedNames = new Set(layout.fields.map((field) => field.name));
+    const reservedFields = getMaskRanges(reservedMask).map((bitRange) =>
+      createReservedField(bitRange, usedNames),
+    );
+    dispatch(editLayout(ownerId, { fields: [...layout.fields, ...reservedFields] }));
   };
 }
