@@ -7,6 +7,7 @@ import { BottomInsetProvider } from '../../component/layout/BottomInsetProvider'
 import { ToolbarItem } from '../../component/ToolbarItem';
 import { ProjectsTab } from './ProjectsTab';
 import { FavoritesTab, TemplatesTab } from './SectionedTab';
+import { useDraftOffer } from './useDraftOffer';
 
 const TABS = [
   { name: 'Projects', icon: 'memory', component: ProjectsTab },
@@ -35,6 +36,7 @@ function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 }
 
 export function LibraryScreen(): ReactNode {
+  useDraftOffer();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}

@@ -11,7 +11,6 @@ import { getGroupName, listGroupNames, searchEntries } from '../../utils/library
 import { formatInteger } from '../../utils/text/formatCount';
 import { AppScreen } from '../shared/AppScreen';
 import { useHardwareBack } from '../shared/useHardwareBack';
-import { DraftNotice } from './DraftNotice';
 import { EmptyLibrary } from './EmptyLibrary';
 import { GroupFilter } from './GroupFilter';
 import { LibraryHeaderActions } from './LibraryHeaderActions';
@@ -81,7 +80,6 @@ export function ProjectsTab(): ReactNode {
       {...header}
       floatingButton={entries.length > 0 && !selectedIds && <NewProjectButton />}
     >
-      <DraftNotice />
       {entries.length === 0 ? (
         <EmptyLibrary />
       ) : (
