@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
 
 import { formatHex } from '../bits/formatValue';
 import { runTaskSync, type Task } from '../tasks/runTask';
@@ -36,10 +37,16 @@ function memoizeListing(listRegisters: () => Task<RegisterListing>): () => Task<
   };
 }
 
+/** Orders TIM2 before TIM10. */
+function getSortKey({ name }: { name: string }): string {
+  return name.toUpperCase().replace(/\d+/g, (digits) => digits.padStart(8, '0'));
+}
+
+/** Sorts the peripherals by name, since their order in a file is often arbitrary. */
 export function createSvdCatalog(deviceIndex: SvdDeviceIndex): RegisterCatalog {
   return {
     summary: formatCount(deviceIndex.peripherals.length, 'peripheral'),
-    groups: deviceIndex.peripherals.map((peripheral) => ({
+    groups: sortBy(deviceIndex.peripherals, getSortKey).map((peripheral) => ({
       name: peripheral.name,
       description: peripheral.description,
       address: peripheral.baseAddress === null ? null : formatHex(peripheral.baseAddress),

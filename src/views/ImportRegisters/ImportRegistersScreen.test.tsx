@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { EXAMPLE_SVD_FILE } from '../../../test/support/exampleSvdFile';
+import { mockBackHandler, pressHardwareBack } from '../../../test/support/hardwareBack';
 import {
   advanceTime,
   enterText,
@@ -15,6 +16,7 @@ const SEARCH_LABEL = 'Search peripherals and registers';
 let services;
 
 beforeEach(async () => {
+  mockBackHandler();
   ({ services } = await renderApp({ routes: [{ name: 'ImportRegisters' }] }));
 });
 
@@ -159,6 +161,27 @@ describe('an SVD file', () => {
     await pressButton('Import 1 register');
     await pressButton('Open project');
     expect(screen.getByRole('heading', { name: 'UART0_BAUD' })).toBeOnTheScreen();
+  });
+});
+
+describe('the back button of Android', () => {
+  test('clears a search before it leaves the peripheral', async () => {
+    await openPeripheral('DMA1');
+    await enterText(SEARCH_LABEL, 'uart');
+    await pressHardwareBack();
+    expect(screen.getByRole('checkbox', { name: 'DMA1_CTRL' })).toBeOnTheScreen();
+  });
+
+  test('returns from a peripheral to the peripherals', async () => {
+    await openPeripheral('DMA1');
+    await pressHardwareBack();
+    expect(screen.getByRole('button', { name: 'UART0' })).toBeOnTheScreen();
+  });
+
+  test('returns from the peripherals to the first step', async () => {
+    await chooseFile();
+    await pressHardwareBack();
+    expect(screen.getByRole('button', { name: 'Choose file' })).toBeOnTheScreen();
   });
 });
 

@@ -1,25 +1,13 @@
-import { act, screen } from '@testing-library/react-native';
-import pull from 'lodash/pull';
-import { BackHandler } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
-import { advanceTime, enterText, pressButton } from '../../../test/support/renderApp';
+import { mockBackHandler, pressHardwareBack } from '../../../test/support/hardwareBack';
+import { enterText, pressButton } from '../../../test/support/renderApp';
 import { openWorkbench } from '../../../test/support/workbenchActions';
 
-const listeners = [];
-
 beforeEach(async () => {
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
-    listeners.unshift(listener);
-    return { remove: () => pull(listeners, listener) };
-  });
+  mockBackHandler();
   await openWorkbench({ width: 8, fields: ['MODE[6:4]'] });
 });
-
-/** As on Android, the newest listener is called first, and one that returns true consumes the event. */
-async function pressHardwareBack() {
-  act(() => void listeners.some((listener) => listener()));
-  await advanceTime();
-}
 
 test.each([
   ['a sheet', 'More'],

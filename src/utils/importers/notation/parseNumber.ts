@@ -1,4 +1,4 @@
-import type { Radix } from '../../bits/formatValue';
+import { LITERAL_PREFIXES, type Radix } from '../../bits/formatValue';
 
 /** One way to read a number. "10" has three readings; "0x10" has one. */
 export type NumberReading = { radix: Radix; value: bigint };
@@ -8,7 +8,6 @@ type ParsedNumber = { readings: NumberReading[]; hasExplicitRadix: boolean };
 type Notation = { radix: Radix; pattern: RegExp };
 
 const MAX_NUMBER_LENGTH = 100;
-const BIGINT_PREFIXES: Record<Radix, string> = { 2: '0b', 10: '', 16: '0x' };
 
 /** C, assembler, Verilog and VHDL literals. */
 const EXPLICIT_NOTATIONS: Notation[] = [
@@ -29,7 +28,7 @@ function readNotations(literal: string, notations: Notation[]): NumberReading[] 
   const readings: NumberReading[] = [];
   for (const { radix, pattern } of notations) {
     const digits = pattern.exec(literal)?.[1];
-    if (digits !== undefined) readings.push({ radix, value: BigInt(BIGINT_PREFIXES[radix] + digits) });
+    if (digits !== undefined) readings.push({ radix, value: BigInt(LITERAL_PREFIXES[radix] + digits) });
   }
   return readings;
 }

@@ -24,12 +24,14 @@ export const GroupRow = memo(function GroupRow({ group, selectedCount, onOpen }:
       trailing={<Icon name="chevron-right" size={20} color="textMuted" />}
       onPress={() => onOpen(group)}
     >
-      <View style={styles.details}>
-        <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.description}>
-          {group.description}
-        </AppText>
-        {selectedCount > 0 && <Badge icon="check" label={selectionLabel} />}
-      </View>
+      {(group.description !== '' || selectedCount > 0) && (
+        <View style={styles.details}>
+          <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.description}>
+            {group.description}
+          </AppText>
+          {selectedCount > 0 && <Badge icon="check" label={selectionLabel} />}
+        </View>
+      )}
     </ListRow>
   );
 });
