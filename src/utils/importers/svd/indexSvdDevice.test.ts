@@ -131,7 +131,7 @@ describe('well-formed XML', () => {
   test.each(['<!--', '<?', '</registers>'])('is read wherever a chunk of the text ends in %s', (markup) => {
     const xml = DEVICE_XML.replace('<fields>', `<!--${INERT_XML}--><?tool ${INERT_XML}?>$&`);
     for (let index = 0; index < markup.length; index++) {
-      expectUnchangedResult(' '.repeat(CHUNK_LENGTH - xml.lastIndexOf(markup) - index) + xml);
+      expectUnchangedResult(' '.repeat(100 * CHUNK_LENGTH - xml.lastIndexOf(markup) - index) + xml);
     }
   });
 

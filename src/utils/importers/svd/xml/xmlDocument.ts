@@ -17,8 +17,9 @@ export type XmlDocument = {
   namePrefix: string;
 };
 
-/** A string search cannot be interrupted, so the text is searched in chunks of this length. */
-export const CHUNK_LENGTH = 2_000_000;
+/** A string search cannot be interrupted, so a text over `MAX_UNCHUNKED_LENGTH` is searched in chunks. */
+export const CHUNK_LENGTH = 30_000;
+const MAX_UNCHUNKED_LENGTH = 2_000_000;
 
 /** One `registers` element can span most of the text, which is too long to search for its end tag at once. */
 const INDEXED_NAME = 'registers';
@@ -44,18 +45,19 @@ function findOpaqueEnd(text: string, start: number): number {
   return DECLARATION_PATTERN.lastIndex;
 }
 
-function scanChunk({ text, opaqueStarts, opaqueEnds, nameOffsets }: XmlDocument, chunkStart: number): void {
+function scanChunk(document: XmlDocument, chunkStart: number, chunkLength: number): void {
+  const { text, opaqueStarts, opaqueEnds, nameOffsets } = document;
   // Hermes copies a slice, even one of the whole string.
   const chunk =
-    text.length <= CHUNK_LENGTH
+    chunkLength === text.length
       ? text
-      : text.slice(chunkStart, chunkStart + CHUNK_LENGTH + INDEXED_NAME.length);
+      : text.slice(chunkStart, chunkStart + chunkLength + INDEXED_NAME.length);
 
   /** A search slows down at each match of its first character, so it leaves out the common `prefix`. */
   function listOffsets(prefix: string, suffix: string): number[] {
     const offsets: number[] = [];
     let index = chunk.indexOf(suffix);
-    while (index !== -1 && index < CHUNK_LENGTH) {
+    while (index !== -1 && index < chunkLength) {
       const offset = chunkStart + index - prefix.length;
       if (text.startsWith(prefix, offset)) offsets.push(offset);
       index = chunk.indexOf(suffix, index + 1);
@@ -74,8 +76,9 @@ function scanChunk({ text, opaqueStarts, opaqueEnds, nameOffsets }: XmlDocument,
 
 export function* scanXmlDocument(text: string): Task<XmlDocument> {
   const document: XmlDocument = { text, opaqueStarts: [], opaqueEnds: [], nameOffsets: [], namePrefix: '' };
-  for (let chunkStart = 0; chunkStart < text.length; chunkStart += CHUNK_LENGTH) {
-    scanChunk(document, chunkStart);
+  const chunkLength = text.length > MAX_UNCHUNKED_LENGTH ? CHUNK_LENGTH : text.length;
+  for (let chunkStart = 0; chunkStart < text.length; chunkStart += chunkLength) {
+    scanChunk(document, chunkStart, chunkLength);
     yield chunkStart / text.length;
   }
   return document;
