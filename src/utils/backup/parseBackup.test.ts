@@ -76,6 +76,10 @@ describe('a valid backup', () => {
     ['another property order', JSON.stringify(JSON.parse(backupText), reverseProperties)],
     ['CRLF and a byte order mark', `\uFEFF${backupText.replaceAll('\n', '\r\n')}`],
     ['escaped non-ASCII characters', backupText.replace('°', '\\u00b0')],
+    [
+      'a timestamp in another time zone',
+      editBackup('projects[0].project.updatedAt', '2027-01-04T14:30:00+05:30'),
+    ],
     ['an unknown property', editBackup('projects[0].project.owner', 'Ada')],
   ])('gives the same items, keys and source hash with %s', (_variant, text) => {
     expect(parseBackupText(text)).toEqual(parseBackupText(backupText));

@@ -12,10 +12,15 @@ export const IdSchema = createPatternSchema(/^[A-Za-z0-9][\w-]{0,63}$/);
 /** `0x` and up to 16 upper-case digits, unpadded, so equal values have equal strings. */
 export const HexStringSchema = createPatternSchema(/^0x(?:0|[1-9A-F][0-9A-F]{0,15})$/);
 
+const TIMESTAMP_LENGTH = 'YYYY-MM-DDTHH:mm:ss.sssZ'.length;
+
+/** Outputs UTC in one fixed format, because records are sorted by comparing their timestamps as text. */
 export const TimestampSchema = v.pipe(
   v.string(),
   v.isoTimestamp(),
   v.check((timestamp) => !Number.isNaN(Date.parse(timestamp))),
+  v.transform((timestamp) => new Date(timestamp).toISOString()),
+  v.length(TIMESTAMP_LENGTH),
 );
 
 export const NameSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(MAX_NAME_LENGTH));
