@@ -101,7 +101,7 @@ export function BackupList({ selection, exportNotice, ref }: BackupListProps): R
   return (
     <>
       <FixedContent>
-        <SearchField label="Search projects and templates" value={searchText} onChangeText={setSearchText} />
+        <SearchField label="Search by name" value={searchText} onChangeText={setSearchText} />
       </FixedContent>
       <List
         ref={ref}

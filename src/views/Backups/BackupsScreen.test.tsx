@@ -5,7 +5,7 @@ import { createFakeServices } from '../../../test/support/fakeServices';
 import { enterText, pressButton, pressControl, renderApp } from '../../../test/support/renderApp';
 import { restartTestStore } from '../../../test/support/testStore';
 
-const SEARCH_LABEL = 'Search projects and templates';
+const SEARCH_LABEL = 'Search by name';
 const ITEM_NAMES = ['House GPIO', 'DMA control', 'DMA status', 'Radio header'];
 
 async function renderBackups(services = createFakeServices()) {

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../component/AppText';
-import { useCharacterWidth } from '../../component/theme/useCharacterWidth';
 import { InlineError } from '../../component/inputs/InlineError';
 import { useMeasuredWidth } from '../../component/layout/useMeasuredWidth';
 import { getFieldColor } from '../../component/theme/colors';
 import { useTheme } from '../../component/theme/ThemeProvider';
 import { SPACING } from '../../component/theme/tokens';
+import { useCharacterWidth } from '../../component/theme/useCharacterWidth';
 import { getFieldWidth } from '../../utils/bits/bitRange';
 import { getMaxValue } from '../../utils/bits/fieldMath';
 import { findChoice, formatFieldValue } from '../../utils/layout/decodeField';

@@ -53,7 +53,7 @@ export function ChecklistItemInput({
         <TextField
           label={`Checklist item ${index + 1}`}
           isLabelHidden
-          placeholder="What needs checking?"
+          placeholder="What to check"
           value={item.text}
           onChangeText={(text) => dispatch(editChecklistItem(reviewId, index, { text }))}
           maxLength={MAX_CHECKLIST_ITEM_LENGTH}

@@ -37,7 +37,7 @@ test('backups: results of an export and a search', async ({ app, page, captureSc
   await app.tap('Export backup');
   await app.tap('Save to Saved Files');
   await captureScreen('backups-writing');
-  await page.getByRole('searchbox', { name: 'Search projects and templates' }).fill('uart');
+  await page.getByRole('searchbox', { name: 'Search by name' }).fill('uart');
   await captureScreen('backups-no-results');
 });
 
