@@ -11,7 +11,7 @@ export type TaskOutcome<Result> = { status: 'completed'; result: Result } | { st
 /** Leaves time in a 16 ms frame to answer a touch. */
 const TIME_SLICE_MS = 12;
 
-export function yieldToEventLoop(): Promise<void> {
+function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 

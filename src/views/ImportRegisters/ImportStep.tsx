@@ -9,7 +9,7 @@ import { runTask, type TaskOptions } from '../../utils/tasks/runTask';
 import { ImportJobView } from '../ImportJob/ImportJobView';
 import { useAppNavigation } from '../navigation/routes';
 import { useTaskState } from '../shared/useTaskState';
-import { ProgressStep } from './ProgressStep';
+import { ProgressScreen } from '../shared/ProgressScreen';
 import { FLOW_TITLE, StepScreen } from './StepScreen';
 
 type ImportStepProps = { sourceName: string; registers: readonly Register[]; onBack: () => void };
@@ -31,7 +31,8 @@ export function ImportStep({ sourceName, registers, onBack }: ImportStepProps): 
   switch (preparation.status) {
     case 'running':
       return (
-        <ProgressStep
+        <ProgressScreen
+          title={FLOW_TITLE}
           sourceName={sourceName}
           label="Preparing"
           progress={preparation.progress}

@@ -8,11 +8,11 @@ import type { SourceOptions } from '../../utils/importers/parseRegisterSource';
 import type { TaskOptions } from '../../utils/tasks/runTask';
 import { READ_FAILURE_MESSAGE } from '../shared/usePickFile';
 import { useTaskState } from '../shared/useTaskState';
-import { ProgressStep } from './ProgressStep';
+import { ProgressScreen } from '../shared/ProgressScreen';
 import { QuestionsStep } from './QuestionsStep';
 import { SelectionStep } from './SelectionStep';
 import { SourceButtons, type SourceButtonsProps } from './SourceButtons';
-import { StepScreen } from './StepScreen';
+import { FLOW_TITLE, StepScreen } from './StepScreen';
 
 /** `submittedOptions` holds the answers already given to the questions that this request raises. */
 export type ReadingRequest = {
@@ -43,7 +43,13 @@ export function ReadingStep({
 
   if (reading.status === 'running') {
     return (
-      <ProgressStep sourceName={source.name} label="Reading" progress={reading.progress} onCancel={onBack} />
+      <ProgressScreen
+        title={FLOW_TITLE}
+        sourceName={source.name}
+        label="Reading"
+        progress={reading.progress}
+        onCancel={onBack}
+      />
     );
   }
   if (reading.status === 'failed') {

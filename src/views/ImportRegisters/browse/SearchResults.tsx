@@ -9,7 +9,7 @@ import { runTask, type TaskOptions } from '../../../utils/tasks/runTask';
 import { formatCount } from '../../../utils/text/formatCount';
 import { useTaskState } from '../../shared/useTaskState';
 import { CatalogList, type SharedListProps } from './CatalogList';
-import { ProgressCard } from '../ProgressStep';
+import { ProgressCard } from '../../shared/ProgressScreen';
 
 type SearchResultsProps = SharedListProps & { groups: CatalogGroup[]; query: string };
 

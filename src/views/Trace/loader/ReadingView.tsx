@@ -5,7 +5,7 @@ import { loadTrace, type TraceRequest } from '../../../redux/trace/traceThunks';
 import type { TaskOptions } from '../../../utils/tasks/runTask';
 import { useTaskState } from '../../shared/useTaskState';
 import { FailureView } from '../FailureView';
-import { ProgressView } from '../ProgressView';
+import { ProgressScreen } from '../../shared/ProgressScreen';
 
 type ReadingViewProps = TraceRequest & { onChangeFormat: () => void; onClose: () => void };
 
@@ -41,6 +41,12 @@ export function ReadingView({
   }
   const progress = reading.status === 'running' ? reading.progress : 1;
   return (
-    <ProgressView sourceName={source.name} label="Reading the log" progress={progress} onCancel={onClose} />
+    <ProgressScreen
+      title="Trace"
+      sourceName={source.name}
+      label="Reading the log"
+      progress={progress}
+      onCancel={onClose}
+    />
   );
 }

@@ -7,7 +7,7 @@ import { surveyTrace } from '../../../utils/trace/reader/surveyTrace';
 import { useHardwareBack } from '../../shared/useHardwareBack';
 import { useTaskState } from '../../shared/useTaskState';
 import { FailureView } from '../FailureView';
-import { ProgressView } from '../ProgressView';
+import { ProgressScreen } from '../../shared/ProgressScreen';
 import { useLatestResult } from '../useLatestResult';
 import { FormatView } from './FormatView';
 import { ReadingView } from './ReadingView';
@@ -60,7 +60,15 @@ export function TraceLoader({
     );
   }
   if (!candidates)
-    return <ProgressView sourceName={source.name} label="Reading the log" progress={0} onCancel={onClose} />;
+    return (
+      <ProgressScreen
+        title="Trace"
+        sourceName={source.name}
+        label="Reading the log"
+        progress={0}
+        onCancel={onClose}
+      />
+    );
   if (step === 'undecided') setStep(isUnambiguous(candidates) ? 'reading' : 'asking');
 
   if (step === 'reading' && selection?.format) {

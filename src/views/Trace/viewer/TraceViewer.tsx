@@ -8,7 +8,7 @@ import { analyzeTrace } from '../../../utils/trace/analyzeTrace';
 import { useGoBack } from '../../shared/useGoBack';
 import { useTaskState } from '../../shared/useTaskState';
 import { FailureView } from '../FailureView';
-import { ProgressView } from '../ProgressView';
+import { ProgressScreen } from '../../shared/ProgressScreen';
 import { DecodedTraceView } from './DecodedTraceView';
 import type { TraceMenuActions } from './TraceHeaderActions';
 
@@ -28,7 +28,8 @@ export function TraceViewer({
   switch (decoding.status) {
     case 'running':
       return (
-        <ProgressView
+        <ProgressScreen
+          title="Trace"
           sourceName={sourceName}
           label="Decoding fields"
           progress={decoding.progress}

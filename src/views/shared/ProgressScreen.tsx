@@ -5,7 +5,8 @@ import { LabeledProgress } from '../../component/LabeledProgress';
 import { BottomBar } from '../../component/layout/BottomBar';
 import { Card } from '../../component/layout/Card';
 import { FixedContent } from '../../component/layout/FixedContent';
-import { StepScreen } from './StepScreen';
+import { AppScreen } from './AppScreen';
+import { useHardwareBack } from './useHardwareBack';
 
 export function ProgressCard({ label, progress }: { label: string; progress: number }): ReactNode {
   return (
@@ -17,11 +18,25 @@ export function ProgressCard({ label, progress }: { label: string; progress: num
   );
 }
 
-type ProgressStepProps = { sourceName: string; label: string; progress: number; onCancel: () => void };
+type ProgressScreenProps = {
+  title: string;
+  sourceName: string;
+  label: string;
+  progress: number;
+  onCancel: () => void;
+};
 
-export function ProgressStep({ sourceName, onCancel, ...progressProps }: ProgressStepProps): ReactNode {
+/** Shown while a file is read. Going back cancels the work. */
+export function ProgressScreen({
+  title,
+  sourceName,
+  onCancel,
+  ...progressProps
+}: ProgressScreenProps): ReactNode {
+  useHardwareBack(true, onCancel);
   return (
-    <StepScreen
+    <AppScreen
+      title={title}
       subtitle={sourceName}
       onBack={onCancel}
       footer={
@@ -31,6 +46,6 @@ export function ProgressStep({ sourceName, onCancel, ...progressProps }: Progres
       }
     >
       <ProgressCard {...progressProps} />
-    </StepScreen>
+    </AppScreen>
   );
 }
