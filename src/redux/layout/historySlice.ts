@@ -1,13 +1,15 @@
-import { createReducer } from '@reduxjs/toolkit';
+import type { UnknownAction } from '@reduxjs/toolkit';
+import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
+import omit from 'lodash/omit';
 
 import {
+  isLayoutEditAction,
   layoutEdited,
   layoutEditRedone,
   layoutEditUndone,
   projectsDeleted,
   templateDeleted,
-  versionRestored,
   type LayoutChanges,
   type LayoutEdit,
 } from '../workspaceActions';
@@ -19,42 +21,47 @@ type History = { undoStack: LayoutChanges[]; redoStack: LayoutChanges[]; lastUnd
 /** Keyed by the id of the project or template. */
 export type HistoryState = Record<string, History>;
 
-const INITIAL_STATE: HistoryState = {};
+const EMPTY_HISTORY: History = { undoStack: [], redoStack: [] };
 
-function recordEdit(histories: HistoryState, edit: LayoutEdit, undoGroupId?: string): void {
-  const history = (histories[edit.ownerId] ??= { undoStack: [], redoStack: [] });
+function recordEdit(
+  history: History,
+  { changes, inverseChanges }: LayoutEdit,
+  undoGroupId?: string,
+): History {
+  if (isEmpty(changes)) return history;
+  const undoStack = [...history.undoStack];
   const isSameGroup = undoGroupId !== undefined && undoGroupId === history.lastUndoGroupId;
-  const groupInverseChanges = isSameGroup ? history.undoStack.pop() : undefined;
-  const isGroupReverted = isEqual(groupInverseChanges, edit.changes);
+  const groupInverseChanges = isSameGroup ? undoStack.pop() : undefined;
+  // A group that is back at its initial state has nothing to undo.
+  if (isEqual(groupInverseChanges, changes)) return { undoStack, redoStack: [] };
 
-  if (!isGroupReverted) history.undoStack.push({ ...edit.inverseChanges, ...groupInverseChanges });
-  if (history.undoStack.length > MAX_UNDO_STEP_COUNT) history.undoStack.shift();
-  history.redoStack = [];
-  history.lastUndoGroupId = isGroupReverted ? undefined : undoGroupId;
+  undoStack.push({ ...inverseChanges, ...groupInverseChanges });
+  return { undoStack: undoStack.slice(-MAX_UNDO_STEP_COUNT), redoStack: [], lastUndoGroupId: undoGroupId };
 }
 
-export const historyReducer = createReducer(INITIAL_STATE, (builder) => {
-  builder
-    .addCase(layoutEdited, (histories, { payload }) => recordEdit(histories, payload, payload.undoGroupId))
-    .addCase(versionRestored, (histories, { payload }) => {
-      if (Object.keys(payload.changes).length > 0) recordEdit(histories, payload);
-    })
-    .addCase(layoutEditUndone, (histories, { payload }) => {
-      const history = histories[payload.ownerId];
-      if (!history) return;
-      history.undoStack.pop();
-      history.redoStack.push(payload.inverseChanges);
-      history.lastUndoGroupId = undefined;
-    })
-    .addCase(layoutEditRedone, (histories, { payload }) => {
-      const history = histories[payload.ownerId];
-      history?.redoStack.pop();
-      history?.undoStack.push(payload.inverseChanges);
-    })
-    .addCase(projectsDeleted, (histories, { payload }) => {
-      for (const projectId of payload.projectIds) delete histories[projectId];
-    })
-    .addCase(templateDeleted, (histories, { payload }) => {
-      delete histories[payload.templateId];
-    });
-});
+function updateHistory(history: History, action: UnknownAction & { payload: LayoutEdit }): History {
+  const { undoStack, redoStack } = history;
+  const { inverseChanges } = action.payload;
+  switch (action.type) {
+    case layoutEditUndone.type:
+      return { undoStack: undoStack.slice(0, -1), redoStack: [...redoStack, inverseChanges] };
+    case layoutEditRedone.type:
+      return { undoStack: [...undoStack, inverseChanges], redoStack: redoStack.slice(0, -1) };
+    default:
+      return recordEdit(
+        history,
+        action.payload,
+        layoutEdited.match(action) ? action.payload.undoGroupId : undefined,
+      );
+  }
+}
+
+/** Written without Immer, which would create a proxy for every step of a full stack on each toggled bit. */
+export function historyReducer(histories: HistoryState = {}, action: UnknownAction): HistoryState {
+  if (projectsDeleted.match(action)) return omit(histories, action.payload.projectIds);
+  if (templateDeleted.match(action)) return omit(histories, action.payload.templateId);
+  if (!isLayoutEditAction(action)) return histories;
+
+  const { ownerId } = action.payload;
+  return { ...histories, [ownerId]: updateHistory(histories[ownerId] ?? EMPTY_HISTORY, action) };
+}

@@ -30,5 +30,5 @@ export function formatLiteral(value: bigint, radix: Radix, bitCount: number): st
 
 /** Pads a stored address to 32 bits, as datasheets and debuggers do. */
 export function formatAddress(address: string): string {
-  return formatHex(BigInt(address), 32);
+  return `0x${address.slice(2).padStart(8, '0')}`;
 }

@@ -10,7 +10,8 @@ import { RECIPES } from '../recipes/recipes';
 export type LibraryEntry = { owner: LayoutOwner; fields: Field[]; getSearchText: () => string };
 
 function buildSearchText(owner: LayoutOwner, fields: Field[]): string {
-  const words = [owner.name, ...fields.map((field) => field.name)];
+  const words = fields.map((field) => field.name);
+  words.push(owner.name);
   if (!isTemplate(owner)) {
     if (owner.groupName) words.push(owner.groupName);
     if (owner.address) words.push(owner.address, formatAddress(owner.address));
