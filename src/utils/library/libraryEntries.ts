@@ -1,17 +1,14 @@
-import once from 'lodash/once';
-
 import { formatAddress } from '../bits/formatValue';
 import type { Field } from '../model/field';
 import { isTemplate, type LayoutOwner } from '../model/layoutOwner';
 import type { Workspace } from '../model/workspace';
 import { RECIPES } from '../recipes/recipes';
 
-/** One row of the Library. `getSearchText` builds its text on first use. */
-export type LibraryEntry = { owner: LayoutOwner; fields: Field[]; getSearchText: () => string };
+/** One row of the Library. */
+export type LibraryEntry = { owner: LayoutOwner; fields: Field[]; searchText: string };
 
 function buildSearchText(owner: LayoutOwner, fields: Field[]): string {
-  const words = fields.map((field) => field.name);
-  words.push(owner.name);
+  const words = [owner.name, ...fields.map((field) => field.name)];
   if (!isTemplate(owner)) {
     if (owner.groupName) words.push(owner.groupName);
     if (owner.address) words.push(owner.address, formatAddress(owner.address));
@@ -19,8 +16,15 @@ function buildSearchText(owner: LayoutOwner, fields: Field[]): string {
   return words.join(' ');
 }
 
-function createEntry(owner: LayoutOwner, fields: Field[]): LibraryEntry {
-  return { owner, fields, getSearchText: once(() => buildSearchText(owner, fields)) };
+/** Records are immutable, so listing again builds search text only for those that changed. */
+const entryCache = new WeakMap<LayoutOwner, LibraryEntry>();
+
+function getEntry(owner: LayoutOwner, fields: Field[]): LibraryEntry {
+  const cachedEntry = entryCache.get(owner);
+  if (cachedEntry?.fields === fields) return cachedEntry;
+  const entry = { owner, fields, searchText: buildSearchText(owner, fields) };
+  entryCache.set(owner, entry);
+  return entry;
 }
 
 /** Most recently edited first. Registers that were imported together follow by name. */
@@ -32,7 +36,7 @@ function compareByRecency(first: LayoutOwner, second: LayoutOwner): number {
 export function listProjectEntries({ projects, fields }: Workspace): LibraryEntry[] {
   return Object.values(projects)
     .sort(compareByRecency)
-    .map((project) => createEntry(project, fields[project.id] ?? []));
+    .map((project) => getEntry(project, fields[project.id] ?? []));
 }
 
 /** User templates, then the recipes. */
@@ -42,7 +46,7 @@ export function listTemplateEntries({ templates, preferences }: Workspace): Libr
     favorite: preferences.favoriteRecipeIds.includes(recipe.id),
   }));
   const userTemplates = Object.values(templates).sort(compareByRecency);
-  return [...userTemplates, ...recipes].map((template) => createEntry(template, template.fields));
+  return [...userTemplates, ...recipes].map((template) => getEntry(template, template.fields));
 }
 
 export function listFavoriteEntries(workspace: Workspace): LibraryEntry[] {

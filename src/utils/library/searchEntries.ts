@@ -12,7 +12,7 @@ export function listGroupNames(entries: readonly LibraryEntry[]): string[] {
 
 /** Keeps the entries in whose name, group, address or field names every word of `query` occurs. */
 export function searchEntries(entries: LibraryEntry[], query: string): LibraryEntry[] {
-  return filterByQuery(entries, query, (entry) => entry.getSearchText());
+  return filterByQuery(entries, query, (entry) => entry.searchText);
 }
 
 /** Returns the name of a field that explains a match which the entry's own name does not. */
