@@ -78,6 +78,6 @@ test('fields that would exceed the size of one stored record are refused', () =>
   const choices = range(256).map(() => ({ value: '0x0', label: 'x'.repeat(100) }));
   const fields = range(32).map((index) => buildField(`F${index}[${index}]`, { choices }));
   expect(() => store.dispatch(editLayout(OWNER_ID, { fields }))).toThrow(
-    'fields must serialize to at most 984000 bytes',
+    'fields must serialize to at most 976000 bytes',
   );
 });
