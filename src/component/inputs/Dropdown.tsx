@@ -71,6 +71,7 @@ export function Dropdown<Value extends string>({
         ArrowUpIconComponent={CollapseIcon}
         TickIconComponent={SelectedIcon}
         style={[inputStyles.box, styles.box, isOpen && inputStyles.focusedBox]}
+        arrowIconContainerStyle={styles.arrow}
         textStyle={styles.text}
         listItemContainerStyle={styles.option}
         dropDownContainerStyle={[styles.list, { height: options.length * MIN_TOUCH_SIZE + 2 }]}
@@ -80,6 +81,7 @@ export function Dropdown<Value extends string>({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  arrow: { marginLeft: 2 },
   box: { gap: 0 },
   text: { ...TEXT_VARIANTS.body, color: colors.text },
   // In the layout flow, because Android cannot scroll a list that overflows its parent.

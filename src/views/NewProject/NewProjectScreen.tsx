@@ -28,7 +28,7 @@ import { TemplateGrid } from './TemplateGrid';
 const SOURCES = [
   { value: 'blank', label: 'Blank' },
   { value: 'recipe', label: 'Recipe' },
-  { value: 'template', label: 'My templates' },
+  { value: 'template', label: 'My templates', isWide: true },
 ] as const;
 
 type Source = (typeof SOURCES)[number]['value'];
