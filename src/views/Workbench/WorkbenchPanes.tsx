@@ -10,8 +10,8 @@ type WorkbenchPanesProps = {
   valueCard: ReactNode;
   canvas: ReactNode;
   sidePanel: ReactNode;
-  /** Shown below `sidePanel` when the panes are side by side. */
-  sideKeypad: ReactNode;
+  /** The keypad or the selection's commands. Shown below `sidePanel` when the panes are side by side. */
+  inputPanel: ReactNode;
 };
 
 /** Stacks the parts under a fixed value card on a phone, and puts `sidePanel` beside them on a wide screen. */
@@ -20,7 +20,7 @@ export function WorkbenchPanes({
   valueCard,
   canvas,
   sidePanel,
-  sideKeypad,
+  inputPanel,
 }: WorkbenchPanesProps): ReactNode {
   const insets = useSafeAreaInsets();
   if (isSideBySide) {
@@ -41,9 +41,9 @@ export function WorkbenchPanes({
           >
             {sidePanel}
           </ScrollView>
-          {Boolean(sideKeypad) && (
-            <Card style={[styles.keypadCard, { marginBottom: Math.max(insets.bottom, SPACING.sm) }]}>
-              {sideKeypad}
+          {Boolean(inputPanel) && (
+            <Card style={[styles.inputCard, { marginBottom: Math.max(insets.bottom, SPACING.sm) }]}>
+              {inputPanel}
             </Card>
           )}
         </View>
@@ -67,6 +67,6 @@ const styles = StyleSheet.create({
   sidePane: { flexGrow: 1, flexBasis: 0 },
   content: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
   sideContent: { paddingLeft: 0 },
-  keypadCard: { marginRight: SCREEN_MARGIN, padding: SPACING.sm },
+  inputCard: { marginRight: SCREEN_MARGIN, padding: SPACING.md },
   fixedCard: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
 });

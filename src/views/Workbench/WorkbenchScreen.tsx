@@ -19,7 +19,7 @@ import { FieldListHeader } from './FieldListHeader';
 import { HistoryButtons } from './HistoryButtons';
 import { Keypad } from './Keypad/Keypad';
 import { SelectBitsSheet } from './SelectBitsSheet';
-import { SelectionBar, type Selection } from './SelectionBar';
+import { SelectionPanel, type Selection } from './SelectionPanel';
 import { useValueEntry } from './useValueEntry';
 import { ValueCard } from './ValueCard/ValueCard';
 import { WorkbenchPanes } from './WorkbenchPanes';
@@ -83,6 +83,8 @@ export function WorkbenchScreen({ navigation, route }: RouteProps<'Workbench'>):
   useEffect(() => navigation.addListener('blur', closePanels), [closePanels, navigation]);
 
   const keypad = session && <Keypad session={session} controller={valueEntry} />;
+  const inputPanel =
+    keypad ?? (selection && <SelectionPanel ownerId={ownerId} selection={selection} onClose={closePanels} />);
   const fieldPanel = (
     <>
       <FieldListHeader
@@ -95,8 +97,7 @@ export function WorkbenchScreen({ navigation, route }: RouteProps<'Workbench'>):
   );
 
   function renderFooter(): ReactNode {
-    if (keypad) return !isSideBySide && <BottomBar variant="panel">{keypad}</BottomBar>;
-    if (selection) return <SelectionBar ownerId={ownerId} selection={selection} onClose={closePanels} />;
+    if (inputPanel) return !isSideBySide && <BottomBar variant="panel">{inputPanel}</BottomBar>;
     return <WorkbenchToolbar ownerId={ownerId} onSelectBits={() => void promptSelection()} />;
   }
 
@@ -124,7 +125,7 @@ export function WorkbenchScreen({ navigation, route }: RouteProps<'Workbench'>):
           />
         }
         sidePanel={fieldPanel}
-        sideKeypad={keypad}
+        inputPanel={inputPanel}
       />
     </AppScreen>
   );

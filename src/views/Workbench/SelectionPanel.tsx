@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../component/AppText';
 import { Button } from '../../component/Button';
 import { IconButton } from '../../component/IconButton';
-import { BottomBar } from '../../component/layout/BottomBar';
 import { SPACING } from '../../component/theme/tokens';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectLayout, selectRegisterValue } from '../../redux/layout/layoutSelectors';
@@ -20,7 +19,7 @@ import { useAppNavigation } from '../navigation/routes';
 /** `field` is set when the selection was made by tapping a track, which tells overlapping fields apart. */
 export type Selection = { bitRange: BitRange; field?: Field };
 
-type SelectionBarProps = { ownerId: string; selection: Selection; onClose: () => void };
+type SelectionPanelProps = { ownerId: string; selection: Selection; onClose: () => void };
 
 const OPERATIONS: { operation: RangeOperation; label: string }[] = [
   { operation: 'set', label: 'Set 1' },
@@ -33,7 +32,7 @@ function describeSelection({ bitRange: { lsb, msb }, field }: Selection): string
   return lsb === msb ? `Bit ${lsb}` : `Bits ${msb}:${lsb}`;
 }
 
-export function SelectionBar({ ownerId, selection, onClose }: SelectionBarProps): ReactNode {
+export function SelectionPanel({ ownerId, selection, onClose }: SelectionPanelProps): ReactNode {
   const { bitRange } = selection;
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -45,7 +44,7 @@ export function SelectionBar({ ownerId, selection, onClose }: SelectionBarProps)
   );
 
   return (
-    <BottomBar variant="panel">
+    <View style={styles.panel}>
       <View style={styles.header}>
         <View style={styles.summary}>
           <AppText variant="bodyStrong" style={styles.title}>
@@ -85,11 +84,12 @@ export function SelectionBar({ ownerId, selection, onClose }: SelectionBarProps)
           onPress={() => navigation.navigate('FieldEditor', { ownerId, fieldId: field?.id, bitRange })}
         />
       </View>
-    </BottomBar>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  panel: { gap: SPACING.sm },
   header: { flexDirection: 'row', alignItems: 'center' },
   summary: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
   title: { flexShrink: 1 },
