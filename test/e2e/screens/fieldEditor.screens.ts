@@ -60,3 +60,14 @@ test('field editor with long numbers', { tag: '@main' }, async ({ app, page, cap
   await app.tap(/^FRAME value/);
   await captureScreen('field-long-value');
 });
+
+test('256 choices', async ({ app, page, captureScreen }) => {
+  await app.open('sample=large');
+  await app.tap(/^Longest names/);
+  await app.tap(/^SOURCE\w* value/);
+  await captureScreen('workbench-256-choices');
+  await app.tap('Close');
+  await app.tap(/^Edit SOURCE/);
+  await page.getByText('Show all 256 choices').scrollIntoViewIfNeeded();
+  await captureScreen('field-256-choices');
+});
