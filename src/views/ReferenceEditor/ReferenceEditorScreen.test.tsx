@@ -83,7 +83,8 @@ test('a changed form can be resumed after a restart', async () => {
   await enterText('Expected MODE', '2');
   await advanceTime(1_000);
   screen.unmount();
-  await renderApp({ services: restartServices(services), routes: buildRoutes({ isDraftResumed: true }) });
+  await renderApp({ services: restartServices(services) });
+  await pressButton('Continue editing');
   expect(screen.getByLabelText('Expected MODE')).toHaveDisplayValue('2');
 });
 
