@@ -12,7 +12,13 @@ import { formatByteSize } from '../text/byteSize';
 import { formatCount } from '../text/formatCount';
 import { isWithinRecordLimit } from '../workspace/recordSize';
 import { normalizeFields } from './normalizeFields';
-import type { RawAdjustment, RawField, RawLayout, ReportAdjustment } from './rawRegister';
+import {
+  createNote,
+  type RawAdjustment,
+  type RawField,
+  type RawLayout,
+  type ReportAdjustment,
+} from './rawRegister';
 
 /** A layout with no more choices than this fits in one record even if all of its text is at the limit. */
 const MAX_UNMEASURED_CHOICE_COUNT = 512;
@@ -41,12 +47,13 @@ function selectImportableFields(rawFields: readonly RawField[], adjustments: Raw
 function normalizeWidth(
   rawWidth: number | null,
   rawFields: RawField[],
-  report: ReportAdjustment,
+  adjustments: RawAdjustment[],
 ): RegisterWidth {
+  const report: ReportAdjustment = (message) => adjustments.push({ fieldName: null, message });
   const usedBitCount = rawFields.reduce((bitCount, { msb }) => Math.max(bitCount, msb + 1), 0);
   const width = getFittingWidth(Math.max(rawWidth ?? 0, usedBitCount));
   if (rawWidth === null) {
-    report(`No width is given. ${width} bits is the narrowest that holds the fields.`);
+    adjustments.push(createNote(`No width is given. ${width} bits is the narrowest that holds the fields.`));
   } else if (width < rawWidth) {
     report(`Narrowed from ${rawWidth} to ${width} bits, the widest layout.`);
   } else if (width > rawWidth) {
@@ -87,9 +94,7 @@ function enforceRecordLimit(fields: Field[], adjustments: RawAdjustment[]): void
 export function normalizeLayout(rawLayout: RawLayout, adjustments: RawAdjustment[]): Layout {
   const { reset = null } = rawLayout;
   const sourceFields = selectImportableFields(rawLayout.fields, adjustments);
-  const width = normalizeWidth(rawLayout.width, sourceFields, (message) =>
-    adjustments.push({ fieldName: null, message }),
-  );
+  const width = normalizeWidth(rawLayout.width, sourceFields, adjustments);
   const resetFields = createResetFields(sourceFields, width, reset);
   const rawFields = selectImportableFields(sourceFields.concat(resetFields), adjustments);
   const fields = normalizeFields(rawFields, reset, adjustments);

@@ -53,7 +53,7 @@ export function* normalizeParsedRegisters(rawRegisters: readonly RawRegister[]):
       if (hasFields || adjustment.fieldName !== null) result.adjustments.push(adjustment);
     }
     const message = hasFields ? describeDefaultAccess(rawRegister) : 'Skipped: it has no valid field.';
-    if (message) result.adjustments.push({ registerName, fieldName: null, message });
+    if (message) result.adjustments.push({ registerName, fieldName: null, message, isNote: hasFields });
   });
   return result;
 }

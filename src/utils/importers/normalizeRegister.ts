@@ -56,11 +56,7 @@ export function assembleRegister(
 ): NormalizedRegister {
   return {
     register: { ...metadata, ...layout },
-    adjustments: adjustments.map(({ fieldName, message }) => ({
-      registerName: metadata.name,
-      fieldName,
-      message,
-    })),
+    adjustments: adjustments.map((adjustment) => ({ ...adjustment, registerName: metadata.name })),
   };
 }
 

@@ -48,3 +48,7 @@ export type RawMetadata = {
 export type RawRegister = RawLayout & RawMetadata & { adjustments?: readonly RawAdjustment[] };
 
 export type ReportAdjustment = (message: string) => void;
+
+export function createNote(message: string, fieldName: string | null = null): RawAdjustment {
+  return { fieldName, message, isNote: true };
+}

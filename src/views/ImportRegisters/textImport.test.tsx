@@ -39,6 +39,12 @@ describe('a header or table', () => {
     expect((await readSavedWorkspace(services)).projects).toMatchObject([{ name: 'STATUS' }]);
   });
 
+  test('counts a missing width and access as notes, not adjustments', async () => {
+    await pasteText(services, 'Register,Bits,Name\nCTRL,0,EN\nSTATUS,0,BUSY\n');
+    await pressControl('checkbox', 'STATUS');
+    expect(screen.getByRole('button', { name: 'Review 2 notes' })).toBeOnTheScreen();
+  });
+
   test('lists in the review what belongs to no register', async () => {
     await pasteText(
       services,

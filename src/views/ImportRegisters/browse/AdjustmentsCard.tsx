@@ -1,10 +1,10 @@
-import sumBy from 'lodash/sumBy';
 import type { ReactNode } from 'react';
 
 import { Icon } from '../../../component/Icon';
 import { RowGroup } from '../../../component/layout/Card';
 import { ListRow } from '../../../component/layout/ListRow';
-import { formatCount } from '../../../utils/text/formatCount';
+import { countChanges, describeAdjustments } from '../../../utils/importers/registerListing';
+import { AdjustmentIcon } from '../preview/AdjustmentRow';
 import type { ReviewProps } from '../preview/ReviewList';
 
 export function AdjustmentsCard({
@@ -12,17 +12,18 @@ export function AdjustmentsCard({
   otherAdjustments,
   onPress,
 }: ReviewProps & { onPress: () => void }): ReactNode {
-  const adjustmentCount = sumBy(registers, ({ adjustments }) => adjustments.length) + otherAdjustments.length;
-  if (adjustmentCount === 0) return null;
+  const adjustments = registers.flatMap((register) => register.adjustments).concat(otherAdjustments);
+  if (adjustments.length === 0) return null;
 
-  const title = formatCount(adjustmentCount, 'adjustment');
+  const title = describeAdjustments(adjustments);
+  const hasChanges = countChanges(adjustments) > 0;
   return (
     <RowGroup>
       <ListRow
         title={title}
-        subtitle="See what will be changed or skipped."
+        subtitle={hasChanges ? 'See what will be changed or skipped.' : 'See what the source leaves open.'}
         accessibilityLabel={`Review ${title}`}
-        leading={<Icon name="information-outline" color="warning" />}
+        leading={<AdjustmentIcon isNote={!hasChanges} />}
         trailing={<Icon name="chevron-right" size={20} />}
         onPress={onPress}
       />

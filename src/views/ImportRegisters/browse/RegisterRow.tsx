@@ -3,7 +3,7 @@ import { memo, useMemo, type ReactNode } from 'react';
 import { Badge } from '../../../component/Badge';
 import { CheckboxRow } from '../../../component/inputs/Checkbox';
 import { formatAddress } from '../../../utils/bits/formatValue';
-import { previewEntry, type RegisterEntry } from '../../../utils/importers/registerListing';
+import { countChanges, previewEntry, type RegisterEntry } from '../../../utils/importers/registerListing';
 import { formatCount } from '../../../utils/text/formatCount';
 import { LayoutSummary } from '../preview/LayoutSummary';
 import { PreviewButton } from '../preview/PreviewButton';
@@ -25,7 +25,8 @@ export const RegisterRow = memo(function RegisterRow({
 }: RegisterRowProps): ReactNode {
   const { register, adjustments } = useMemo(() => previewEntry(entry), [entry]);
   const { name } = register;
-  const adjustmentLabel = adjustments.length > 0 && formatCount(adjustments.length, 'adjustment');
+  const changeCount = countChanges(adjustments);
+  const adjustmentLabel = changeCount > 0 && formatCount(changeCount, 'adjustment');
   return (
     <CheckboxRow
       isCode

@@ -5,12 +5,19 @@ import { AppText } from '../../../component/AppText';
 import { Icon } from '../../../component/Icon';
 import { CARD_PADDING } from '../../../component/layout/Card';
 import { SPACING } from '../../../component/theme/tokens';
+import { TONE_COLORS, TONE_ICONS } from '../../../component/theme/tones';
 import type { Adjustment } from '../../../utils/importers/importResult';
 
-export function AdjustmentRow({ adjustment: { fieldName, message } }: { adjustment: Adjustment }): ReactNode {
+export function AdjustmentIcon({ isNote = false, size }: { isNote?: boolean; size?: number }): ReactNode {
+  const tone = isNote ? 'neutral' : 'warning';
+  return <Icon name={TONE_ICONS[tone]} color={TONE_COLORS[tone]} size={size} />;
+}
+
+export function AdjustmentRow({ adjustment }: { adjustment: Adjustment }): ReactNode {
+  const { fieldName, message, isNote } = adjustment;
   return (
     <View style={styles.row}>
-      <Icon name="information-outline" size={18} color="warning" />
+      <AdjustmentIcon isNote={isNote} size={18} />
       <View style={styles.text}>
         {Boolean(fieldName) && <AppText variant="monoSmallStrong">{fieldName}</AppText>}
         <AppText variant="caption" color="textMuted">

@@ -8,6 +8,7 @@ import { Notice } from '../../../component/Notice';
 import { Sheet } from '../../../component/overlay/Sheet';
 import { formatAddress } from '../../../utils/bits/formatValue';
 import type { NormalizedRegister } from '../../../utils/importers/normalizeRegister';
+import { describeAdjustments } from '../../../utils/importers/registerListing';
 import { describeLayout } from '../../../utils/layout/describeLayout';
 import { sortFields } from '../../../utils/layout/sortFields';
 import type { Register } from '../../../utils/model/register';
@@ -41,7 +42,7 @@ export function RegisterSheet({ register, adjustments }: NormalizedRegister): Re
         </RowGroup>
       )}
       {adjustments.length > 0 && (
-        <Section title={formatCount(adjustments.length, 'adjustment')}>
+        <Section title={describeAdjustments(adjustments)}>
           <RowGroup>
             {adjustments.slice(0, MAX_SHOWN_ADJUSTMENT_COUNT).map((adjustment, index) => (
               <AdjustmentRow key={index} adjustment={adjustment} />

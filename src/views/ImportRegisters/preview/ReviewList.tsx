@@ -9,6 +9,7 @@ import { SPACING } from '../../../component/theme/tokens';
 import { formatAddress } from '../../../utils/bits/formatValue';
 import type { Adjustment } from '../../../utils/importers/importResult';
 import type { NormalizedRegister } from '../../../utils/importers/normalizeRegister';
+import { countChanges } from '../../../utils/importers/registerListing';
 import { sortFields } from '../../../utils/layout/sortFields';
 import type { Field } from '../../../utils/model/field';
 import { AdjustmentRow } from './AdjustmentRow';
@@ -54,7 +55,9 @@ function renderRow(row: Row): ReactNode {
         >
           <LayoutSummary
             layout={register}
-            badge={adjustments.length === 0 && <Badge tone="success" icon="check" label="No adjustments" />}
+            badge={
+              countChanges(adjustments) === 0 && <Badge tone="success" icon="check" label="No adjustments" />
+            }
           />
         </ListRow>
       );
