@@ -11,7 +11,7 @@ export const DMA_RECIPE = defineRecipe({
       msb: 31,
       lsb: 20,
       resetValue: '0x0',
-      description: 'Items left to transfer. Counts down while the channel runs.',
+      description: 'Items left to transfer. Counts down and ignores writes while BUSY is set.',
     },
     reserveBits(19, 18),
     {
@@ -19,7 +19,7 @@ export const DMA_RECIPE = defineRecipe({
       msb: 17,
       lsb: 16,
       resetValue: '0x0',
-      description: 'Arbitration level. On a tie the lower channel number wins.',
+      description: 'Arbitration level. On a tie, the lower channel number wins.',
       choices: enumerateChoices('LOW', 'MEDIUM', 'HIGH', 'URGENT'),
     },
     {
@@ -44,7 +44,7 @@ export const DMA_RECIPE = defineRecipe({
       lsb: 13,
       access: 'RO',
       resetValue: '0x0',
-      description: 'A burst is in progress. Wait for 0 before reconfiguring.',
+      description: 'The channel is running. After clearing EN, wait for 0 before reconfiguring.',
     },
     reserveBits(12, 11),
     {
@@ -52,7 +52,7 @@ export const DMA_RECIPE = defineRecipe({
       msb: 10,
       lsb: 8,
       resetValue: '0x0',
-      description: 'Items moved per bus request.',
+      description: 'Items moved per bus request. Values 5 to 7 are reserved.',
       choices: enumerateChoices('X1', 'X2', 'X4', 'X8', 'X16'),
     },
     {
@@ -68,7 +68,7 @@ export const DMA_RECIPE = defineRecipe({
       msb: 5,
       lsb: 4,
       resetValue: '0x2',
-      description: 'Size of one item. Both addresses must be aligned to it.',
+      description: 'Size of one item. Both addresses must be aligned to it. Value 3 is reserved.',
       choices: enumerateChoices('BYTE', 'HALFWORD', 'WORD'),
     },
     {
@@ -83,8 +83,8 @@ export const DMA_RECIPE = defineRecipe({
       msb: 2,
       lsb: 1,
       resetValue: '0x0',
-      description: 'Source and destination of the transfer.',
-      choices: enumerateChoices('RX', 'TX', 'MEM_TO_MEM'),
+      description: 'Source and destination of the transfer. Value 3 is reserved.',
+      choices: enumerateChoices('PERIPH_TO_MEM', 'MEM_TO_PERIPH', 'MEM_TO_MEM'),
     },
     {
       name: 'EN',

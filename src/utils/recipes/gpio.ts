@@ -48,11 +48,11 @@ export const GPIO_RECIPE = defineRecipe({
     },
     reserveBits(3, 3),
     {
-      name: 'DRIVE',
+      name: 'OTYPE',
       msb: 2,
       lsb: 2,
       resetValue: '0x0',
-      description: 'Output stage. Open drain needs a pull-up.',
+      description: 'Output type. Open drain needs a pull-up.',
       choices: enumerateChoices('PUSH_PULL', 'OPEN_DRAIN'),
     },
     {

@@ -62,7 +62,7 @@ export const MEMORY_ATTRIBUTES_RECIPE = defineRecipe({
       msb: 7,
       lsb: 6,
       resetValue: '0x0',
-      description: 'Observers for which hardware keeps the page coherent.',
+      description: 'Observers for which hardware keeps the page coherent. Value 3 is reserved.',
       choices: enumerateChoices('NONE', 'CLUSTER', 'SYSTEM'),
     },
     {
@@ -70,7 +70,7 @@ export const MEMORY_ATTRIBUTES_RECIPE = defineRecipe({
       msb: 5,
       lsb: 3,
       resetValue: '0x0',
-      description: 'Memory type. DEVICE also forbids reordering and speculation.',
+      description: 'Memory type. DEVICE also forbids reordering and speculation. Values 5 to 7 are reserved.',
       choices: enumerateChoices('DEVICE', 'UNCACHED', 'WRITE_COMBINE', 'WRITE_THROUGH', 'WRITE_BACK'),
     },
     {

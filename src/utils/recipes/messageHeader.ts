@@ -3,8 +3,7 @@ import { defineRecipe, enumerateChoices, reserveBits } from './defineRecipe';
 export const MESSAGE_HEADER_RECIPE = defineRecipe({
   id: 'recipe-message-header',
   name: 'Message header',
-  description:
-    'First word of a packet on a point-to-point link. Reset values are the defaults for a new message.',
+  description: 'First word of a packet, sent big-endian. Reset values are the defaults for a new message.',
   width: 32,
   fields: [
     {
@@ -19,7 +18,7 @@ export const MESSAGE_HEADER_RECIPE = defineRecipe({
       msb: 28,
       lsb: 26,
       resetValue: '0x0',
-      description: 'Meaning of the payload.',
+      description: 'Meaning of the payload. Values 6 and 7 are reserved.',
       choices: enumerateChoices('DATA', 'COMMAND', 'RESPONSE', 'ACK', 'NACK', 'HEARTBEAT'),
     },
     {
@@ -27,15 +26,16 @@ export const MESSAGE_HEADER_RECIPE = defineRecipe({
       msb: 25,
       lsb: 24,
       resetValue: '0x0',
-      description: 'Delivery guarantee requested by the sender.',
-      choices: enumerateChoices('BEST_EFFORT', 'ACKNOWLEDGED', 'EXACTLY_ONCE'),
+      description: 'Delivery guarantee requested by the sender. Value 3 is reserved.',
+      choices: enumerateChoices('AT_MOST_ONCE', 'AT_LEAST_ONCE', 'EXACTLY_ONCE'),
     },
     {
       name: 'SEQUENCE',
       msb: 23,
       lsb: 16,
       resetValue: '0x0',
-      description: 'Increments with each new message and wraps at 255. A retransmission keeps its number.',
+      description:
+        'Increments with each new packet and wraps from 255 to 0. A retransmission keeps its number.',
     },
     {
       name: 'MORE',

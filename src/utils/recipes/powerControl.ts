@@ -13,7 +13,7 @@ export const POWER_CONTROL_RECIPE = defineRecipe({
       access: 'W1C',
       resetValue: '0x0',
       description:
-        'The supply fell below the brown-out threshold. Only a power-on reset or a write clears it.',
+        'The supply fell below the brown-out threshold. Only a power-on reset or writing 1 clears it.',
     },
     {
       name: 'BOD_EN',

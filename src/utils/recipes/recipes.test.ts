@@ -25,6 +25,14 @@ test.each(RECIPES)('$name has no diagnostics', (recipe) => {
   expect(diagnoseLayout(recipe)).toEqual([]);
 });
 
+test.each(RECIPES)('each reset value of $name is one of its field’s choices', ({ fields }) => {
+  const unlabelledFields = fields.filter(
+    ({ choices, resetValue }) =>
+      choices.length > 0 && resetValue !== null && !choices.some(({ value }) => value === resetValue),
+  );
+  expect(unlabelledFields).toEqual([]);
+});
+
 test.each(RECIPES)('$name is a valid template', (recipe) => {
   expect(v.safeParse(TemplateSchema, recipe).issues).toBeUndefined();
 });

@@ -29,7 +29,7 @@ export const SENSOR_STATUS_RECIPE = defineRecipe({
       lsb: 1,
       access: 'RC',
       resetValue: '0x0',
-      description: 'A reading was overwritten before it was read. Reading this register clears it.',
+      description: 'Overrun: a reading was overwritten before it was read. Reading this register clears it.',
     },
     {
       name: 'RDY',
