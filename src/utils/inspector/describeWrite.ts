@@ -1,15 +1,16 @@
 import groupBy from 'lodash/groupBy';
 import uniq from 'lodash/uniq';
 
+import { getMaxValue } from '../bits/fieldMath';
+import { formatHex } from '../bits/formatValue';
 import { formatSafeWriteExpression } from '../exporters/code/codeModel';
 import { C_LITERAL_SUFFIXES } from '../exporters/code/cSyntax';
-import { getValidFields } from '../layout/coverage';
 import { findOverlaps } from '../layout/diagnostics/findOverlaps';
 import type { Access } from '../model/access';
 import type { Field } from '../model/field';
 import type { Layout, RegisterWidth } from '../model/register';
 import { formatList } from '../text/formatList';
-import { isWritable, type WritePlan, type WritePreview } from './previewWrite';
+import { listWritableFields, type WritePlan, type WritePreview } from './previewWrite';
 
 type WriteNote = { tone: 'error' | 'warning' | 'neutral'; title: string; message: string };
 
@@ -24,6 +25,9 @@ export const TRIGGER_VERBS: Partial<Record<Access, string>> = {
 export function formatWriteStatement(plan: WritePlan, width: RegisterWidth): string {
   const literalSuffix = C_LITERAL_SUFFIXES[width];
   if (plan.clearMask === 0n && plan.setMask === 0n) return '*reg = *reg;';
+  // No bit of the result comes from the read, which a write-only register may not permit.
+  if ((plan.clearMask | plan.setMask) === getMaxValue(width))
+    return `*reg = ${formatHex(plan.setMask)}${literalSuffix};`;
   return `*reg = ${formatSafeWriteExpression(plan, { operand: '*reg', literalSuffix })};`;
 }
 
@@ -40,7 +44,7 @@ function describeHazards(hazardFields: Field[]): string {
 }
 
 function findOverlappingWritableFields(layout: Layout): Field[] {
-  const overlaps = findOverlaps(getValidFields(layout).filter(isWritable));
+  const overlaps = findOverlaps(listWritableFields(layout));
   return uniq(overlaps.flatMap(({ first, second }) => [first, second]));
 }
 

@@ -87,6 +87,13 @@ test.each([
   expect(formatWriteStatement(plan, width)).toBe(expectedStatement);
 });
 
+test('the C statement does not read a register whose every bit is given', () => {
+  const { plan } = previewWrite(buildLayout(8, [buildField('KEY[7:0]', { access: 'WO' })]), 0n, {
+    'field-KEY': 0xa5n,
+  });
+  expect(formatWriteStatement(plan, 8)).toBe('*reg = 0xA5U;');
+});
+
 describe('for any mix of access kinds', () => {
   const createFieldCaseArbitrary = ({ lsb, msb }) =>
     fc.record({

@@ -37,6 +37,10 @@ export function isWritable(field: Field): boolean {
   return field.access === 'RW' || field.access === 'WO' || isWriteTriggered(field);
 }
 
+export function listWritableFields(layout: Layout): Field[] {
+  return sortFields(getValidFields(layout).filter(isWritable));
+}
+
 /** Models the hardware. Read-only, reserved and unassigned bits ignore the write. */
 export function simulateReadThenWrite(fields: Field[], readValue: bigint, writeValue: bigint): bigint {
   const getMask = (...accessKinds: Access[]): bigint =>

@@ -10,7 +10,8 @@ type CopyRowProps = {
   label: string;
   /** Completes "Copy …" and "Copied …". */
   noun: string;
-  text: string;
+  /** `null` while there is nothing to copy. */
+  text: string | null;
   variant: TextVariant;
 };
 
@@ -23,7 +24,7 @@ export function CopyRow({ label, noun, text, variant }: CopyRowProps): ReactNode
           {label}
         </AppText>
         <AppText variant={variant} selectable>
-          {text}
+          {text ?? '–'}
         </AppText>
       </View>
       <IconButton
@@ -31,7 +32,8 @@ export function CopyRow({ label, noun, text, variant }: CopyRowProps): ReactNode
         size={18}
         color="textMuted"
         accessibilityLabel={`Copy ${noun}`}
-        onPress={() => copyText(text, noun)}
+        isDisabled={text === null}
+        onPress={() => text !== null && copyText(text, noun)}
         style={styles.button}
       />
     </View>
@@ -40,6 +42,6 @@ export function CopyRow({ label, noun, text, variant }: CopyRowProps): ReactNode
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  textBlock: { flex: 1, gap: 2 },
+  textBlock: { flexGrow: 1, flexShrink: 1, gap: 2 },
   button: { marginVertical: -4, marginRight: -10 },
 });

@@ -30,6 +30,19 @@ describe('Operations', () => {
     expect(getShownValue()).toBe('0x0111');
   });
 
+  test('the result can be copied', async () => {
+    const { services } = await openInspector('Operations');
+    await pressControl('radio', 'NOT');
+    await pressButton('Copy value');
+    expect(services.clipboard.text).toBe('0xFFEF');
+  });
+
+  test('an invalid operand shows no value after the operation', async () => {
+    await openInspector('Operations');
+    await enterText('Operand', 'z');
+    expect(screen.queryByText(/^After/)).toBeNull();
+  });
+
   test('the preview counts the changed bits and fields', async () => {
     await openInspector('Operations');
     await pressControl('radio', 'Shift left');
@@ -83,6 +96,13 @@ describe('Write', () => {
     await pressButton('Copy value');
     expect(services.clipboard.text).toBe('0x0001');
     expect(screen.getByLabelText('After, 0x0011')).toBeOnTheScreen();
+  });
+
+  test('Simulate write puts the state after the write on the canvas', async () => {
+    await openInspector('Write');
+    await pressControl('checkbox', 'Change EN');
+    await pressButton('Simulate write');
+    expect(getShownValue()).toBe('0x0011');
   });
 
   test('the C statement for clearing a flag can be copied', async () => {

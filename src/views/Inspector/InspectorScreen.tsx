@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button } from '../../component/Button';
+import { EmptyState } from '../../component/EmptyState';
 import { SegmentedControl } from '../../component/inputs/SegmentedControl';
-import { BottomBar } from '../../component/layout/BottomBar';
 import { FixedContent } from '../../component/layout/FixedContent';
 import { ScrollContent } from '../../component/layout/ScrollContent';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks';
@@ -12,13 +11,13 @@ import { getMaxValue } from '../../utils/bits/fieldMath';
 import { formatHex } from '../../utils/bits/formatValue';
 import { evaluateBytesForm, type BytesForm } from '../../utils/inspector/bytesForm';
 import { evaluateOperation, type OperationForm } from '../../utils/inspector/operations';
-import { isWritable, previewWrite, type WriteRequests } from '../../utils/inspector/previewWrite';
+import { listWritableFields, previewWrite, type WriteRequests } from '../../utils/inspector/previewWrite';
 import type { RouteProps } from '../navigation/routes';
 import { AppScreen } from '../shared/AppScreen';
 import { useGoBack } from '../shared/useGoBack';
 import { BytesTab } from './BytesTab';
-import { CopyRow } from './CopyRow';
 import { OperationsTab } from './OperationsTab';
+import { ResultBar } from './ResultBar';
 import { WriteTab } from './WriteTab';
 
 const TABS = [
@@ -54,11 +53,11 @@ export function InspectorScreen({ route }: RouteProps<'Inspector'>): ReactNode {
 
   const operationResult = evaluateOperation(operationForm, registerValue, layout);
   const writePreview = previewWrite(layout, registerValue, writeRequests);
-  const writePlan = tab === 'write' && layout.fields.some(isWritable) ? writePreview.plan : null;
+  const isWriteEmpty = tab === 'write' && listWritableFields(layout).length === 0;
   const resultValuesByTab: Record<Tab, bigint | null> = {
     operations: operationResult.status === 'valid' ? operationResult.value : null,
     bytes: evaluateBytesForm(bytesForm, layout.width).resultValue,
-    write: writePlan?.stateAfter ?? null,
+    write: writePreview.plan?.stateAfter ?? null,
   };
   const resultValue = resultValuesByTab[tab];
 
@@ -74,17 +73,19 @@ export function InspectorScreen({ route }: RouteProps<'Inspector'>): ReactNode {
       title="Inspector"
       subtitle={ownerName}
       footer={
-        <BottomBar variant="panel">
-          {writePlan && (
-            <CopyRow
-              label="Safe value to write"
-              noun="value"
-              variant="monoLarge"
-              text={formatHex(writePlan.writeValue, layout.width)}
-            />
-          )}
-          <Button label="Apply to canvas" isDisabled={resultValue === null} onPress={applyResult} />
-        </BottomBar>
+        !isWriteEmpty && (
+          <ResultBar
+            width={layout.width}
+            onApply={applyResult}
+            {...(tab === 'write'
+              ? {
+                  label: 'Safe value to write',
+                  value: writePreview.plan?.writeValue ?? null,
+                  applyLabel: 'Simulate write',
+                }
+              : { label: 'Result', value: resultValue, applyLabel: 'Apply to canvas' })}
+          />
+        )
       }
     >
       <FixedContent>
@@ -96,25 +97,33 @@ export function InspectorScreen({ route }: RouteProps<'Inspector'>): ReactNode {
           onChange={setTab}
         />
       </FixedContent>
-      <ScrollContent key={tab}>
-        {tab === 'operations' && (
-          <OperationsTab
-            {...tabProps}
-            form={operationForm}
-            result={operationResult}
-            onChange={setOperationForm}
-          />
-        )}
-        {tab === 'bytes' && <BytesTab {...tabProps} form={bytesForm} onChange={setBytesForm} />}
-        {tab === 'write' && (
-          <WriteTab
-            {...tabProps}
-            requests={writeRequests}
-            preview={writePreview}
-            onChange={setWriteRequests}
-          />
-        )}
-      </ScrollContent>
+      {isWriteEmpty ? (
+        <EmptyState
+          icon="pencil-off-outline"
+          title="Nothing to write"
+          message="This layout has no writable field. Add one, or change a field’s access."
+        />
+      ) : (
+        <ScrollContent key={tab}>
+          {tab === 'operations' && (
+            <OperationsTab
+              {...tabProps}
+              form={operationForm}
+              result={operationResult}
+              onChange={setOperationForm}
+            />
+          )}
+          {tab === 'bytes' && <BytesTab {...tabProps} form={bytesForm} onChange={setBytesForm} />}
+          {tab === 'write' && (
+            <WriteTab
+              {...tabProps}
+              requests={writeRequests}
+              preview={writePreview}
+              onChange={setWriteRequests}
+            />
+          )}
+        </ScrollContent>
+      )}
     </AppScreen>
   );
 }

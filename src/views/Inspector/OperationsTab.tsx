@@ -108,7 +108,7 @@ export function OperationsTab({
       <ValueChange
         layout={layout}
         before={registerValue}
-        after={result.status === 'valid' ? result.value : registerValue}
+        after={result.status === 'valid' ? result.value : null}
       />
     </>
   );

@@ -25,14 +25,11 @@ export function ChangedFields({ layout, before, after }: ValueChangeProps): Reac
   );
 }
 
-/** Draws both values as bits, with the changed bits outlined, and lists the changed fields. */
-export function ValueChange({ layout, before, after }: ValueChangeProps): ReactNode {
+function ValueAfter({ layout, before, after }: ValueChangeProps): ReactNode {
   const { changedMask, changedRanges } = diffValues(layout, before, after);
   const changeText = formatCount(countRangeBits(changedRanges), 'bit changes', 'bits change');
   return (
     <>
-      <ValueHeading label="Before" valueText={formatHex(before, layout.width)} />
-      <BitCanvas accessibilityLabel="Before" layout={layout} registerValue={before} />
       <ValueHeading label={`After · ${changeText}`} valueText={formatHex(after, layout.width)} />
       <BitCanvas
         accessibilityLabel="After"
@@ -41,6 +38,21 @@ export function ValueChange({ layout, before, after }: ValueChangeProps): ReactN
         outlinedMask={changedMask}
       />
       <ChangedFields layout={layout} before={before} after={after} />
+    </>
+  );
+}
+
+/** Draws both values as bits and lists the changed fields. `after` is `null` while there is no result. */
+export function ValueChange({
+  layout,
+  before,
+  after,
+}: Omit<ValueChangeProps, 'after'> & { after: bigint | null }): ReactNode {
+  return (
+    <>
+      <ValueHeading label="Before" valueText={formatHex(before, layout.width)} />
+      <BitCanvas accessibilityLabel="Before" layout={layout} registerValue={before} />
+      {after !== null && <ValueAfter layout={layout} before={before} after={after} />}
     </>
   );
 }

@@ -57,22 +57,26 @@ export function WriteFieldRow({ field, readValue, request, onChange }: WriteFiel
     return isFlag ? upperFirst(verb) : `${upperFirst(verb)} ${formatHex(requestedValue)}`;
   }
 
+  const subtitle = `${formatBitRange(field)} ${field.access}`;
+  const valueText = isWriteOnly ? null : describeFieldValue(field, fieldValue);
+  const requestText = request === undefined ? null : describeRequest(request);
   return (
     <CheckboxRow
       isCode
       accessibilityLabel={`${upperFirst(verb ?? 'change')} ${field.name}`}
+      accessibilityHint={[subtitle, valueText, requestText].filter(Boolean).join(', ')}
       title={field.name}
-      subtitle={`${formatBitRange(field)} ${field.access}`}
+      subtitle={subtitle}
       isChecked={request !== undefined}
       onChange={(isChecked) => (isChecked ? void promptRequest().then(onChange) : onChange(undefined))}
       trailing={
         <>
-          {!isWriteOnly && (
+          {valueText !== null && (
             <AppText variant="monoCaption" color="textMuted">
-              {describeFieldValue(field, fieldValue)}
+              {valueText}
             </AppText>
           )}
-          {request !== undefined && <Badge field={field} label={describeRequest(request)} />}
+          {requestText !== null && <Badge field={field} label={requestText} />}
         </>
       }
     />

@@ -1,13 +1,16 @@
 import omit from 'lodash/omit';
+import partition from 'lodash/partition';
 import type { ReactNode } from 'react';
 
 import { Card, RowGroup } from '../../component/layout/Card';
 import { Section } from '../../component/layout/Section';
 import { Notice } from '../../component/Notice';
 import { formatWriteStatement, listWriteNotes } from '../../utils/inspector/describeWrite';
-import { isWritable, type WritePreview, type WriteRequests } from '../../utils/inspector/previewWrite';
-import { getValidFields } from '../../utils/layout/coverage';
-import { sortFields } from '../../utils/layout/sortFields';
+import {
+  listWritableFields,
+  type WritePreview,
+  type WriteRequests,
+} from '../../utils/inspector/previewWrite';
 import type { Layout } from '../../utils/model/register';
 import { CopyRow } from './CopyRow';
 import { ValueChange } from './ValueChange';
@@ -22,34 +25,19 @@ type WriteTabProps = {
 };
 
 export function WriteTab({ layout, registerValue, requests, preview, onChange }: WriteTabProps): ReactNode {
-  const writableFields = sortFields(getValidFields(layout).filter(isWritable));
-  if (writableFields.length === 0) {
-    return (
-      <Notice
-        title="Nothing to write"
-        message="This layout has no writable field. Add one, or change a field’s access."
-      />
-    );
-  }
-
+  // The other notes change with each tick. Above the fields, they would move the rows under the finger.
+  const [blockingNotes, otherNotes] = partition(
+    listWriteNotes(preview, layout),
+    ({ tone }) => tone === 'error',
+  );
   return (
     <>
-      {preview.plan && (
-        <Card>
-          <CopyRow
-            label="In C, safe for any value read"
-            noun="C statement"
-            variant="monoCaption"
-            text={formatWriteStatement(preview.plan, layout.width)}
-          />
-        </Card>
-      )}
-      {listWriteNotes(preview, layout).map((note) => (
+      {blockingNotes.map((note) => (
         <Notice key={note.title} {...note} />
       ))}
       <Section title="Fields to change, from the value on the canvas">
         <RowGroup>
-          {writableFields.map((field) => (
+          {listWritableFields(layout).map((field) => (
             <WriteFieldRow
               key={field.id}
               field={field}
@@ -64,6 +52,19 @@ export function WriteTab({ layout, registerValue, requests, preview, onChange }:
           ))}
         </RowGroup>
       </Section>
+      {otherNotes.map((note) => (
+        <Notice key={note.title} {...note} />
+      ))}
+      {preview.plan && (
+        <Card>
+          <CopyRow
+            label="In C, safe for any value read"
+            noun="C statement"
+            variant="monoCaption"
+            text={formatWriteStatement(preview.plan, layout.width)}
+          />
+        </Card>
+      )}
       {preview.plan && <ValueChange layout={layout} before={registerValue} after={preview.plan.stateAfter} />}
     </>
   );

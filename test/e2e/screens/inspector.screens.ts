@@ -11,11 +11,14 @@ test('inspector tabs', { tag: '@main' }, async ({ app, page, captureScreen }) =>
   await page.getByRole('textbox', { name: 'Bytes to decode' }).fill('33 03 02 40');
   await captureScreen('inspector-bytes');
   await app.tap('Write', 'tab');
-  await app.tap('Change EN', 'checkbox');
+  await app.tap('Clear ERR', 'checkbox');
   await captureScreen('inspector-write');
+  await app.tap('Change EN', 'checkbox');
+  await page.getByText('In C, safe').scrollIntoViewIfNeeded();
+  await captureScreen('inspector-write-statement');
 });
 
-test('inspector with 64 bits', async ({ app, page, captureScreen }) => {
+test('inspector with 64 bits', { tag: '@main' }, async ({ app, page, captureScreen }) => {
   await app.open('sample');
   await app.tap('Page table entry');
   await app.tap('Inspector');
