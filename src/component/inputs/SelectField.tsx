@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../AppText';
@@ -7,7 +7,7 @@ import { CARD_PADDING } from '../layout/Card';
 import { ListRow } from '../layout/ListRow';
 import { Section } from '../layout/Section';
 import { useOverlay } from '../overlay/OverlayProvider';
-import { Sheet } from '../overlay/Sheet';
+import { ListSheet } from '../overlay/Sheet';
 import { MAX_COMPACT_FONT_SCALE, SPACING } from '../theme/tokens';
 import { Touchable } from '../Touchable';
 import { useInputStyles } from './useInputStyles';
@@ -29,9 +29,11 @@ function OptionSheet<Value extends string>({
   onChange,
 }: SelectFieldProps<Value>): ReactNode {
   return (
-    <Sheet title={label} isList>
-      {options.map((option, index) => (
-        <Fragment key={option.value}>
+    <ListSheet
+      title={label}
+      items={options}
+      renderItem={(option, index) => (
+        <>
           {option.groupTitle !== options[index - 1]?.groupTitle && (
             <AppText role="heading" variant="label" color="textMuted" style={styles.groupTitle}>
               {option.groupTitle}
@@ -46,9 +48,9 @@ function OptionSheet<Value extends string>({
             trailing={option.value === value && <Icon name="check" />}
             onPress={() => onChange(option.value)}
           />
-        </Fragment>
-      ))}
-    </Sheet>
+        </>
+      )}
+    />
   );
 }
 

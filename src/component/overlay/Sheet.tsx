@@ -1,5 +1,5 @@
-import { useContext, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useContext, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { FlatList, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../AppText';
@@ -11,18 +11,29 @@ import { RADIUS, SCREEN_MARGIN, SPACING } from '../theme/tokens';
 import { useAnnouncement } from '../useAnnouncement';
 import { DismissOverlayContext } from './OverlayFrame';
 
-type SheetProps = {
+type SheetFrameProps = {
   title: string;
   subtitle?: string;
-  /** The children are `ListRow`s, which bring their own padding. */
-  isList?: boolean;
   /** Stays below the scrolling content. */
   footer?: ReactNode;
-  children?: ReactNode;
 };
 
-/** The content of `overlay.showSheet`. */
-export function Sheet({ title, subtitle, isList = false, footer, children }: SheetProps): ReactNode {
+type SheetProps = PropsWithChildren<SheetFrameProps> & {
+  /** The children are `ListRow`s, which bring their own padding. */
+  isList?: boolean;
+};
+
+type ListSheetProps<Item> = SheetFrameProps & {
+  items: readonly Item[];
+  renderItem: (item: Item, index: number) => ReactElement;
+};
+
+const SCROLL_PROPS = { alwaysBounceVertical: false, keyboardShouldPersistTaps: 'handled' } as const;
+
+/** Fills a tablet's height, so that the sheet does not grow after it has opened. */
+const INITIAL_ROW_COUNT = 24;
+
+function SheetFrame({ title, subtitle, footer, children }: PropsWithChildren<SheetFrameProps>): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const dismissOverlay = useContext(DismissOverlayContext);
@@ -56,16 +67,42 @@ export function Sheet({ title, subtitle, isList = false, footer, children }: She
           />
         </View>
       )}
+      {children}
+      {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+    </View>
+  );
+}
+
+/** The content of `overlay.showSheet`. */
+export function Sheet({ isList = false, children, ...frameProps }: SheetProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <SheetFrame {...frameProps}>
       <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
+        {...SCROLL_PROPS}
         style={styles.scrollView}
         contentContainerStyle={isList ? styles.listContent : styles.content}
       >
         {children}
       </ScrollView>
-      {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
-    </View>
+    </SheetFrame>
+  );
+}
+
+/** A sheet with any number of `ListRow`s. It uses `FlatList` because `FlashList` cannot size itself to its rows. */
+export function ListSheet<Item>({ items, renderItem, ...frameProps }: ListSheetProps<Item>): ReactNode {
+  const styles = useStyles();
+  return (
+    <SheetFrame {...frameProps}>
+      <FlatList
+        {...SCROLL_PROPS}
+        data={items}
+        renderItem={({ item, index }) => renderItem(item, index)}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        style={styles.scrollView}
+        contentContainerStyle={styles.listContent}
+      />
+    </SheetFrame>
   );
 }
 
