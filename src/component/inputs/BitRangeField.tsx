@@ -12,6 +12,7 @@ type BitRangeFieldProps = {
   onChange: (value: BitRangeText) => void;
 };
 
+/** Stepping one end past the other moves both, so the buttons never make a reversed range. */
 export function BitRangeField({
   value: { msb, lsb },
   width,
@@ -26,12 +27,18 @@ export function BitRangeField({
           label="MSB"
           value={msb}
           onChangeText={(text) => onChange({ msb: text, lsb })}
+          onStep={(bitIndex) =>
+            onChange({ msb: String(bitIndex), lsb: Number(lsb) > bitIndex ? String(bitIndex) : lsb })
+          }
           {...stepperProps}
         />
         <Stepper
           label="LSB"
           value={lsb}
           onChangeText={(text) => onChange({ msb, lsb: text })}
+          onStep={(bitIndex) =>
+            onChange({ msb: Number(msb) < bitIndex ? String(bitIndex) : msb, lsb: String(bitIndex) })
+          }
           {...stepperProps}
         />
       </Columns>

@@ -1,9 +1,10 @@
 import noop from 'lodash/noop';
-import { useMemo, useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { useContext, useMemo, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
 
 import { Icon } from '../Icon';
+import { RevealViewContext } from '../layout/ScrollContent';
 import { Section } from '../layout/Section';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { useTheme } from '../theme/ThemeProvider';
@@ -39,44 +40,49 @@ export function Dropdown<Value extends string>({
   const inputStyles = useInputStyles();
   const [isOpen, setIsOpen] = useState(false);
   const { isDark } = useTheme();
+  const revealView = useContext(RevealViewContext);
+  const containerRef = useRef<View>(null);
   // The library's memoized rows keep the callback of their first render.
   const handleChange = useStableCallback(onChange);
   const items = useMemo(() => [...options], [options]);
   const selectedLabel = options.find((option) => option.value === value)?.label ?? '';
+  const listHeight = options.length * MIN_TOUCH_SIZE + 2;
   return (
-    <Section title={label}>
-      <DropDownPicker<Value>
-        open={isOpen}
-        setOpen={setIsOpen}
-        onOpen={() => Keyboard.dismiss()}
-        closeOnBackPressed
-        items={items}
-        value={value}
-        setValue={noop}
-        onSelectItem={(item) => item.value && handleChange(item.value)}
-        theme={isDark ? 'DARK' : 'LIGHT'}
-        listMode="SCROLLVIEW"
-        dropDownDirection="BOTTOM"
-        disableBorderRadius={false}
-        maxHeight={options.length * MIN_TOUCH_SIZE + 2}
-        // The library's TouchableOpacity does not pass `role` to its native view.
-        props={{
-          accessibilityRole: 'button',
-          'aria-label': `${label}, ${selectedLabel}`,
-          'aria-expanded': isOpen,
-        }}
-        itemProps={{ accessibilityRole: 'button' }}
-        {...TEXT_PROPS}
-        ArrowDownIconComponent={ExpandIcon}
-        ArrowUpIconComponent={CollapseIcon}
-        TickIconComponent={SelectedIcon}
-        style={[inputStyles.box, styles.box, isOpen && inputStyles.focusedBox]}
-        arrowIconContainerStyle={styles.arrow}
-        textStyle={styles.text}
-        listItemContainerStyle={styles.option}
-        dropDownContainerStyle={[styles.list, { height: options.length * MIN_TOUCH_SIZE + 2 }]}
-      />
-    </Section>
+    <View ref={containerRef} onLayout={() => isOpen && revealView(containerRef.current, SPACING.md)}>
+      <Section title={label}>
+        <DropDownPicker<Value>
+          open={isOpen}
+          setOpen={setIsOpen}
+          onOpen={() => Keyboard.dismiss()}
+          closeOnBackPressed
+          items={items}
+          value={value}
+          setValue={noop}
+          onSelectItem={(item) => item.value && handleChange(item.value)}
+          theme={isDark ? 'DARK' : 'LIGHT'}
+          listMode="SCROLLVIEW"
+          dropDownDirection="BOTTOM"
+          disableBorderRadius={false}
+          maxHeight={listHeight}
+          // The library's TouchableOpacity does not pass `role` to its native view.
+          props={{
+            accessibilityRole: 'button',
+            'aria-label': `${label}, ${selectedLabel}`,
+            'aria-expanded': isOpen,
+          }}
+          itemProps={{ accessibilityRole: 'button' }}
+          {...TEXT_PROPS}
+          ArrowDownIconComponent={ExpandIcon}
+          ArrowUpIconComponent={CollapseIcon}
+          TickIconComponent={SelectedIcon}
+          style={[inputStyles.box, styles.box, isOpen && inputStyles.focusedBox]}
+          arrowIconContainerStyle={styles.arrow}
+          textStyle={styles.text}
+          listItemContainerStyle={styles.option}
+          dropDownContainerStyle={[styles.list, { height: listHeight }]}
+        />
+      </Section>
+    </View>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
-import { useCharacterWidth } from '../theme/useCharacterWidth';
 import { Columns } from '../layout/Columns';
+import { useCharacterWidth } from '../theme/useCharacterWidth';
 
 /** An input's padding, border and caret, and the gap before its radix or unit. */
 const INPUT_SPACING = 36;

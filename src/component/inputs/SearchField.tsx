@@ -23,7 +23,6 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         role="searchbox"
         aria-label={label}
         placeholder={label}
-
         value={value}
         onChangeText={onChangeText}
         enterKeyHint="search"

@@ -13,6 +13,8 @@ type StepperProps = {
   /** Text, because the number can also be typed. Parse it with `parseInteger`. */
   value: string;
   onChangeText: (text: string) => void;
+  /** Receives the result of a button press in place of `onChangeText`. */
+  onStep?: (number: number) => void;
   min: number;
   max: number;
   isInvalid?: boolean;
@@ -22,13 +24,14 @@ export function Stepper({
   label,
   value,
   onChangeText,
+  onStep = (number) => onChangeText(String(number)),
   min,
   max,
   isInvalid = false,
 }: StepperProps): ReactNode {
   const inputStyles = useInputStyles();
   const number = Math.trunc(Number(value)) || 0;
-  const stepBy = (step: number): void => onChangeText(String(clamp(number + step, min, max)));
+  const stepBy = (step: number): void => onStep(clamp(number + step, min, max));
   return (
     <Section title={label}>
       <View style={[inputStyles.box, styles.box, isInvalid && inputStyles.invalidBox]}>

@@ -75,7 +75,6 @@ export function TextField({
             onBlur?.(event);
           }}
           style={[inputProps.multiline && styles.multilineInput, isTall && styles.tallInput]}
-
           {...inputProps}
         />
         {hasCounter && (

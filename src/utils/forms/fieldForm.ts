@@ -37,7 +37,7 @@ export type EvaluatedFieldForm = {
 };
 
 /** Stands for an invalid name in the messages of live diagnostics. */
-const UNNAMED_FIELD_LABEL = '(unnamed)';
+const UNNAMED_FIELD_LABEL = 'this field';
 
 export function createFieldForm(field: Field): FieldForm {
   return {

@@ -59,7 +59,6 @@ export const ChoiceRow = memo(function ChoiceRow({
         <AppTextInput
           aria-label={`Choice ${choiceNumber} label`}
           placeholder="Label"
-
           value={choice.label}
           onChangeText={labelLimit.handleChangeText}
           onBlur={labelLimit.clearError}

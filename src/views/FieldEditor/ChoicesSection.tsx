@@ -1,13 +1,14 @@
 import { useState, type ReactNode } from 'react';
 
+import { AppText } from '../../component/AppText';
 import { Icon } from '../../component/Icon';
 import { RowGroup } from '../../component/layout/Card';
 import { ListRow } from '../../component/layout/ListRow';
 import { Section } from '../../component/layout/Section';
+import { useStableCallback } from '../../component/useStableCallback';
 import { createNextChoiceForm, type ChoiceForm } from '../../utils/forms/choicesForm';
 import { MAX_CHOICE_COUNT } from '../../utils/model/limits';
 import { formatCount } from '../../utils/text/formatCount';
-import { useStableCallback } from '../../component/useStableCallback';
 import { ChoiceRow } from './ChoiceRow';
 
 type ChoicesSectionProps = {
@@ -62,15 +63,20 @@ export function ChoicesSection({ choices, errors, hasSubmitted, onChange }: Choi
             onPress={() => setIsExpanded(true)}
           />
         )}
-        <ListRow
-          accessibilityLabel="Add choice"
-          title="Add choice"
-          subtitle={isFull ? `A field holds at most ${MAX_CHOICE_COUNT} choices.` : undefined}
-          leading={<Icon name="plus" size={20} />}
-          isDisabled={isFull}
-          onPress={addChoice}
-        />
+        {!isFull && (
+          <ListRow
+            accessibilityLabel="Add choice"
+            title="Add choice"
+            leading={<Icon name="plus" size={20} />}
+            onPress={addChoice}
+          />
+        )}
       </RowGroup>
+      {isFull && (
+        <AppText variant="caption" color="textMuted">
+          A field holds at most {MAX_CHOICE_COUNT} choices.
+        </AppText>
+      )}
     </Section>
   );
 }

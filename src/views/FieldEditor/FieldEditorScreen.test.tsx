@@ -64,6 +64,16 @@ test('an overlap shows while typing', async () => {
   );
 });
 
+test.each([
+  ['Increase LSB', '[5] · 1 bit'],
+  ['Decrease MSB', '[3] · 1 bit'],
+])('%s moves a one-bit field', async (buttonName, expectedRange) => {
+  await editMode();
+  await enterText('MSB', '4');
+  await pressButton(buttonName);
+  expect(screen.getByText(expectedRange)).toBeOnTheScreen();
+});
+
 test('a reset value of 0 is shown, not treated as absent', async () => {
   await editMode({ resetValue: '0x0' });
   expect(screen.getByLabelText('Reset value')).toHaveDisplayValue('0x0');

@@ -18,9 +18,11 @@ import { useFieldEditor } from './useFieldEditor';
 export function FieldEditorScreen({ route }: RouteProps<'FieldEditor'>): ReactNode {
   const ownerName = useAppSelector((state) => selectOwnerName(state, route.params.ownerId));
   const editor = useFieldEditor(route.params);
-  const { isNew, layout, field, diagnostics } = editor;
+  const { isNew, layout, field, diagnostics, blockingError } = editor;
   const saveLabel =
-    diagnostics.length === 0 ? 'Save' : `Save with ${formatCount(diagnostics.length, 'error')}`;
+    diagnostics.length === 0 || blockingError
+      ? 'Save'
+      : `Save with ${formatCount(diagnostics.length, 'error')}`;
 
   return (
     <AppScreen

@@ -109,7 +109,7 @@ export function NumberFormatSection({ form, errors, field, onChange }: NumberFor
             Value = raw × scale + offset.
             {numberFormat &&
               numberFormat.encoding !== 'float' &&
-              ` Range: ${describeScaledRange(getFieldWidth(field), numberFormat)}.`}
+              `\nRange: ${describeScaledRange(getFieldWidth(field), numberFormat)}.`}
           </AppText>
         </View>
       )}

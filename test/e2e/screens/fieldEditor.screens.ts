@@ -1,4 +1,4 @@
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 
 test('field editor', { tag: '@main' }, async ({ app, page, captureScreen }) => {
   await app.open('sample');
@@ -6,7 +6,11 @@ test('field editor', { tag: '@main' }, async ({ app, page, captureScreen }) => {
   await app.tap('Edit MODE');
   await page.getByRole('textbox', { name: 'Reset value' }).fill('0x9');
   await captureScreen('field-edit');
+  await page.getByRole('radio', { name: 'Gold' }).scrollIntoViewIfNeeded();
+  expect((await page.getByRole('radio', { name: 'Gold' }).boundingBox()).width).toBeGreaterThanOrEqual(44);
+  await captureScreen('field-colors');
   await app.tap(/^Access/);
+  await expect(page.getByRole('button', { name: /^Read only/ })).toBeInViewport({ ratio: 1 });
   await captureScreen('field-access');
 });
 
@@ -19,6 +23,17 @@ test('field editor errors', async ({ app, page, captureScreen }) => {
   await captureScreen('field-errors');
   await app.tap('Close');
   await captureScreen('field-discard');
+});
+
+test('choice errors', async ({ app, page, captureScreen }) => {
+  await app.open('sample');
+  await app.tap('DMA control');
+  await app.tap('Edit MODE');
+  await page.getByRole('textbox', { name: 'Choice 2 hex value' }).fill('0b11');
+  await app.tap('Add choice');
+  await app.tap('Save');
+  await page.getByText('Number format').scrollIntoViewIfNeeded();
+  await captureScreen('field-choice-errors');
 });
 
 test('number format', async ({ app, page, captureScreen }) => {
@@ -37,6 +52,8 @@ test('diagnostics', { tag: '@main' }, async ({ app, captureScreen }) => {
   await app.tap('Timer control');
   await app.tap(/^Diagnostics/);
   await captureScreen('diagnostics');
+  await app.tap(/^Overlap/);
+  await captureScreen('diagnostics-overlap');
 });
 
 test('diagnostics without issues', async ({ app, captureScreen }) => {
