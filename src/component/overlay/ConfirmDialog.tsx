@@ -8,7 +8,10 @@ export type ConfirmOptions = {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
+  /** Draws the prominent button in the error color. */
   isDestructive?: boolean;
+  /** Makes the cancel button the prominent one, for a question that the user's own action did not raise. */
+  isCancelPreferred?: boolean;
 };
 
 type ConfirmDialogProps = ConfirmOptions & { onClose: (isConfirmed: boolean) => void };
@@ -19,21 +22,22 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel = 'Cancel',
   isDestructive = false,
+  isCancelPreferred = false,
   onClose,
 }: ConfirmDialogProps): ReactNode {
+  const confirmProps = { label: confirmLabel, onPress: () => onClose(true) };
+  const cancelProps = { label: cancelLabel, onPress: () => onClose(false) };
+  const [secondaryProps, prominentProps] = isCancelPreferred
+    ? [confirmProps, cancelProps]
+    : [cancelProps, confirmProps];
   return (
     <Dialog
       title={title}
       message={message}
       actions={
         <>
-          <Button label={cancelLabel} variant="secondary" isExpanded onPress={() => onClose(false)} />
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'destructive' : 'primary'}
-            isExpanded
-            onPress={() => onClose(true)}
-          />
+          <Button variant="secondary" isExpanded {...secondaryProps} />
+          <Button variant={isDestructive ? 'destructive' : 'primary'} isExpanded {...prominentProps} />
         </>
       }
     />

@@ -27,9 +27,15 @@ function getEntry(owner: LayoutOwner, fields: Field[]): LibraryEntry {
   return entry;
 }
 
-/** Most recently edited first. Registers that were imported together follow by name. */
+function getAddress(owner: LayoutOwner): bigint {
+  return isTemplate(owner) ? 0n : BigInt(owner.address ?? 0);
+}
+
+/** Most recently edited first. Registers that were imported together follow by address, then by name. */
 function compareByRecency(first: LayoutOwner, second: LayoutOwner): number {
   if (first.updatedAt !== second.updatedAt) return first.updatedAt < second.updatedAt ? 1 : -1;
+  const addressDifference = getAddress(first) - getAddress(second);
+  if (addressDifference !== 0n) return addressDifference < 0n ? -1 : 1;
   return first.name < second.name ? -1 : 1;
 }
 

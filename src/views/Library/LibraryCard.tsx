@@ -28,9 +28,8 @@ type LibraryCardProps = {
   onMenuPress: (owner: LayoutOwner) => void;
 };
 
-function describeLocation(owner: LayoutOwner, matchedFieldName: string | undefined): string {
-  const location = isTemplate(owner) ? [] : [owner.groupName, owner.address && formatAddress(owner.address)];
-  return [matchedFieldName && `Field ${matchedFieldName}`, ...location].filter(Boolean).join(' · ');
+function joinParts(...parts: (string | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
 }
 
 export const LibraryCard = memo(function LibraryCard({
@@ -48,7 +47,9 @@ export const LibraryCard = memo(function LibraryCard({
   const isSelectable = isSelected !== undefined;
   const isRecipe = isTemplate(owner) && owner.builtIn;
   const summary = `${describeLayout(layout)} · ${isRecipe ? 'Built in' : editTimeText}`;
-  const location = describeLocation(owner, matchedFieldName);
+  const project = isTemplate(owner) ? null : owner;
+  const names = joinParts(matchedFieldName && `Field ${matchedFieldName}`, project?.groupName);
+  const address = project?.address && formatAddress(project.address);
 
   return (
     <View>
@@ -56,7 +57,7 @@ export const LibraryCard = memo(function LibraryCard({
         role={isSelectable ? 'checkbox' : 'button'}
         aria-checked={isSelected}
         aria-label={owner.name}
-        accessibilityHint={`${summary}, ${describeDiagnosticCounts(diagnosticCounts)}`}
+        accessibilityHint={joinParts(names, address, summary, describeDiagnosticCounts(diagnosticCounts))}
         onPress={() => onPress(owner)}
         onLongPress={isSelectable ? undefined : () => onMenuPress(owner)}
         style={styles.card}
@@ -67,11 +68,18 @@ export const LibraryCard = memo(function LibraryCard({
             <AppText variant="headline" numberOfLines={2}>
               {owner.name}
             </AppText>
-            {location !== '' && (
-              <AppText variant="monoSmall" color="textMuted">
-                {location}
-              </AppText>
-            )}
+            <View style={styles.locationRow}>
+              {names !== '' && (
+                <AppText variant="monoSmall" color="textMuted" numberOfLines={1} style={styles.names}>
+                  {names}
+                </AppText>
+              )}
+              {Boolean(address) && (
+                <AppText variant="monoSmall" color="textMuted">
+                  {address}
+                </AppText>
+              )}
+            </View>
           </View>
         </View>
         <LayoutStrip layout={layout} />
@@ -111,6 +119,8 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   titleRowBeforeActions: { paddingRight: 2 * MIN_TOUCH_SIZE - SPACING.md },
   flexibleText: { flex: 1 },
+  locationRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  names: { maxWidth: '100%' },
   summaryRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   actions: { position: 'absolute', top: 2, right: 3, flexDirection: 'row' },
 });

@@ -1,9 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 
 import { Button } from '../../component/Button';
 import { EmptyState } from '../../component/EmptyState';
 import { List } from '../../component/layout/List';
 import { Section } from '../../component/layout/Section';
+import { useStableCallback } from '../../component/useStableCallback';
 import { useAppDispatch } from '../../redux/hooks';
 import { toggleFavorite } from '../../redux/layout/favorites';
 import type { LibraryEntry } from '../../utils/library/libraryEntries';
@@ -11,7 +13,6 @@ import { findMatchedFieldName } from '../../utils/library/searchEntries';
 import { isTemplate, type LayoutOwner } from '../../utils/model/layoutOwner';
 import { formatRelativeTime } from '../../utils/text/formatRelativeTime';
 import { useAppNavigation } from '../navigation/routes';
-import { useStableCallback } from '../../component/useStableCallback';
 import { LibraryCard } from './LibraryCard';
 import { useOwnerMenu } from './useOwnerMenu';
 
@@ -51,6 +52,11 @@ export function LibraryList({
     else navigation.navigate('Workbench', { ownerId: owner.id });
   });
 
+  const listRef = useRef<FlashListRef<LibraryEntry>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
   function renderEntry(entry: LibraryEntry, index: number): ReactNode {
     const card = (
       <LibraryCard
@@ -82,6 +88,7 @@ export function LibraryList({
   }
   return (
     <List
+      ref={listRef}
       variant="spaced"
       items={entries}
       getKey={({ owner }) => owner.id}

@@ -103,6 +103,16 @@ describe('Projects', () => {
     expect(getListedNames()).toEqual(['Pin config']);
   });
 
+  test('Delete names a selected project that the search hides', async () => {
+    await openLibrary();
+    await pressButton('Actions for Pin config');
+    await pressButton('Select several');
+    await enterText('Search projects', 'channel');
+    await pressControl('checkbox', 'Channel control');
+    await pressButton('Delete selected projects');
+    expect(screen.getByText(/^“Pin config” and “Channel control”\./)).toBeOnTheScreen();
+  });
+
   test('several projects are deleted at once', async () => {
     await openLibrary();
     await pressButton('Actions for Pin config');

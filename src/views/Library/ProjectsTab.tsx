@@ -89,6 +89,7 @@ export function ProjectsTab(): ReactNode {
           </FixedContent>
           <GroupFilter groupNames={groupNames} selectedGroupName={groupName} onChange={setChosenGroupName} />
           <LibraryList
+            key={groupName}
             entries={visibleEntries}
             query={query}
             onClearSearch={clearFilters}

@@ -46,7 +46,7 @@ export function useDraftOffer(): void {
       message: `You were editing ${subject} in ${ownerName} when the app closed.`,
       confirmLabel: 'Discard',
       cancelLabel: 'Continue editing',
-      isDestructive: true,
+      isCancelPreferred: true,
     });
     if (isDiscarded) store.dispatch(draftDiscarded());
     else resumeDraft(draft);

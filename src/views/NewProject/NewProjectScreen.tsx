@@ -1,10 +1,12 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
 
 import { AppText } from '../../component/AppText';
 import { Button } from '../../component/Button';
 import { SegmentedControl } from '../../component/inputs/SegmentedControl';
 import { TextField } from '../../component/inputs/TextField';
 import { WidthField } from '../../component/inputs/WidthField';
+import { useKeyboardHeight } from '../../component/keyboard/KeyboardProvider';
 import { BottomBar } from '../../component/layout/BottomBar';
 import { ScrollContent } from '../../component/layout/ScrollContent';
 import { Section } from '../../component/layout/Section';
@@ -34,6 +36,7 @@ const SOURCES = [
 type Source = (typeof SOURCES)[number]['value'];
 
 const DEFAULT_WIDTH = 32;
+const MAX_DESCRIPTION_LINE_COUNT = 3;
 
 function getSource(template: Template | undefined): Source {
   if (!template) return 'blank';
@@ -52,6 +55,8 @@ export function NewProjectScreen({ navigation, route }: RouteProps<'NewProject'>
   const [width, setWidth] = useState<RegisterWidth>(initialTemplate?.width ?? DEFAULT_WIDTH);
   const [typedName, setTypedName] = useState<string | null>(null);
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const nameInputRef = useRef<TextInput>(null);
+  const isKeyboardOpen = useKeyboardHeight() > 0;
   const allowExit = useFormGuard(Boolean(typedName));
 
   const templatesBySource = { blank: [], recipe: RECIPES, template: userTemplates };
@@ -71,8 +76,10 @@ export function NewProjectScreen({ navigation, route }: RouteProps<'NewProject'>
 
   function submitForm(): void {
     setHasSubmitted(true);
+    // The input and its error may have been scrolled out of view.
+    if (nameResult.status !== 'valid') return nameInputRef.current?.focus();
     // The second tap of a double tap arrives after the screen has lost focus.
-    if (nameResult.status !== 'valid' || !navigation.isFocused()) return;
+    if (!navigation.isFocused()) return;
     const ownerId = dispatch(createProject(nameResult.value, width, template));
     allowExit();
     // Back from the new project leads to the Projects tab, wherever the form was opened.
@@ -84,13 +91,19 @@ export function NewProjectScreen({ navigation, route }: RouteProps<'NewProject'>
       title="New project"
       backIcon="close"
       footer={
-        <BottomBar>
-          <Button label="Create project" isExpanded onPress={submitForm} />
+        <BottomBar variant="panel">
+          {Boolean(template?.description) && !isKeyboardOpen && (
+            <AppText variant="caption" color="textMuted" numberOfLines={MAX_DESCRIPTION_LINE_COUNT}>
+              {template?.description}
+            </AppText>
+          )}
+          <Button label="Create project" onPress={submitForm} />
         </BottomBar>
       }
     >
       <ScrollContent>
         <TextField
+          ref={nameInputRef}
           label="Name"
           value={nameText}
           onChangeText={setTypedName}
@@ -120,11 +133,6 @@ export function NewProjectScreen({ navigation, route }: RouteProps<'NewProject'>
             selectedId={template.id}
             onSelect={chooseTemplate}
           />
-        )}
-        {Boolean(template?.description) && (
-          <AppText variant="caption" color="textMuted">
-            {template?.description}
-          </AppText>
         )}
         {source === 'template' && !template && (
           <Notice

@@ -16,7 +16,7 @@ import { formatHex } from '../../utils/bits/formatValue';
 import { createSettingsForm, evaluateSettingsForm, type SettingsForm } from '../../utils/forms/settingsForm';
 import { isTemplate, type LayoutOwner } from '../../utils/model/layoutOwner';
 import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH, MAX_SYMBOL_PREFIX_LENGTH } from '../../utils/model/limits';
-import { type RouteProps } from '../navigation/routes';
+import type { RouteProps } from '../navigation/routes';
 import { AppScreen } from '../shared/AppScreen';
 import { useFormGuard } from '../shared/useFormGuard';
 import { useGoBack } from '../shared/useGoBack';

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { AppText } from '../../component/AppText';
@@ -16,7 +17,8 @@ export function SaveFailureBanner(): ReactNode {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const isVisible = useAppSelector(selectIsSaveBannerVisible);
-  useAnnouncement(isVisible ? 'Changes not saved' : null);
+  const isFocused = useIsFocused();
+  useAnnouncement(isVisible && isFocused ? 'Changes not saved' : null);
   if (!isVisible) return null;
 
   async function handleRetry(): Promise<void> {
@@ -55,6 +57,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginHorizontal: SCREEN_MARGIN,
     marginBottom: SPACING.md,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.button,
     backgroundColor: colors.error,
   },

@@ -18,7 +18,7 @@ test('library tabs', { tag: '@main' }, async ({ app, captureScreen }) => {
   await captureScreen('library-recipe-preview');
 });
 
-test('project commands', async ({ app, page, captureScreen }) => {
+test('project commands', { tag: '@main' }, async ({ app, page, captureScreen }) => {
   await app.open('sample');
   await app.tap('Actions for DMA control');
   await captureScreen('library-menu');
@@ -41,7 +41,7 @@ test('1,000 projects', { tag: '@main' }, async ({ app, captureScreen }) => {
   await captureScreen('library-large');
 });
 
-test('draft after a restart', async ({ app, page, captureScreen }) => {
+test('draft after a restart', { tag: '@main' }, async ({ app, page, captureScreen }) => {
   await app.open('sample');
   await app.tap('DMA control');
   await app.tap('Add field');
@@ -61,6 +61,20 @@ test('new project', { tag: '@main' }, async ({ app, page, captureScreen }) => {
   await page.getByRole('textbox', { name: 'Name' }).fill('Port A pin config');
   await app.tap('Recipe', 'radio');
   await captureScreen('new-project-recipe');
+});
+
+test('user templates', async ({ app, page, captureScreen }) => {
+  await app.open('sample');
+  await page.getByRole('searchbox').fill('prio');
+  await captureScreen('library-field-match');
+  await app.tap('Templates', 'tab');
+  await app.tap('Actions for House GPIO');
+  await captureScreen('library-template-menu');
+  await app.tap('Close');
+  await app.tap('House GPIO');
+  await captureScreen('library-template-preview');
+  await app.tap('Create project');
+  await captureScreen('new-project-template');
 });
 
 test('new project without templates', async ({ app, captureScreen }) => {
