@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import memoize from 'lodash/memoize';
 
 import type { ReferenceInput } from '../../utils/model/reference';
 import { countStatuses } from '../../utils/references/countStatuses';
@@ -11,14 +12,14 @@ export function selectReference(state: RootState, referenceId: string): Referenc
   return state.workspace.references[referenceId];
 }
 
-/** Numbers are padded, so that "Sample 2" sorts before "Sample 10". */
+/** Pads numbers, so that "Sample 2" sorts before "Sample 10". Memoized, because every recheck sorts again. */
+const getSortKey = memoize((name: string) =>
+  name.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(SORT_KEY_DIGIT_COUNT, '0')),
+);
+
 function sortByName(references: ReferenceInput[]): ReferenceInput[] {
-  const padNumber = (digits: string): string => digits.padStart(SORT_KEY_DIGIT_COUNT, '0');
   return references
-    .map((reference) => ({
-      reference,
-      sortKey: `${reference.name.toLowerCase().replace(/\d+/g, padNumber)}\n${reference.id}`,
-    }))
+    .map((reference) => ({ reference, sortKey: `${getSortKey(reference.name)}\n${reference.id}` }))
     .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
     .map((entry) => entry.reference);
 }

@@ -6,21 +6,34 @@ import type { FieldMapping } from '../model/reference';
 import type { FieldChange } from './change';
 import { diffFieldMapping, diffFields, sortFieldChanges } from './diffFields';
 
-/**
- * Returns the fields that were renamed, moved, resized or removed since any of `baselines`, each distinct
- * change once. A baseline is a reference's `baselineMappings` or a version's fields.
- */
-export function diffMappings(
-  baselines: readonly (readonly FieldMapping[])[],
-  fields: readonly Field[],
-): FieldChange[] {
+/** A reference's `baselineMappings` or a version's fields. */
+type Baseline = readonly FieldMapping[];
+
+function isSameMapping(mapping: FieldMapping, other: FieldMapping | undefined): boolean {
+  return (
+    other !== undefined &&
+    mapping.id === other.id &&
+    mapping.name === other.name &&
+    mapping.lsb === other.lsb &&
+    mapping.msb === other.msb
+  );
+}
+
+function isSameBaseline(baseline: Baseline, other: Baseline | undefined): boolean {
+  if (baseline.length !== other?.length) return false;
+  for (let index = 0; index < baseline.length; index++) {
+    if (!isSameMapping(baseline[index] as FieldMapping, other[index])) return false;
+  }
+  return true;
+}
+
+/** Returns the fields that were renamed, moved, resized or removed since any of `baselines`, each change once. */
+export function diffMappings(baselines: readonly Baseline[], fields: readonly Field[]): FieldChange[] {
   const fieldsById = new Map(fields.map((field) => [field.id, field]));
-  const isOutdated = ({ id, name, lsb, msb }: FieldMapping): boolean => {
-    const field = fieldsById.get(id);
-    return field?.name !== name || field.lsb !== lsb || field.msb !== msb;
-  };
-  // Many references share a baseline, so each distinct set of outdated mappings is diffed once.
-  const outdatedMappingSets = baselines.map((baseline) => baseline.filter(isOutdated));
+  // Most references share a baseline. Dropping the consecutive repeats is cheaper than hashing them.
+  const outdatedMappingSets = baselines
+    .filter((baseline, index) => !isSameBaseline(baseline, baselines[index - 1]))
+    .map((baseline) => baseline.filter((mapping) => !isSameMapping(mapping, fieldsById.get(mapping.id))));
   const fieldChanges = uniqBy(outdatedMappingSets, (mappings) => JSON.stringify(mappings))
     .flatMap((mappings) => diffFields(mappings.map(createField), fields, diffFieldMapping))
     .filter((fieldChange) => fieldChange.kind !== 'added');

@@ -3,7 +3,7 @@ import { decodeFieldValue } from '../layout/decodeField';
 import type { Field } from '../model/field';
 import type { ReferenceInput } from '../model/reference';
 import type { Layout } from '../model/register';
-import { getMatchersByName } from './fieldMatchers';
+import { findExpectedField, findFailingFieldNames } from './fieldMatchers';
 
 /** One expected value beside the value that the layout decodes. */
 export type ReferenceRow = { fieldName: string; expected: bigint } & (
@@ -34,17 +34,18 @@ export function findBaselineField(
 function createRow(
   reference: ReferenceInput,
   layout: Layout,
+  rawValue: bigint,
   fieldName: string,
-  expected: bigint,
 ): ReferenceRow {
-  const field = getMatchersByName(layout).get(fieldName)?.field;
+  const expected = BigInt(reference.expected[fieldName] as string);
+  const field = findExpectedField(layout, fieldName);
   if (!field) {
     const renamedField = findBaselineField(reference, layout, fieldName);
     return renamedField
       ? { fieldName, expected, outcome: 'renamed', field: renamedField, actual: null }
       : { fieldName, expected, outcome: 'removed', field: null, actual: null };
   }
-  const actual = decodeFieldValue(BigInt(reference.rawValue), field, layout.width);
+  const actual = decodeFieldValue(rawValue, field, layout.width);
   if (actual === null) return { fieldName, expected, outcome: 'invalid_range', field, actual };
   return { fieldName, expected, outcome: actual === expected ? 'match' : 'mismatch', field, actual };
 }
@@ -61,18 +62,13 @@ export function compareReference(
     return { status: 'fail', rows: [], overflowMessage };
   }
 
-  const matchers = getMatchersByName(layout);
-  const comparison: ReferenceComparison = { status: 'pass', rows: [], overflowMessage: null };
-  // On Hermes, `for…in` is several times faster than `Object.entries`.
-  for (const fieldName in reference.expected) {
-    const expectedHex = reference.expected[fieldName] as string;
-    const isMatch = matchers.get(fieldName)?.isMatch(rawValue, expectedHex) ?? false;
-    if (!isMatch) comparison.status = 'fail';
-    if (!isMatch || rowFilter === 'all') {
-      comparison.rows.push(createRow(reference, layout, fieldName, BigInt(expectedHex)));
-    }
-  }
-  return comparison;
+  const failingFieldNames = findFailingFieldNames(layout, rawValue, reference.expected);
+  const fieldNames = rowFilter === 'all' ? Object.keys(reference.expected) : failingFieldNames;
+  return {
+    status: failingFieldNames.length > 0 ? 'fail' : 'pass',
+    rows: fieldNames.map((fieldName) => createRow(reference, layout, rawValue, fieldName)),
+    overflowMessage: null,
+  };
 }
 
 /** The text that replaces the actual value in a row whose `actual` is `null`. */

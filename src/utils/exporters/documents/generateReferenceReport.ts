@@ -9,7 +9,7 @@ import {
   type ReferenceComparison,
   type ReferenceRow,
 } from '../../references/compareReference';
-import { getMatchersByName } from '../../references/fieldMatchers';
+import { findExpectedField } from '../../references/fieldMatchers';
 import { formatCount } from '../../text/formatCount';
 import type { ExportSource } from '../exportSource';
 import { escapeMarkdown, formatCodeSpan, formatHeading, formatTable } from '../text/markdownText';
@@ -67,7 +67,7 @@ function formatDetailTables(checkedReferences: CheckedReference[], register: Reg
     const key = `${fieldName}=${expectedHex}`;
     let rowIndex = passingRowIndexes.get(key);
     if (rowIndex === undefined) {
-      const field = getMatchersByName(register).get(fieldName)?.field;
+      const field = findExpectedField(register, fieldName);
       if (!field) throw new Error(`register must have the field ${fieldName} of a passing row`);
       const value = BigInt(expectedHex);
       rowIndex = addRow({ fieldName, field, outcome: 'match', expected: value, actual: value });
