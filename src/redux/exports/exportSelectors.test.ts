@@ -1,4 +1,9 @@
-import { buildProjectBundle, buildVersion, buildWorkspace } from '../../../test/support/recordFactories';
+import {
+  buildProjectBundle,
+  buildReference,
+  buildVersion,
+  buildWorkspace,
+} from '../../../test/support/recordFactories';
 import { selectExportSource } from './exportSelectors';
 
 const versions = [1, 2, 3].map((day) =>
@@ -9,7 +14,10 @@ const versions = [1, 2, 3].map((day) =>
     snapshot: { symbolPrefix: `REV${day}` },
   }),
 );
-const state = { workspace: buildWorkspace({ bundles: [buildProjectBundle({ versions })] }) };
+const references = ['Sample 10', 'Boot', 'Sample 2'].map((name, index) =>
+  buildReference({ id: `r${index}`, name }),
+);
+const state = { workspace: buildWorkspace({ bundles: [buildProjectBundle({ versions, references })] }) };
 
 test('every version is earlier than the current state', () => {
   expect(selectExportSource(state, 'project-1', null)).toMatchObject({
@@ -29,4 +37,10 @@ test('a version is exported with its own metadata and only the versions before i
 
 test('an unknown version does not fall back to the current state', () => {
   expect(selectExportSource(state, 'project-1', 'deleted')).toBeUndefined();
+});
+
+test('references are exported in the order of their list', () => {
+  const names = selectExportSource(state, 'project-1', null).references.map(({ name }) => name);
+
+  expect(names).toEqual(['Boot', 'Sample 2', 'Sample 10']);
 });

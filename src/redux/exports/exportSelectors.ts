@@ -27,8 +27,8 @@ export const selectExportSource = createSelector(
       register: { ...snapshot, name },
       versionName: version?.name ?? null,
       earlierVersions: versions.slice(versionIndex + 1),
-      // Oldest first, so that a new record appends to the exported file.
-      references: [...references].reverse(),
+      references,
+      // Oldest first, so that a new review appends to the exported file.
       reviews: [...reviews].reverse(),
     };
   },
