@@ -20,7 +20,8 @@ test('writes every field property, after a byte order mark when the text is not 
 
   expect(generateFieldCsv(buildRegister(16, [field]))).toBe(
     '\uFEFFName,MSB,LSB,Mask,Access,Reset,Description,Choices,Encoding,Scale,Value offset,Unit,Color,Diagnostics\r\n' +
-      'TEMP,11,4,0x0FF0,RO,0x0,Die temperature,0x0=OFF; 0x1=a\\;b,signed,0.5,-40,°C,#225ED0,\r\n',
+      'TEMP,11,4,0x0FF0,RO,0x0,Die temperature,0x0=OFF; 0x1=a\\;b,signed,0.5,-40,°C,#225ED0,' +
+      'Unassigned bits in the register: 0-3 and 12-15\r\n',
   );
 });
 
@@ -39,6 +40,18 @@ test('a field with an invalid range has a diagnostic and no mask', () => {
   expect(generateFieldCsv(buildRegister(8, ['BAD[9:4]']))).toContain(
     'BAD,9,4,,RW,,,,,,,,#225ED0,Invalid range',
   );
+});
+
+test('unassigned bits are listed once, in the first row, and add no row', () => {
+  const { data } = Papa.parse(generateFieldCsv(buildRegister(8, ['A[1:0]', 'B[6:4]'])), {
+    header: true,
+    skipEmptyLines: true,
+  });
+
+  expect(data).toMatchObject([
+    { Name: 'B', Diagnostics: 'Unassigned bits in the register: 2-3 and 7' },
+    { Name: 'A', Diagnostics: '' },
+  ]);
 });
 
 test('removeFormulaGuard restores any cell', () => {
