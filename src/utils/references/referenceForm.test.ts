@@ -3,6 +3,7 @@ import { createReference } from './createReference';
 import {
   convertReferenceToForm,
   createReferenceForm,
+  findTypedValues,
   parseReferenceForm,
   setFormRawValue,
 } from './referenceForm';
@@ -22,12 +23,19 @@ test('a reserved field is pre-filled when the raw value sets one of its bits', (
   expect(createReferenceForm(LAYOUT, 0x8030n).expected).toEqual({ RSVD: '128', MODE: '3', EN: '0' });
 });
 
-test('a different raw value pre-fills the expected values again', () => {
-  expect(setFormRawValue(FORM, '50', LAYOUT).expected).toEqual({ MODE: '5', EN: '0' });
+test('a different raw value pre-fills the expected values that were not typed', () => {
+  expect(setFormRawValue(FORM, '50', LAYOUT, { MODE: '7' }).expected).toEqual({ MODE: '7', EN: '0' });
 });
 
-test.each(['0x31', '0xZZ', '0x10000', ''])('raw value text %j keeps the typed expected values', (text) => {
-  expect(setFormRawValue(FORM, text, LAYOUT)).toEqual({ ...FORM, rawValue: text });
+test.each(['0xZZ', '0x10000', ''])('the invalid raw value %j keeps the expected values', (text) => {
+  expect(setFormRawValue(FORM, text, LAYOUT, {})).toEqual({ ...FORM, rawValue: text });
+});
+
+test.each([
+  [{ MODE: '7', EN: '1' }, { MODE: '7' }],
+  [{ MODE: '3' }, { EN: '' }],
+])('the typed values of %j for the raw value 0x31 are %j', (expected, typedValues) => {
+  expect(findTypedValues({ ...FORM, expected }, LAYOUT)).toEqual(typedValues);
 });
 
 test('the form of a saved reference keeps the expected value of a renamed field', () => {

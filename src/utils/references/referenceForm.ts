@@ -1,3 +1,6 @@
+import mapValues from 'lodash/mapValues';
+import pickBy from 'lodash/pickBy';
+
 import { getFieldWidth } from '../bits/bitRange';
 import { formatHex } from '../bits/formatValue';
 import { parseHexValue, parseValue, type ValueParseResult } from '../bits/parseValue';
@@ -11,8 +14,10 @@ import { parseName } from '../text/names';
 import type { ReferenceValues } from './createReference';
 import { decodeExpectedValues, getCheckableFields, migrateExpectedValues } from './expectedValues';
 
-function formatExpectedValues(expected: ExpectedValues, layout: Layout): ReferenceForm['expected'] {
-  const texts: ReferenceForm['expected'] = {};
+type ExpectedTexts = ReferenceForm['expected'];
+
+function formatExpectedValues(expected: ExpectedValues, layout: Layout): ExpectedTexts {
+  const texts: ExpectedTexts = {};
   for (const field of getCheckableFields(layout)) {
     const expectedHex = expected[field.name];
     if (expectedHex) texts[field.name] = formatFieldValue(field, BigInt(expectedHex));
@@ -20,11 +25,15 @@ function formatExpectedValues(expected: ExpectedValues, layout: Layout): Referen
   return texts;
 }
 
+function formatDefaultValues(layout: Layout, rawValue: bigint): ExpectedTexts {
+  return formatExpectedValues(decodeExpectedValues(layout, rawValue), layout);
+}
+
 export function createReferenceForm(layout: Layout, rawValue: bigint): ReferenceForm {
   return {
     name: '',
     rawValue: formatHex(rawValue, layout.width),
-    expected: formatExpectedValues(decodeExpectedValues(layout, rawValue), layout),
+    expected: formatDefaultValues(layout, rawValue),
   };
 }
 
@@ -36,18 +45,24 @@ export function convertReferenceToForm(reference: ReferenceInput, layout: Layout
   };
 }
 
-/** Sets the raw value's text, and pre-fills the expected values again if it is a different valid value. */
-export function setFormRawValue(form: ReferenceForm, rawValue: string, layout: Layout): ReferenceForm {
-  const previous = parseHexValue(form.rawValue, layout.width);
-  const next = parseHexValue(rawValue, layout.width);
-  if (next.status !== 'valid' || (previous.status === 'valid' && previous.value === next.value)) {
-    return { ...form, rawValue };
-  }
-  return {
-    ...form,
-    rawValue,
-    expected: formatExpectedValues(decodeExpectedValues(layout, next.value), layout),
-  };
+/** Returns the expected values, blanks included, that pre-filling from the form's raw value does not give. */
+export function findTypedValues(form: ReferenceForm, layout: Layout): ExpectedTexts {
+  const rawValue = parseHexValue(form.rawValue, layout.width);
+  const defaultTexts = rawValue.status === 'valid' ? formatDefaultValues(layout, rawValue.value) : {};
+  const texts = { ...mapValues(defaultTexts, () => ''), ...form.expected };
+  return pickBy(texts, (text, fieldName) => text !== defaultTexts[fieldName]);
+}
+
+/** Sets the raw value's text. If it is valid, the fields that are not in `typedValues` are pre-filled again. */
+export function setFormRawValue(
+  form: ReferenceForm,
+  rawValue: string,
+  layout: Layout,
+  typedValues: ExpectedTexts,
+): ReferenceForm {
+  const parsed = parseHexValue(rawValue, layout.width);
+  if (parsed.status !== 'valid') return { ...form, rawValue };
+  return { ...form, rawValue, expected: { ...formatDefaultValues(layout, parsed.value), ...typedValues } };
 }
 
 /** Returns `null` for blank text, which leaves the field unchecked. */

@@ -34,6 +34,21 @@ test('expected values are pre-filled again when the raw value changes', async ()
   expect(screen.getByLabelText('Expected MODE')).toHaveDisplayValue('5');
 });
 
+test('a typed expected value survives a raw value that decodes to it on the way', async () => {
+  await renderEditor();
+  await enterText('Expected MODE', '5');
+  await enterText('Raw value', '50');
+  await enterText('Raw value', '60');
+  expect(screen.getByLabelText('Expected MODE')).toHaveDisplayValue('5');
+});
+
+test('correcting the raw value of a failing reference keeps what it expects', async () => {
+  const references = [buildReference({ rawValue: '0x10', expected: { MODE: '0x3' } })];
+  await renderEditor({ referenceId: 'reference-1' }, { references });
+  await enterText('Raw value', '20');
+  expect(screen.getByLabelText('Expected MODE')).toHaveDisplayValue('3');
+});
+
 test('the rawValue parameter replaces the canvas value', async () => {
   await renderEditor({ rawValue: '0x70' });
   expect(screen.getByLabelText('Expected MODE')).toHaveDisplayValue('7');

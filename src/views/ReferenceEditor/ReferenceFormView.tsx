@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 
 import { AppText } from '../../component/AppText';
@@ -21,7 +21,7 @@ import { createId } from '../../utils/model/createId';
 import { MAX_NAME_LENGTH } from '../../utils/model/limits';
 import type { Layout } from '../../utils/model/register';
 import { getCheckableFields, migrateExpectedValues } from '../../utils/references/expectedValues';
-import { parseReferenceForm, setFormRawValue } from '../../utils/references/referenceForm';
+import { parseReferenceForm } from '../../utils/references/referenceForm';
 import { formatCount } from '../../utils/text/formatCount';
 import { formatList } from '../../utils/text/formatList';
 import type { RouteParams } from '../navigation/routes';
@@ -42,7 +42,11 @@ export function ReferenceFormView({ params, layout, headerProps }: ReferenceForm
   const reference = useAppSelector((state) =>
     referenceId ? selectReference(state, referenceId) : undefined,
   );
-  const { form, setForm, closeForm } = useReferenceForm(params, reference, layout);
+  const { form, setName, setRawValue, setExpectedValue, closeForm } = useReferenceForm(
+    params,
+    reference,
+    layout,
+  );
   const [hasSubmitted, setHasSubmitted] = useState(false);
   // The id is fixed in advance, so a second tap on Save during the exit animation adds no duplicate.
   const [savedId] = useState(() => referenceId ?? createId());
@@ -51,12 +55,6 @@ export function ReferenceFormView({ params, layout, headerProps }: ReferenceForm
 
   const { values, nameError, rawValue, expectedError } = parseReferenceForm(form, layout);
   const droppedFieldNames = reference ? migrateExpectedValues(reference, layout).droppedFieldNames : [];
-
-  const setExpectedText = useCallback(
-    (fieldName: string, text: string) =>
-      setForm((current) => ({ ...current, expected: { ...current.expected, [fieldName]: text } })),
-    [setForm],
-  );
 
   function submitForm(): void {
     setHasSubmitted(true);
@@ -84,7 +82,7 @@ export function ReferenceFormView({ params, layout, headerProps }: ReferenceForm
           label="Name"
           placeholder="After reset"
           value={form.name}
-          onChangeText={(name) => setForm({ ...form, name })}
+          onChangeText={setName}
           error={hasSubmitted ? nameError : null}
           maxLength={MAX_NAME_LENGTH}
           hasCounter
@@ -95,7 +93,7 @@ export function ReferenceFormView({ params, layout, headerProps }: ReferenceForm
           label="Raw value"
           radix={16}
           value={form.rawValue}
-          onChangeText={(text) => setForm(setFormRawValue(form, text, layout))}
+          onChangeText={setRawValue}
           error={rawValue.status === 'valid' ? null : rawValue.message}
         />
         {droppedFieldNames.length > 0 && (
@@ -107,7 +105,7 @@ export function ReferenceFormView({ params, layout, headerProps }: ReferenceForm
         )}
         <Section title="Expected values">
           <AppText variant="caption" color="textMuted">
-            Filled in again when the raw value changes. Clear a value to leave its field unchecked.
+            They follow the raw value until you type your own. Clear one to leave its field unchecked.
           </AppText>
           <RowGroup>
             {getCheckableFields(layout).map((field) => (
@@ -116,7 +114,7 @@ export function ReferenceFormView({ params, layout, headerProps }: ReferenceForm
                 field={field}
                 text={form.expected[field.name] ?? ''}
                 actual={rawValue.status === 'valid' ? extractFieldValue(rawValue.value, field) : null}
-                onChangeText={setExpectedText}
+                onChangeText={setExpectedValue}
               />
             ))}
           </RowGroup>

@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual';
-import { useMemo, useState, type Dispatch, type SetStateAction } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { selectDraft } from '../../redux/draft/draftSelectors';
 import { useAppSelector } from '../../redux/hooks';
@@ -8,13 +8,20 @@ import type { Draft } from '../../utils/model/draft';
 import type { ReferenceInput } from '../../utils/model/reference';
 import type { ReferenceForm } from '../../utils/model/referenceForm';
 import type { Layout } from '../../utils/model/register';
-import { convertReferenceToForm, createReferenceForm } from '../../utils/references/referenceForm';
+import {
+  convertReferenceToForm,
+  createReferenceForm,
+  findTypedValues,
+  setFormRawValue,
+} from '../../utils/references/referenceForm';
 import type { RouteParams } from '../navigation/routes';
 import { useFormDraft } from '../shared/useFormDraft';
 
 type ReferenceFormState = {
   form: ReferenceForm;
-  setForm: Dispatch<SetStateAction<ReferenceForm>>;
+  setName: (text: string) => void;
+  setRawValue: (text: string) => void;
+  setExpectedValue: (fieldName: string, text: string) => void;
   /** Discards the draft and leaves without asking. */
   closeForm: () => void;
 };
@@ -33,6 +40,13 @@ export function useReferenceForm(
       : createReferenceForm(layout, BigInt(rawValue ?? registerValue)),
   );
   const [form, setForm] = useState(resumedDraft?.kind === 'reference' ? resumedDraft.form : initialForm);
+  // Not derived from `form`: a partly typed raw value can decode to a typed value by chance.
+  const [typedValues, setTypedValues] = useState(() => findTypedValues(form, layout));
+
+  const setExpectedValue = useCallback((fieldName: string, text: string) => {
+    setTypedValues((current) => ({ ...current, [fieldName]: text }));
+    setForm((current) => ({ ...current, expected: { ...current.expected, [fieldName]: text } }));
+  }, []);
 
   const draft = useMemo(
     (): Draft | null =>
@@ -41,5 +55,11 @@ export function useReferenceForm(
         : { kind: 'reference', ownerId: projectId, referenceId: referenceId ?? null, form },
     [form, initialForm, projectId, referenceId],
   );
-  return { form, setForm, closeForm: useFormDraft(draft) };
+  return {
+    form,
+    setName: (name) => setForm({ ...form, name }),
+    setRawValue: (text) => setForm(setFormRawValue(form, text, layout, typedValues)),
+    setExpectedValue,
+    closeForm: useFormDraft(draft),
+  };
 }
