@@ -15,7 +15,7 @@ import {
 } from '../../utils/exporters/exportFormats';
 import type { ExportNotice } from '../../utils/exporters/prepareExport';
 import { FILE_TYPES } from '../../utils/files/generatedFile';
-import { createVersionOption } from '../Versions/describeVersion';
+import { useVersionOptions } from '../Versions/useVersionOptions';
 
 /** `versionId` is `null` for the project's current state. */
 export type ExportSelection = { kind: ExportKind; versionId: string | null };
@@ -46,10 +46,7 @@ const CURRENT_OPTION = { value: '', label: 'Current', description: 'The layout a
 export function ExportOptions({ projectId, selection, notice, onChange }: ExportOptionsProps): ReactNode {
   const fontScale = useFontScale();
   const versions = useAppSelector((state) => selectProjectVersions(state, projectId));
-  const versionOptions = versions.map((version) => ({
-    ...createVersionOption(version),
-    groupTitle: 'Versions',
-  }));
+  const versionOptions = useVersionOptions(versions);
   return (
     <View style={styles.options}>
       <View style={styles.inputs}>

@@ -7,9 +7,8 @@ import { selectProjectReferences } from '../../redux/references/referenceSelecto
 import { selectProjectVersions } from '../../redux/versions/versionSelectors';
 import type { FieldChange } from '../../utils/diff/change';
 import { diffMappings } from '../../utils/diff/diffMappings';
-import { createVersionOption } from '../Versions/describeVersion';
+import { useVersionOptions } from '../Versions/useVersionOptions';
 
-// A record id cannot start with a colon.
 const REFERENCES_OPTION: SelectOption<string> = {
   value: ':references',
   label: 'References were saved',
@@ -31,10 +30,7 @@ export function useChangedMappings(projectId: string): ChangedMappings {
   const versions = useAppSelector((state) => selectProjectVersions(state, projectId));
   const [selectedId, setBaselineId] = useState<string>();
 
-  const options = [
-    ...(references.length > 0 ? [REFERENCES_OPTION] : []),
-    ...versions.map(createVersionOption),
-  ];
+  const options = [...(references.length > 0 ? [REFERENCES_OPTION] : []), ...useVersionOptions(versions)];
   const baselineId = (options.find((option) => option.value === selectedId) ?? options[0])?.value;
   const fieldChanges = useMemo(() => {
     const version = versions.find(({ id }) => id === baselineId);

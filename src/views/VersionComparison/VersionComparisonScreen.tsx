@@ -12,11 +12,10 @@ import { selectProjectVersions } from '../../redux/versions/versionSelectors';
 import type { Version } from '../../utils/model/version';
 import type { RouteProps } from '../navigation/routes';
 import { AppScreen } from '../shared/AppScreen';
-import { createVersionOption } from '../Versions/describeVersion';
 import { useRestoreVersion } from '../Versions/useRestoreVersion';
+import { useVersionOptions } from '../Versions/useVersionOptions';
 import { SnapshotChanges } from './SnapshotChanges';
 
-// A record id cannot start with a colon.
 const CURRENT_OPTION: SelectOption<string> = { value: ':current', label: 'Current' };
 
 export function VersionComparisonScreen({ navigation, route }: RouteProps<'VersionComparison'>): ReactNode {
@@ -28,7 +27,7 @@ export function VersionComparisonScreen({ navigation, route }: RouteProps<'Versi
   const [fromId, setFromId] = useState(versionId);
   const [toId, setToId] = useState(CURRENT_OPTION.value);
 
-  const options = [CURRENT_OPTION, ...versions.map(createVersionOption)];
+  const options = [CURRENT_OPTION, ...useVersionOptions(versions)];
   const current = currentSnapshot && { name: CURRENT_OPTION.label, snapshot: currentSnapshot };
   const fromVersion = versions.find(({ id }) => id === fromId);
   const toVersion = versions.find(({ id }) => id === toId);
