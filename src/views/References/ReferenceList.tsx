@@ -1,23 +1,19 @@
-import partition from 'lodash/partition';
 import { useMemo, type ReactNode } from 'react';
 
 import { List } from '../../component/layout/List';
 import { useAppSelector } from '../../redux/hooks';
 import { selectLayout } from '../../redux/layout/layoutSelectors';
 import type { ReferenceInput } from '../../utils/model/reference';
+import { sortFailingFirst } from '../../utils/references/sortFailingFirst';
 import { ReferenceCard } from './ReferenceCard';
 import { useReferenceActions } from './useReferenceActions';
 
 type ReferenceListProps = { projectId: string; references: ReferenceInput[] };
 
-/** Failing references come first. */
 export function ReferenceList({ projectId, references }: ReferenceListProps): ReactNode {
   const layout = useAppSelector((state) => selectLayout(state, projectId));
-  const { openReference, acceptDecode } = useReferenceActions(projectId, layout);
-  const sortedReferences = useMemo(
-    () => partition(references, (reference) => reference.lastStatus === 'fail').flat(),
-    [references],
-  );
+  const { openReference, acceptDecode } = useReferenceActions(projectId);
+  const sortedReferences = useMemo(() => sortFailingFirst(references), [references]);
   return (
     <List
       variant="spaced"

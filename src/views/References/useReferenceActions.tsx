@@ -1,12 +1,12 @@
 import { useOverlay } from '../../component/overlay/OverlayProvider';
 import { useShowToast } from '../../component/overlay/ToastProvider';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectLayout } from '../../redux/layout/layoutSelectors';
 import { setRegisterValue } from '../../redux/layout/valueThunks';
 import { referenceDeleted } from '../../redux/references/referencesSlice';
 import { updateExpectedValues } from '../../redux/references/referenceThunks';
 import { selectProjectReviews } from '../../redux/reviews/reviewSelectors';
 import type { ReferenceInput } from '../../utils/model/reference';
-import type { Layout } from '../../utils/model/register';
 import { findOverwrittenFieldNames } from '../../utils/references/expectedValues';
 import { formatCount } from '../../utils/text/formatCount';
 import { formatList } from '../../utils/text/formatList';
@@ -20,11 +20,12 @@ type ReferenceActions = Record<
   (reference: ReferenceInput) => Promise<void>
 >;
 
-export function useReferenceActions(projectId: string, layout: Layout): ReferenceActions {
+export function useReferenceActions(projectId: string): ReferenceActions {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const overlay = useOverlay();
   const showToast = useShowToast();
+  const layout = useAppSelector((state) => selectLayout(state, projectId));
   const reviews = useAppSelector((state) => selectProjectReviews(state, projectId));
 
   async function deleteReference({ id, name }: ReferenceInput): Promise<void> {

@@ -16,8 +16,9 @@ import {
 } from '../../../test/support/renderApp';
 import { restartTestStore } from '../../../test/support/testStore';
 
-function renderReviews(reviews) {
-  const references = [buildReference({ name: 'Boot', expected: { MODE: '0x3' }, lastStatus: 'stale' })];
+const REFERENCE = buildReference({ name: 'Boot', expected: { MODE: '0x3' }, lastStatus: 'stale' });
+
+function renderReviews(reviews, references = [REFERENCE]) {
   return renderApp({
     workspace: buildWorkspace({
       bundles: [buildProjectBundle({ fields: ['MODE[6:4]'], references, reviews })],
@@ -26,8 +27,8 @@ function renderReviews(reviews) {
   });
 }
 
-async function openReview(overrides = {}) {
-  const app = await renderReviews([buildReview(overrides)]);
+async function openReview(overrides = {}, references) {
+  const app = await renderReviews([buildReview(overrides)], references);
   await pressButton('Design review');
   return app;
 }
@@ -110,6 +111,21 @@ test('a linked reference shows its current status', async () => {
   expect(screen.getByText('Stale')).toBeOnTheScreen();
   await pressButton('Recheck all');
   expect(screen.getByText('Fail')).toBeOnTheScreen();
+});
+
+test('a linked reference opens its expected and actual values', async () => {
+  await openReview({ referenceIds: [REFERENCE.id] });
+  await pressButton(/^Boot/);
+  expect(screen.getByLabelText('MODE: expected 3, actual 0')).toBeOnTheScreen();
+});
+
+test('of 1,000 linked references, the failing one is listed first and 990 are only counted', async () => {
+  const references = times(1_000, (index) =>
+    buildReference({ id: `r${index}`, name: `Sample ${index}`, lastStatus: index === 999 ? 'fail' : 'pass' }),
+  );
+  await openReview({ referenceIds: references.map(({ id }) => id) }, references);
+  expect(screen.getAllByText(/^Sample /)[0]).toHaveTextContent('Sample 999');
+  expect(screen.getByRole('button', { name: /^990 more/ })).toHaveTextContent(/990 pass/);
 });
 
 test('a review is deleted after confirmation', async () => {

@@ -2,20 +2,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../component/AppText';
-import { ReferenceStatusBadge } from '../../component/evidence/ReferenceStatusBadge';
+import { StatusCountBadges } from '../../component/evidence/ReferenceStatusBadge';
 import { TouchableCard } from '../../component/layout/Card';
 import { SPACING } from '../../component/theme/tokens';
 import { useAppSelector } from '../../redux/hooks';
 import { selectLinkedReferences } from '../../redux/reviews/reviewSelectors';
 import type { ReviewRecord } from '../../utils/model/review';
-import { countStatuses } from '../../utils/references/countStatuses';
 import { formatRelativeTime } from '../../utils/text/formatRelativeTime';
 import { ChecklistProgress } from './ChecklistProgress';
 
-const STATUS_ORDER = ['fail', 'stale', 'unchecked', 'pass'] as const;
-
 export function ReviewCard({ review, onPress }: { review: ReviewRecord; onPress: () => void }): ReactNode {
-  const statusCounts = countStatuses(useAppSelector((state) => selectLinkedReferences(state, review)));
+  const references = useAppSelector((state) => selectLinkedReferences(state, review));
   const decisions = review.decisions.trim().replace(/\s+/g, ' ');
   return (
     <TouchableCard onPress={onPress} style={styles.card}>
@@ -32,9 +29,7 @@ export function ReviewCard({ review, onPress }: { review: ReviewRecord; onPress:
         <AppText variant="caption" color="textMuted" style={styles.editTime}>
           {formatRelativeTime(review.updatedAt)}
         </AppText>
-        {STATUS_ORDER.filter((status) => statusCounts[status] > 0).map((status) => (
-          <ReferenceStatusBadge key={status} status={status} referenceCount={statusCounts[status]} />
-        ))}
+        <StatusCountBadges references={references} />
       </View>
     </TouchableCard>
   );
