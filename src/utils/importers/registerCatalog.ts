@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy';
 
 import { formatHex } from '../bits/formatValue';
 import { runTaskSync, type Task } from '../tasks/runTask';
-import { visitItems } from '../tasks/taskSteps';
+import { memoizeTask, visitItems } from '../tasks/taskSteps';
 import { formatCount } from '../text/formatCount';
 import type { ImportResult } from './importResult';
 import type { RegisterEntry, RegisterListing } from './registerListing';
@@ -27,16 +27,6 @@ export type RegisterCatalog = {
   soleRegisterListing?: RegisterListing;
 };
 
-function memoizeListing(listRegisters: () => Task<RegisterListing>): () => Task<RegisterListing> {
-  let cachedListing: RegisterListing | undefined;
-  return function* () {
-    const listing = cachedListing ?? (yield* listRegisters());
-    // Of two overlapping runs, the first to finish provides the entries.
-    cachedListing ??= listing;
-    return cachedListing;
-  };
-}
-
 /** Orders TIM2 before TIM10. */
 function getSortKey({ name }: { name: string }): string {
   return name.toUpperCase().replace(/\d+/g, (digits) => digits.padStart(8, '0'));
@@ -50,7 +40,7 @@ export function createSvdCatalog(deviceIndex: SvdDeviceIndex): RegisterCatalog {
       name: peripheral.name,
       description: peripheral.description,
       address: peripheral.baseAddress === null ? null : formatHex(peripheral.baseAddress),
-      listRegisters: memoizeListing(() => listSvdRegisters(deviceIndex, peripheral)),
+      listRegisters: memoizeTask(() => listSvdRegisters(deviceIndex, peripheral)),
     })),
   };
 }
@@ -70,7 +60,7 @@ function* listParsedRegisters({ registers, adjustments }: ImportResult): Task<Re
 
 /** `formatName`, such as "C header", names the catalog's only group. */
 export function createParsedCatalog(formatName: string, result: ImportResult): RegisterCatalog {
-  const listRegisters = memoizeListing(() => listParsedRegisters(result));
+  const listRegisters = memoizeTask(() => listParsedRegisters(result));
   return {
     summary: formatCount(result.registers.length, 'register'),
     groups: [{ name: formatName, description: '', address: null, listRegisters }],

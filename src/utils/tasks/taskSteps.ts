@@ -29,3 +29,13 @@ export function* runPhases(...createTasks: (() => Task<void>)[]): Task<void> {
     yield* scaleProgress(createTask(), index / createTasks.length, (index + 1) / createTasks.length);
   }
 }
+
+/** Keeps the result of the first run to finish, so that overlapping runs also return the same object. */
+export function memoizeTask<Result extends object>(createTask: () => Task<Result>): () => Task<Result> {
+  let cachedResult: Result | undefined;
+  return function* () {
+    const result = cachedResult ?? (yield* createTask());
+    cachedResult ??= result;
+    return cachedResult;
+  };
+}

@@ -12,6 +12,7 @@ export function countSkippedLines({ skippedLines }: Trace): number {
 export function describeSkipReason(reason: SkipReason, width: number): string {
   const descriptions: Record<SkipReason, string> = {
     no_value: 'No value',
+    other_origin: 'Another source',
     filtered: 'Filtered out',
     no_prefix: 'No 0x prefix',
     invalid_number: 'Not a register value',

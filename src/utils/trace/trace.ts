@@ -15,6 +15,7 @@ export const SKIP_REASONS = [
   'extra_numbers',
   'incomplete_value',
   'line_too_long',
+  'other_origin',
   'no_value',
   'filtered',
 ] as const;

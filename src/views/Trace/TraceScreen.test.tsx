@@ -10,6 +10,7 @@ import {
   pressControl,
   renderApp,
 } from '../../../test/support/renderApp';
+import { buildLongLog } from '../../../test/support/traceFactories';
 import { enumerateChoices } from '../../utils/recipes/defineRecipe';
 
 const FIELDS = [
@@ -165,6 +166,18 @@ test('Change format reads another register of the same log', async () => {
   await pressControl('radio', 'CTRL');
   await confirmFormat();
   expect(getRowLabels()[1]).toBe('Line 3, 0x0003, OVF 1');
+});
+
+test('a source that the survey missed is skipped until any source is chosen', async () => {
+  await pasteLog(buildLongLog('UART1 SR=0x1', 'UART2 SR=0x2'));
+  expect(screen.getByRole('button', { name: '1 line skipped' })).toBeOnTheScreen();
+  await pressButton('Log options');
+  await pressButton('Change format');
+  await finishTasks();
+  await pressButton('Source, UART1 SR');
+  await pressControl('radio', 'Any source');
+  await confirmFormat();
+  expect(getRowLabels()[1]).toBe('Line 2751, 0x0002, OVF 1, RDY 0');
 });
 
 test('cancelling the reading of another log keeps the loaded trace', async () => {

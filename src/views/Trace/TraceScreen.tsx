@@ -29,15 +29,18 @@ export function TraceScreen({ route }: RouteProps<'Trace'>): ReactNode {
   ): Promise<void> {
     setIsOpening(true);
     try {
-      setPendingTrace({ source: await dispatch(readSource), previousAnswers: null });
+      setPendingTrace({ source: await dispatch(readSource), previousTrace: null });
     } catch (error) {
       showError(error, failureMessage);
     }
     setIsOpening(false);
   }
 
-  function changeFormat({ sourceName, trace, answers }: LoadedTrace): void {
-    setPendingTrace({ source: { name: sourceName, text: trace.text }, previousAnswers: answers });
+  function changeFormat(previousTrace: LoadedTrace): void {
+    setPendingTrace({
+      source: { name: previousTrace.sourceName, text: previousTrace.trace.text },
+      previousTrace,
+    });
   }
 
   const sourceActions = {

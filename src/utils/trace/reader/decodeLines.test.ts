@@ -1,11 +1,6 @@
-import { readTrace } from '../../../../test/support/traceFactories';
+import { buildLongLog, readTrace } from '../../../../test/support/traceFactories';
 
 const VALUES = ['0x1D84', '0xFF09'];
-
-/** Puts `line` on line 2,751, between two windows of the survey. */
-function buildLongLog(usualLine, line) {
-  return `${`${usualLine}\n`.repeat(2_750)}${line}\n${`${usualLine}\n`.repeat(2_250)}`;
-}
 
 test.each([
   ['0x11D84', 'too_wide'],
@@ -55,6 +50,10 @@ describe('among bare values', () => {
   test.each(['0x5 glitch', '5 // glitch', '5 <- glitch'])('the annotated value %j is a sample', (line) => {
     expect(readTrace(`1D84\nFF09\n${line}`, { radix: 16 }).values).toEqual([...VALUES, '0x5']);
   });
+});
+
+test('a message that starts like the usual lines is no sample', () => {
+  expect(readTrace('status 7556\nstatus 3 retries left\nstatus 65289', { radix: 10 }).values).toEqual(VALUES);
 });
 
 test('values that are all followed by a word are samples', () => {

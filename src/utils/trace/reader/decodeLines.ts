@@ -1,35 +1,16 @@
 import { getMaxValue } from '../../bits/fieldMath';
 import type { SkipReason } from '../trace';
-import { iterateDumpRows } from './dumpColumn';
-import { readLogRow, selectLastToken } from './logRows';
-import { tokenizeLogLine } from './logTokens';
 import { parseToken } from './numberTokens';
+import { createOriginMatcher } from './origins';
 import { SampleAssembler } from './SampleAssembler';
 import type { SourceLine } from './sourceLines';
-import { readTableTokens } from './tableRows';
-import type { TokenRow, TraceColumn, TraceFormat } from './traceFormat';
+import { iterateTokenRows } from './tokenRows';
+import type { TokenRow, TraceFormat } from './traceFormat';
 
 /** A line can have both values and a `skipReason`, if only some of its numbers are usable. */
 export type DecodedLine = { line: SourceLine; values: bigint[]; skipReason: SkipReason | null };
 
 const MAX_VALUES_PER_YIELD = 128;
-
-function readTokenRow(line: SourceLine, column: Exclude<TraceColumn, { kind: 'dump' }>): TokenRow {
-  switch (column.kind) {
-    case 'log':
-      return readLogRow(line, column);
-    case 'last_number':
-      return { line, tokens: selectLastToken(tokenizeLogLine(line.text)), isContinuation: true };
-    case 'cell':
-    case 'channels':
-      return { line, tokens: readTableTokens(line, column), isContinuation: true };
-  }
-}
-
-function* iterateTokenRows(lines: Iterable<SourceLine>, column: TraceColumn): Generator<TokenRow, void> {
-  if (column.kind === 'dump') return yield* iterateDumpRows(lines, column);
-  for (const line of lines) yield readTokenRow(line, column);
-}
 
 function findRowSkipReason({ line, tokens }: TokenRow, lineFilter: string): SkipReason | null {
   if (line.isTooLong) return 'line_too_long';
@@ -41,11 +22,12 @@ function findRowSkipReason({ line, tokens }: TokenRow, lineFilter: string): Skip
 /** Yields each line at least once. One with many values, or with leftover bytes, is yielded again. */
 export function* decodeLines(
   lines: Iterable<SourceLine>,
-  { column, radix, packing, minTokenLength, lineFilter }: TraceFormat,
+  { column, origin, radix, packing, minTokenLength, lineFilter }: TraceFormat,
   width: number,
 ): Generator<DecodedLine, void> {
   const maxValue = getMaxValue(packing ? packing.wordSizeBytes * 8 : width);
   const assembler = packing && new SampleAssembler(packing, width);
+  const hasOrigin = createOriginMatcher(origin);
   let previousLine: SourceLine | null = null;
 
   function readWord(token: string): bigint | SkipReason {
@@ -55,9 +37,10 @@ export function* decodeLines(
     return token.length < minTokenLength ? 'missing_digits' : result;
   }
 
-  for (const row of iterateTokenRows(lines, column)) {
+  for (const row of iterateTokenRows(lines, column, { lineFilter, counterSlots: origin.counterSlots })) {
     const { line, tokens } = row;
     let skipReason = findRowSkipReason(row, lineFilter);
+    if (skipReason === null && tokens.length > 0 && !hasOrigin(row)) skipReason = 'other_origin';
     if (skipReason !== null || tokens.length === 0) {
       yield { line, values: [], skipReason };
       continue;

@@ -109,6 +109,9 @@ test('a garbled byte after the gap in the middle of a line is reported', () => {
   });
 });
 
-test('a decimal GDB dump is not read as hex', () => {
-  expect(answerFormat('0x2000:\t7556\t7561').radix).toBeNull();
-});
+test.each(['0x2000:\t7556\t7561', '0x2000:     7556    7561'])(
+  'the decimal GDB dump %j is not read as hex',
+  (text) => {
+    expect(answerFormat(text).radix).toBeNull();
+  },
+);

@@ -1,10 +1,11 @@
+import { formatHex } from '../../bits/formatValue';
 import type { Task } from '../../tasks/runTask';
 import { parseDumpLine, type DumpLine } from './dumpLine';
 import { mapLines, type SourceLine } from './sourceLines';
 import type { ColumnMatch, DumpColumn, TokenRow } from './traceFormat';
 
 /** hexdump and `xxd -a` print this instead of lines that equal the line above. */
-const REPEAT_MARKER = '*';
+export const REPEAT_MARKER = '*';
 
 const DUMP_ADDRESS_PATTERN = /^\s*(?:0x\w+|[\da-f]{8,})(?::| [=<])/i;
 
@@ -56,7 +57,10 @@ export function* iterateDumpRows(lines: Iterable<SourceLine>, column: DumpColumn
       previousLine && line.text.trim() === REPEAT_MARKER ? countRepeats(previousLine, nextAddress) : 0;
     if (dumpLine && dumpLine.words.length > 0) {
       const sizeBytes = getUnpaddedSize(dumpLine, nextAddress);
-      yield { line, tokens: dumpLine.words, isContinuation: dumpLine.address === expectedAddress, sizeBytes };
+      // The addresses of one dump never recur, so they count. Those of polled registers do.
+      const originTerms = [{ text: formatHex(dumpLine.address), slot: 'address' }];
+      const isContinuation = dumpLine.address === expectedAddress;
+      yield { line, tokens: dumpLine.words, originTerms, isContinuation, sizeBytes };
       previousLine = dumpLine;
       expectedAddress = dumpLine.address + BigInt(sizeBytes);
     } else if (previousLine && repeatCount > 0) {

@@ -4,6 +4,8 @@ export type DumpLine = { address: bigint; words: string[]; sizeBytes: number };
 /** An optional timestamp, the address, GDB's `<symbol+4>`, then a colon, J-Link's `=` or nothing. */
 const ADDRESS_PATTERN = /^\s*(?:\[[^\]]*\]\s*)?(?:0x)?([\da-f]{4,16})(?: <.*>(?=:))?(?::| =)?(?=\s|$)/i;
 const WORD_LIST_PATTERN = /^(?: +(?:0[xX])?[\dA-Fa-f]{2,16}(?!\S))*/;
+/** GDB separates with a tab, which a terminal copies as spaces. Without 0x, its numbers are decimal or binary. */
+const UNPREFIXED_GDB_BODY_PATTERN = /^(?:\t| {3,})(?!0x| )/;
 /** hexdump puts its ASCII column between bars, and Zephyr also adds a space in the middle. */
 const BARRED_ASCII_PATTERN = /^ +\|.*\|$/;
 
@@ -41,8 +43,8 @@ export function parseDumpLine(lineText: string, addressRadix: 8 | 16): DumpLine 
   if (!addressMatch || (addressRadix === 8 && /[^0-7]/.test(addressDigits))) return null;
 
   const body = lineText.slice(addressMatch[0].length).trimEnd();
-  // Only GDB separates with tabs, and its numbers are decimal or binary unless they have a prefix.
-  if (body.startsWith('\t') && !body.startsWith('\t0x')) return null;
+  if (UNPREFIXED_GDB_BODY_PATTERN.test(body) && (body[0] === '\t' || addressMatch[0].includes('0x')))
+    return null;
 
   const { words, tail } = splitWords(body.replace(/[\t\xA0]/g, ' '));
   const sizeBytes = words.join('').length / 2;

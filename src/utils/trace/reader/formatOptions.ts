@@ -1,5 +1,7 @@
 import { getMaxValue } from '../../bits/fieldMath';
 import { REGISTER_WIDTHS } from '../../model/register';
+import { runTaskSync } from '../../tasks/runTask';
+import type { Origin } from './origins';
 import type { ColumnCandidate } from './profileColumn';
 import type { BytePacking, TraceFormat, TraceRadix } from './traceFormat';
 
@@ -8,6 +10,8 @@ type PackingOption = { label: string; detail: string; packing: BytePacking | nul
 /** What the user has chosen so far. `packingLabel` is the label of a `PackingOption`. */
 export type FormatAnswers = {
   columnKey?: string;
+  /** `null` selects every origin. */
+  originName?: string | null;
   radix?: TraceRadix;
   packingLabel?: string;
   lineFilter: string;
@@ -15,6 +19,9 @@ export type FormatAnswers = {
 
 export type FormatSelection = {
   candidate: ColumnCandidate;
+  origins: Origin[];
+  /** `null` when lines of any origin are read. */
+  origin: Origin | null;
   radix: TraceRadix | null;
   packingOptions: PackingOption[];
   packingOption: PackingOption | null;
@@ -87,6 +94,13 @@ export function resolveFormat(
   const candidate = candidates.find(({ key }) => key === answers.columnKey) ?? candidates[0];
   if (!candidate) return null;
 
+  const origins = runTaskSync(candidate.listOrigins());
+  const origin =
+    answers.originName === null
+      ? null
+      : (origins.find(({ name }) => name === answers.originName) ?? origins[0] ?? null);
+  const originFilter = { name: origin?.name ?? null, counterSlots: origins[0]?.counterSlots ?? [] };
+
   const radix = candidate.radixOptions.find((option) => option === answers.radix) ?? candidate.suggestedRadix;
   const packingOptions = radix === null ? [] : getPackingOptions(candidate, radix, width);
   const packingOption =
@@ -95,12 +109,20 @@ export function resolveFormat(
   const { column, minTokenLength } = candidate;
   const format =
     radix && packingOption
-      ? { column, radix, packing: packingOption.packing, minTokenLength, lineFilter: answers.lineFilter }
+      ? {
+          column,
+          origin: originFilter,
+          radix,
+          packing: packingOption.packing,
+          minTokenLength,
+          lineFilter: answers.lineFilter,
+        }
       : null;
-  return { candidate, radix, packingOptions, packingOption, format };
+  return { candidate, origins, origin, radix, packingOptions, packingOption, format };
 }
 
 /** Whether the text can be read in only one way: one column of one register, in explicit hex. */
 export function isUnambiguous([candidate, otherCandidate]: readonly ColumnCandidate[]): boolean {
-  return !!candidate && !otherCandidate && !candidate.isAmbiguous && candidate.radixOptions.length === 1;
+  if (!candidate || otherCandidate || candidate.isAmbiguous) return false;
+  return candidate.radixOptions.length === 1 && runTaskSync(candidate.listOrigins()).length <= 1;
 }

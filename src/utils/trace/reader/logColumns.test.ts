@@ -55,8 +55,12 @@ describe('a log that has several readings', () => {
   test('each register of a serial log is a column, wherever it is on the line', () => {
     const text =
       'boot ok\nI (120) app: STATUS=0x1D84 CTRL=0x01\nW (130) app: retry 2 CTRL=0x02 STATUS=0xFF09';
-    expect(readTrace(text, { column: 'STATUS' })).toEqual({ values: VALUES, skipped: { no_value: [1] } });
-    expect(readTrace(text, { column: 'CTRL' }).values).toEqual(['0x1', '0x2']);
+    const originName = null;
+    expect(readTrace(text, { column: 'STATUS', originName })).toEqual({
+      values: VALUES,
+      skipped: { no_value: [1] },
+    });
+    expect(readTrace(text, { column: 'CTRL', originName }).values).toEqual(['0x1', '0x2']);
   });
 
   test('a label does not match the end of a longer label', () => {
@@ -74,6 +78,16 @@ describe('a log that has several readings', () => {
   ])('numbers that vary are suggested before %s', (_title, text) => {
     expect(readTrace(text).values).toEqual(VALUES);
   });
+
+  test.each(['rd addr=0x4{n} val={value}', 'reg 0x4{n}: {value}', '[0x4{n}] = {value}'])(
+    'the value of %j is suggested before the address',
+    (line) => {
+      const text = VALUES.map((value, index) => line.replace('{n}', index).replace('{value}', value)).join(
+        '\n',
+      );
+      expect(answerFormat(text).candidate.exampleTokens).toEqual(VALUES);
+    },
+  );
 
   test('a column named like the register is suggested first', () => {
     const [candidate] = runTaskSync(surveyTrace('CTRL=0x1\nCTRL=0x2 STATUS=0x3', '', 'Thermal status'));
@@ -132,6 +146,7 @@ describe('radix', () => {
     ['1D84\n1009', 16],
     ['1D84h\nFF09h', 16],
     ['0b1010\n0b0011', 2],
+    ['1010b\n0011b', 2],
   ])('%j suggests radix %s', (text, radix) => {
     expect(answerFormat(text).radix).toBe(radix);
   });

@@ -2,6 +2,7 @@ import countBy from 'lodash/countBy';
 import maxBy from 'lodash/maxBy';
 
 import type { Task } from '../../tasks/runTask';
+import { findCommandOperands, isIgnoredLabel, isSelector } from './logOrigin';
 import { selectLastToken, selectTokens } from './logRows';
 import { getLabelName, tokenizeLogLine } from './logTokens';
 import { isIntegerToken } from './numberTokens';
@@ -11,8 +12,8 @@ import type { ColumnMatch, LogColumn, TraceColumn } from './traceFormat';
 /** Later numbers after one label are offered only as part of "every number". */
 const MAX_NUMBER_INDEX = 15;
 
-/** `template` is the line without its numbers. Lines that one print statement wrote share it. */
-type LabelOccurrence = { line: SourceLine; template: string; tokens: string[] };
+/** `template` is the line without its numbers and log level. Lines that one print statement wrote share it. */
+type LabelOccurrence = { line: SourceLine; template: string; isLast: boolean; tokens: string[] };
 
 function createMatch(column: TraceColumn, title: string, occurrences: LabelOccurrence[]): ColumnMatch {
   const matches = occurrences.filter(({ tokens }) => tokens.some(isIntegerToken));
@@ -32,6 +33,14 @@ function getColumnTitle(label: string, numberIndex: LogColumn['numberIndex']): s
   return name === '' ? `Number ${numberIndex + 1}` : `${name}, number ${numberIndex + 1}`;
 }
 
+/** Recognizes the first number of "addr=0x40", "reg 0x40 0x1D84" and "[0x40] = 0x1D84". */
+function startsWithAddress({ line, tokens }: LabelOccurrence, { label, numberIndex }: LogColumn): boolean {
+  const isFirst = numberIndex === 0 || numberIndex === 'all';
+  const [, remainder = ''] = line.text.split(tokens[0] ?? '');
+  const isNamedAddress = /addr/i.test(label) || (isSelector({ label, tokens }) && remainder.includes('0x'));
+  return (isFirst && isNamedAddress) || /^\]? ?[:=]/.test(remainder);
+}
+
 function matchLogColumn(
   label: string,
   numberIndex: LogColumn['numberIndex'],
@@ -45,10 +54,13 @@ function matchLogColumn(
     label,
     numberIndex,
     usualNumberCount: maxBy(numberCounts, (numberCount) => frequencies[numberCount]) ?? 0,
-    isUsuallyWordless: occurrences.filter(({ template }) => template === '').length > occurrences.length / 2,
+    isUsuallyLast: occurrences.filter(({ isLast }) => isLast).length > occurrences.length / 2,
   };
   const selections = occurrences.map((item) => ({ ...item, tokens: selectTokens(item.tokens, numberIndex) }));
-  return createMatch(column, getColumnTitle(label, numberIndex), selections);
+  return {
+    ...createMatch(column, getColumnTitle(label, numberIndex), selections),
+    isAddress: selections[0] && startsWithAddress(selections[0], column),
+  };
 }
 
 /** Rejects prose such as "added a bad", whose words consist of hex letters. */
@@ -71,17 +83,17 @@ function* findLabelColumns(label: string, occurrences: LabelOccurrence[]): Task<
 export function* findLogColumns(lines: readonly SourceLine[]): Task<ColumnMatch[]> {
   const occurrencesByLabel = new Map<string, LabelOccurrence[]>();
   const lastOccurrences = yield* mapLines(lines, (line): LabelOccurrence => {
-    const groups = tokenizeLogLine(line.text);
-    const template = groups.map(({ label }) => label).join(' ');
+    const groups = findCommandOperands(line.text) ? [] : tokenizeLogLine(line.text);
+    const template = groups.flatMap(({ label }) => (isIgnoredLabel(label) ? [] : label)).join(' ');
     for (const { label, tokens } of groups) {
       if (tokens.length === 0) continue;
       const occurrences = occurrencesByLabel.get(label) ?? [];
       const previous = occurrences.at(-1);
       if (previous?.line === line) previous.tokens.push(...tokens);
-      else occurrences.push({ line, template, tokens });
+      else occurrences.push({ line, template, isLast: label === groups.at(-1)?.label, tokens });
       occurrencesByLabel.set(label, occurrences);
     }
-    return { line, template, tokens: selectLastToken(groups) };
+    return { line, template, isLast: true, tokens: selectLastToken(groups) };
   });
 
   const matches: ColumnMatch[] = [];

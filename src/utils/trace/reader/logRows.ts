@@ -1,9 +1,13 @@
-import { findLabelTokens, type TokenGroup } from './logTokens';
+import { findCommandOperands, getOriginTerms } from './logOrigin';
+import { createLinePattern, getLabelName, tokenizeLogLine, type TokenGroup } from './logTokens';
+import { omitCounters } from './origins';
 import type { SourceLine } from './sourceLines';
-import type { LogColumn, TokenRow } from './traceFormat';
+import type { LogColumn, OriginTerm, TokenRow } from './traceFormat';
 
 /** Digits alone or hex letters alone, then a word: "3 sensors found", "ADC ready". */
 const SENTENCE_PATTERN = /^(?:\d+|[a-f]+) [a-z]/i;
+/** Compiling a pattern costs as much as tokenizing several lines. */
+const MAX_PATTERN_MISS_COUNT = 32;
 
 export function selectTokens(tokens: string[], numberIndex: LogColumn['numberIndex']): string[] {
   return numberIndex === 'all' ? tokens : tokens.slice(numberIndex, numberIndex + 1);
@@ -23,21 +27,82 @@ function hasExtraNumbers(lineText: string, labelTokens: string[], column: LogCol
   if (column.numberIndex !== 'all') return labelTokens.length > column.usualNumberCount;
   const lastToken = labelTokens.at(-1) ?? '';
   return (
-    column.isUsuallyWordless && /\d/.test(lineText.slice(lineText.lastIndexOf(lastToken) + lastToken.length))
+    column.isUsuallyLast && /\d/.test(lineText.slice(lineText.lastIndexOf(lastToken) + lastToken.length))
   );
 }
 
-export function readLogRow(line: SourceLine, column: LogColumn): TokenRow {
-  const { label, numberIndex, isUsuallyWordless } = column;
-  const labelTokens = findLabelTokens(line.text, label);
+/** A label can occur several times on a line. Its numbers are counted across the occurrences. */
+function findOriginTerms(groups: readonly TokenGroup[], { label, numberIndex }: LogColumn): OriginTerm[] {
+  let tokenIndex = numberIndex === 'all' ? 0 : numberIndex;
+  for (const [groupIndex, group] of groups.entries()) {
+    if (group.label !== label) continue;
+    if (tokenIndex < group.tokens.length) return getOriginTerms(groups, groupIndex, tokenIndex);
+    tokenIndex -= group.tokens.length;
+  }
+  return [];
+}
+
+function readLogRow(line: SourceLine, column: LogColumn, commandTerms: OriginTerm[]): TokenRow {
+  const { label, numberIndex, isUsuallyLast } = column;
+  const groups = tokenizeLogLine(line.text);
+  const labelTokens = groups.flatMap((group) => (group.label === label ? group.tokens : []));
   const tokens = selectTokens(labelTokens, numberIndex);
   const lastToken = labelTokens[labelTokens.length - 1] ?? '';
-  const isProse = isUsuallyWordless && tokens[0] === lastToken && isSentenceStart(lastToken, line.text);
+  const isProse = isUsuallyLast && tokens[0] === lastToken && isSentenceStart(lastToken, line.text);
   return {
     line,
     tokens: isProse ? [] : tokens,
+    originTerms: commandTerms.concat(findOriginTerms(groups, column)),
     // "RX: 1D 84" is a frame of its own, so a byte too many or too few does not shift later samples.
     isContinuation: numberIndex !== 'all' || label === '',
     hasExtraNumbers: hasExtraNumbers(line.text, labelTokens, column),
+  };
+}
+
+/** Returns a pattern for the lines that differ from `row` only in their value, timestamps and counters. */
+function createRowPattern(row: TokenRow, column: LogColumn, counterSlots: readonly string[]): RegExp | null {
+  const { line, tokens, originTerms = [], hasExtraNumbers: hasExtras } = row;
+  const canBeProse = column.isUsuallyLast && line.text.includes(`${tokens[0]} `);
+  if (column.numberIndex === 'all' || tokens[0] === undefined || hasExtras || canBeProse) return null;
+  return createLinePattern(line.text, tokens[0], omitCounters(originTerms, counterSlots));
+}
+
+/**
+ * Returns a function to call with each line in order. With `counterSlots`, most lines are read by one pattern,
+ * in a tenth of the time of tokenizing, and their rows repeat the counters of an earlier line.
+ */
+export function createLogRowReader(
+  column: LogColumn,
+  counterSlots: readonly string[] | null,
+): (line: SourceLine) => TokenRow {
+  const labelName = getLabelName(column.label);
+  const isUnlabelled = column.label === '';
+  let commandTerms: OriginTerm[] = [];
+  let pattern: RegExp | null = null;
+  let patternTerms: OriginTerm[] | undefined;
+  let remainingMissCount = 0;
+
+  return (line) => {
+    const token = pattern?.exec(line.text)?.[1];
+    if (token !== undefined) {
+      remainingMissCount = MAX_PATTERN_MISS_COUNT;
+      return { line, tokens: [token], originTerms: patternTerms, isContinuation: true };
+    }
+
+    const operands = isUnlabelled || line.text[0] === '(' ? findCommandOperands(line.text) : undefined;
+    if (operands !== undefined && operands !== commandTerms[0]?.text) {
+      commandTerms = [{ text: operands }];
+      pattern = null;
+    }
+    if (operands !== undefined || !line.text.includes(labelName))
+      return { line, tokens: [], isContinuation: true };
+
+    const row = readLogRow(line, column, isUnlabelled || line.text[0] === '$' ? commandTerms : []);
+    if (counterSlots && row.tokens.length > 0 && remainingMissCount-- === 0) {
+      pattern = createRowPattern(row, column, counterSlots);
+      patternTerms = row.originTerms;
+      remainingMissCount = MAX_PATTERN_MISS_COUNT;
+    }
+    return row;
   };
 }

@@ -1,3 +1,5 @@
+import escapeRegExp from 'lodash/escapeRegExp';
+
 /**
  * A word and the tokens in a value's position after it, which may be timestamps or garbled. The tokens before
  * the first word of a line have an empty `label`.
@@ -5,7 +7,9 @@
 export type TokenGroup = { label: string; tokens: string[] };
 
 const DATE = String.raw`\d{4}-\d\d-\d\d`;
-const CLOCK_TIME = String.raw`(?:${DATE}[T ])?\d+:\d\d(?::\d\d(?:[.:]\d+(?:,\d{3}(?=\]))?)?|\.\d+)`;
+/** Python's default. Without the date, the comma could separate two cells. */
+const COMMA_TIME = String.raw`${DATE} \d\d:\d\d:\d\d,\d{3}(?= )`;
+const CLOCK_TIME = String.raw`${COMMA_TIME}|(?:${DATE}[T ])?\d+:\d\d(?::\d\d(?:[.:]\d+(?:,\d{3}(?=\]))?)?|\.\d+)`;
 const EXPONENTIAL = String.raw`\d+(?:\.\d+)?[eE][-+]\d+`;
 /** What terminals show for a corrupted byte: a control character, Arduino's "⸮" or U+FFFD. */
 const NOISE = String.raw`\x00-\x08\x0E-\x1F\x7F-\x9F\u2E2E\uFFFD`;
@@ -23,7 +27,7 @@ const WORD = String.raw`(?:${NAME}|${GDB_HISTORY_NAME})(?:"?[ \t\xA0]*[=:])?`;
 const PLAIN_NUMBER = String.raw`\d\w*(?![^ ,])`;
 
 const TOKEN_PATTERN = new RegExp([PLAIN_NUMBER, WORD, CLOCK_TIME, DATE, EXPONENTIAL, NUMBER].join('|'), 'g');
-const LAST_NUMBER_PATTERN = new RegExp(`^ *${PLAIN_NUMBER}$`);
+const TOKEN_SPLIT_PATTERN = new RegExp(`(${TOKEN_PATTERN.source})`);
 const TIMESTAMP_PATTERN = new RegExp(String.raw`^[[(]?\s*(${CLOCK_TIME}|${EXPONENTIAL}|-?\d+\.\d+)`);
 /** A print statement uses one letter case, so "Bad" is not a number. */
 const HEX_WORD_PATTERN = /^(?:[\dA-F]+(?:h|(?:_[\dA-F]{4})*)|[\da-f]+(?:_[\da-f]{4})*)$/;
@@ -34,9 +38,12 @@ const LABEL_END_CHARACTERS = '=:';
 const LABEL_PADDING_CHARACTERS = '" \t\xA0';
 const NOISE_START_PATTERN = new RegExp(`^[${NOISE}]`);
 
-/** Drops spacing and quotes. GDB numbers each printed value, so `$1=` and `$2=` become one label. */
+/** GDB numbers each printed value, so `$1 =` and `$2 =` share this label. */
+export const GDB_LABEL = '$=';
+
+/** Drops spacing and quotes. */
 function normalizeLabel(word: string): string {
-  if (word[0] === '$') return '$=';
+  if (word[0] === '$') return GDB_LABEL;
   return LABEL_PADDING_CHARACTERS.includes(word.charAt(word.length - 2)) ? word.replace(/[\s"]+/, '') : word;
 }
 
@@ -71,22 +78,31 @@ export function getLabelName(label: string): string {
   return LABEL_END_CHARACTERS.includes(label.charAt(label.length - 1)) ? label.slice(0, -1) : label;
 }
 
-/** Returns the tokens of every group with `label`. Tokenizing is slow, so it covers only the text that it must. */
-export function findLabelTokens(lineText: string, label: string): string[] {
-  const labelIndex = lineText.indexOf(getLabelName(label));
-  if (labelIndex === -1) return [];
-  const text = lineText.slice(lineText.lastIndexOf(' ', labelIndex) + 1);
+/** Returns a pattern for `token` and for the numbers that are written in the same way. */
+function generalizeNumber(token: string): string {
+  if (/^0x[\dA-Fa-f]+$/.test(token)) return String.raw`0x[\dA-Fa-f]+`;
+  if (/^\d[\dA-Fa-f]*$/.test(token)) return String.raw`\d[\dA-Fa-f]*`;
+  return escapeRegExp(token).replace(/\d+/g, String.raw`\d+`);
+}
 
-  const remainder = text.slice(label.length);
-  const isLabelDelimited = label === '' || remainder[0] === ' ' || getLabelName(label) !== label;
-  if (isLabelDelimited && text.startsWith(label) && LAST_NUMBER_PATTERN.test(remainder))
-    return [remainder.trim()];
-
-  const tokens: string[] = [];
-  for (const group of tokenizeLogLine(text)) {
-    if (group.label === label) for (const token of group.tokens) tokens.push(token);
-  }
-  return tokens;
+/**
+ * Returns a pattern for `lineText` with other numbers, except for `fixedTokens`. Its group captures the token in
+ * the position of `valueToken`. Returns `null` if that position is not unique.
+ */
+export function createLinePattern(
+  lineText: string,
+  valueToken: string,
+  fixedTokens: string[],
+): RegExp | null {
+  // Even indexes hold the text between the tokens.
+  const parts = lineText.split(TOKEN_SPLIT_PATTERN);
+  if (parts.indexOf(valueToken) !== parts.lastIndexOf(valueToken)) return null;
+  const partPatterns = parts.map((part, index) => {
+    if (index % 2 === 0) return escapeRegExp(part).replace(/ +/g, ' +');
+    if (part === valueToken) return `(${generalizeNumber(part)})`;
+    return /^[\d$]/.test(part) && !fixedTokens.includes(part) ? generalizeNumber(part) : escapeRegExp(part);
+  });
+  return new RegExp(`^${partPatterns.join('')}$`);
 }
 
 /** Returns the timestamp that starts the line, as written, or an empty string. */

@@ -31,6 +31,7 @@ export function parseToken(token: string, radix: TraceRadix): bigint | 'no_prefi
   if (!isIntegerToken(token)) return 'invalid_number';
   if (radix === 'prefixed' && !isPrefixedToken(token)) return 'no_prefix';
 
-  const result = parseValue(token, radix === 'prefixed' ? 16 : radix, UNBOUNDED_BIT_COUNT);
+  const literal = radix === 2 ? token.replace(/^([01]+)b$/, '$1') : token;
+  const result = parseValue(literal, radix === 'prefixed' ? 16 : radix, UNBOUNDED_BIT_COUNT);
   return result.status === 'valid' ? result.value : 'invalid_number';
 }

@@ -1,21 +1,25 @@
 import { decodeLines, type DecodedLine } from './decodeLines';
 import type { FormatSelection } from './formatOptions';
-import { iterateLines, type SourceLine } from './sourceLines';
+import { findLineOffset, iterateLines, type SourceLine } from './sourceLines';
 
 const PREVIEW_LINE_COUNT = 4;
 const MAX_PREVIEW_LENGTH = 2_000;
+/** A line above the first value can hold its origin, as a GDB command does. */
+const CONTEXT_LENGTH = 1_000;
 
 /** Decodes the first lines of the selected column as `parseTrace` will. Without a format, it only lists them. */
 export function previewTrace(
   text: string,
-  { candidate, format }: FormatSelection,
+  { candidate, origin, format }: FormatSelection,
   width: number,
 ): DecodedLine[] {
+  const { firstOffset } = origin ?? candidate;
   const lines: SourceLine[] = [];
-  for (const line of iterateLines(text, candidate.firstOffset)) {
-    if (lines.length === PREVIEW_LINE_COUNT || line.offset > candidate.firstOffset + MAX_PREVIEW_LENGTH)
-      break;
-    if (line.text !== '') lines.push(line);
+  const shownLines: SourceLine[] = [];
+  for (const line of iterateLines(text, findLineOffset(text, firstOffset - CONTEXT_LENGTH))) {
+    if (shownLines.length === PREVIEW_LINE_COUNT || line.offset > firstOffset + MAX_PREVIEW_LENGTH) break;
+    lines.push(line);
+    if (line.text !== '' && line.offset >= firstOffset) shownLines.push(line);
   }
 
   const decodedLines = new Map<SourceLine, DecodedLine>();
@@ -25,5 +29,5 @@ export function previewTrace(
     if (isRepeat && decodedLine.skipReason !== 'incomplete_value') break;
     if (!isRepeat) decodedLines.set(decodedLine.line, decodedLine);
   }
-  return lines.map((line) => decodedLines.get(line) ?? { line, values: [], skipReason: null });
+  return shownLines.map((line) => decodedLines.get(line) ?? { line, values: [], skipReason: null });
 }

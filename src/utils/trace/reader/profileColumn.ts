@@ -1,6 +1,9 @@
 import uniq from 'lodash/uniq';
 
+import type { Task } from '../../tasks/runTask';
+import { memoizeTask } from '../../tasks/taskSteps';
 import { isIntegerToken, isPrefixedToken } from './numberTokens';
+import type { Origin } from './origins';
 import type { ColumnMatch, TraceColumn, TraceRadix } from './traceFormat';
 
 /** A column that the user can choose, with what its surveyed numbers show about their notation. */
@@ -13,6 +16,8 @@ export type ColumnCandidate = Omit<ColumnMatch, 'tokens'> & {
   suggestedRadix: TraceRadix | null;
   maxDigitCount: number;
   minTokenLength: number;
+  /** Memoized, and run only for a column that is shown, since it reads the surveyed lines again. */
+  listOrigins: () => Task<Origin[]>;
 };
 
 const MAX_PROFILED_TOKEN_COUNT = 1_000;
@@ -32,7 +37,7 @@ function getRadixOptions({ column }: ColumnMatch, tokens: string[]): TraceRadix[
 function suggestRadix(tokens: string[]): TraceRadix | null {
   const unprefixedTokens = tokens.filter((token) => !isPrefixedToken(token));
   if (unprefixedTokens.length === 0) return null;
-  if (unprefixedTokens.every((token) => /^0b[01_]+$/.test(token))) return 2;
+  if (unprefixedTokens.every((token) => /^(?:0b[01_]+|[01]{4,}b)$/.test(token))) return 2;
   const hexTokens = unprefixedTokens.filter((token) => /\d[a-fh]|[a-f]\d/i.test(token));
   return hexTokens.length >= unprefixedTokens.length * MIN_HEX_EVIDENCE_SHARE ? 16 : null;
 }
@@ -49,7 +54,7 @@ function getColumnKey(column: TraceColumn): string {
   return JSON.stringify(column.kind === 'log' ? [column.label, column.numberIndex] : column);
 }
 
-export function profileColumn(match: ColumnMatch): ColumnCandidate {
+export function profileColumn(match: ColumnMatch, listOrigins: () => Task<Origin[]>): ColumnCandidate {
   const { tokens: allTokens, ...properties } = match;
   const profiledTokens = allTokens.slice(0, MAX_PROFILED_TOKEN_COUNT);
   const tokens = uniq(profiledTokens).filter(isIntegerToken);
@@ -62,5 +67,6 @@ export function profileColumn(match: ColumnMatch): ColumnCandidate {
     suggestedRadix: (radixOptions.length === 1 ? radixOptions[0] : suggestRadix(tokens)) ?? null,
     maxDigitCount: Math.max(...tokens.map((token) => token.replace(/^0x|^0b(?=[01]{8})/i, '').length)),
     minTokenLength: getPaddedLength(match.column, profiledTokens),
+    listOrigins: memoizeTask(listOrigins),
   };
 }

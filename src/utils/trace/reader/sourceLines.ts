@@ -48,6 +48,11 @@ export function* iterateLines(text: string, startOffset = 0): Generator<SourceLi
   }
 }
 
+/** Returns the offset of the line that holds `offset`. */
+export function findLineOffset(text: string, offset: number): number {
+  return offset <= 0 ? 0 : text.lastIndexOf(getLineTerminator(text), offset) + 1;
+}
+
 export function getLineText(text: string, { lineOffsets }: LinePositions, index: number): string {
   return iterateLines(text, lineOffsets[index]).next().value?.text ?? '';
 }

@@ -4,11 +4,13 @@ import words from 'lodash/words';
 import { UserFacingError } from '../../errors/UserFacingError';
 import type { Task } from '../../tasks/runTask';
 import { formatCount } from '../../text/formatCount';
-import { findDumpColumn } from './dumpColumn';
+import { findDumpColumn, REPEAT_MARKER } from './dumpColumn';
 import { findLogColumns } from './logColumns';
+import { findOrigins, type Origin } from './origins';
 import { profileColumn, type ColumnCandidate } from './profileColumn';
 import { collectSurveyLines, MAX_LINE_LENGTH, type SourceLine } from './sourceLines';
 import { surveyTable } from './tableColumns';
+import { iterateTokenRows } from './tokenRows';
 import type { ColumnMatch } from './traceFormat';
 
 const MAX_CANDIDATE_COUNT = 100;
@@ -18,13 +20,14 @@ const MIN_TABLE_LINE_SHARE = 0.5;
 
 /**
  * Prefers a column named like the register, then a frequent one with `0x`, which timestamps and counters lack,
- * then one whose numbers vary, unlike the address in a repeated command.
+ * then one whose numbers vary. Addresses come last.
  */
 function rankMatches(matches: ColumnMatch[], registerName: string): ColumnMatch[] {
   const nameWords = words(registerName.toUpperCase());
   const hasRegisterName = ({ title }: ColumnMatch): boolean =>
     words(title.toUpperCase()).every((word) => nameWords.includes(word));
-  const isSpecific = ({ column }: ColumnMatch): boolean => column.kind !== 'last_number';
+  const isSpecific = ({ column, isAddress }: ColumnMatch): boolean =>
+    column.kind !== 'last_number' && !isAddress;
   const getScore = ({ lineCount, tokens }: ColumnMatch): number =>
     /^0x/i.test(tokens[0] ?? '') ? lineCount * PREFIXED_LINE_WEIGHT : lineCount;
   const isVarying = ({ tokens }: ColumnMatch): boolean => tokens.some((token) => token !== tokens[0]);
@@ -34,7 +37,7 @@ function rankMatches(matches: ColumnMatch[], registerName: string): ColumnMatch[
 
 function* findTextColumns(allLines: SourceLine[], filteredLines: SourceLine[]): Task<ColumnMatch[]> {
   const table = yield* surveyTable(allLines);
-  if (!table?.matches.some(({ lineCount }) => lineCount >= allLines.length * MIN_TABLE_LINE_SHARE)) {
+  if (!table?.matches[0] || table.rowCount < allLines.length * MIN_TABLE_LINE_SHARE) {
     return [...(table?.matches ?? []), ...(yield* findLogColumns(filteredLines))];
   }
 
@@ -69,6 +72,16 @@ export function* surveyTrace(text: string, lineFilter = '', registerName = ''): 
   }
 
   const candidates: ColumnCandidate[] = [];
-  for (const match of matches) yield candidates.push(profileColumn(match)) / matches.length;
+  // Between two windows of the survey, a repeat marker could stand for millions of rows.
+  const originLines = filteredLines.filter((line) => line.text.trim() !== REPEAT_MARKER);
+  for (const match of matches) {
+    const listOrigins = (): Task<Origin[]> =>
+      findOrigins(
+        iterateTokenRows(originLines, match.column, { lineFilter, counterSlots: null }),
+        registerName,
+      );
+    yield candidates.push(profileColumn(match, listOrigins)) / matches.length;
+  }
+  if (candidates[0]) yield* candidates[0].listOrigins();
   return candidates;
 }

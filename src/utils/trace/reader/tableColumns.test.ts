@@ -4,12 +4,12 @@ const VALUES = ['0x1D84', '0xFF09'];
 
 const SALEAE_SPI = [
   'name,type,start_time,duration,"mosi","miso"',
-  '"SPI","enable",0.0012,2e-09,,',
-  '"SPI","result",0.0013,8e-06,0x00,0x1D',
-  '"SPI","result",0.0014,8e-06,0x00,0x84',
-  '"SPI","disable",0.0015,2e-09,,',
+  '"SPI, bus 2","enable",0.0012,2e-09,,',
+  '"SPI, bus 2","result",0.0013,8e-06,0x00,0x1D',
+  '"SPI, bus 2","result",0.0014,8e-06,0x00,0x84',
+  '"SPI, bus 2","disable",0.0015,2e-09,,',
   '"SPI, bus 2","result",0.0023,8e-06,0x00,0xFF',
-  '"SPI","result",0.0024,8e-06,0x00,0x09',
+  '"SPI, bus 2","result",0.0024,8e-06,0x00,0x09',
 ].join('\n');
 
 test('reads a column of a Saleae Logic 2 export', () => {
@@ -70,6 +70,12 @@ test('a table at the end of a log does not hide the registers above it', () => {
 test('rows without a header can be read as one list', () => {
   const { values } = readTrace('0x1, 0x2,\n0x3, 0x4,', { column: 'Every number' });
   expect(values).toEqual(['0x1', '0x2', '0x3', '0x4']);
+});
+
+test('a repeated header and a message among the rows are no samples', () => {
+  expect(
+    readTrace('Time,ADC\n1,1D84\nTime,ADC\nError,5\n2,FF09', { column: 'ADC', radix: 16 }).values,
+  ).toEqual(VALUES);
 });
 
 test('a row with an extra cell is skipped', () => {

@@ -4,21 +4,31 @@ import range from 'lodash/range';
 
 import type { Task } from '../../tasks/runTask';
 import { visitItems } from '../../tasks/taskSteps';
+import { isIgnoredLabel } from './logOrigin';
 import { isIntegerToken } from './numberTokens';
 import { mapLines, type SourceLine } from './sourceLines';
 import { getCellToken, hasContent, isBitToken, selectCellTokens, splitCells } from './tableRows';
-import type { CellColumn, ChannelsColumn, ColumnMatch, TableShape } from './traceFormat';
+import type { CellColumn, ChannelsColumn, ColumnMatch, OriginCell, TableShape } from './traceFormat';
 
 /** Comma is last: where it is the decimal separator, it also occurs in every row. */
 const DELIMITERS = ['\t', ';', ','];
 /** A longer row is a list of values. */
 const MAX_CELL_COUNT = 128;
+const ORIGIN_ROW_COUNT = 3;
+
+const ORIGIN_HEADING_PATTERN =
+  /^(?:.*(?:name|address|addr)|source|register|reg|offset|peripheral|device|sensor|bus|port|channel|ch|identifier|read|read\/write|r\/w|direction|dir)$/i;
 
 type TableRow = { line: SourceLine; cells: string[] };
 type Table = { shape: TableShape; headings: string[]; rows: TableRow[] };
 
 /** `messageLines` are the rows in which one cell holds both a word and a number. */
-type TableSurvey = { matches: ColumnMatch[]; messageLines: SourceLine[]; hasHeader: boolean };
+type TableSurvey = {
+  matches: ColumnMatch[];
+  messageLines: SourceLine[];
+  rowCount: number;
+  hasHeader: boolean;
+};
 
 /** Requires a leading digit, because headings such as `ADC` and `D0` are valid hex. */
 function hasNumericCell({ cells }: TableRow): boolean {
@@ -63,7 +73,12 @@ function* detectTable(lines: readonly SourceLine[], delimiter: string): Task<Tab
 
   const dataOffset = headerRow ? headerRow.line.offset + 1 : 0;
   const cellCount = (headerRow ?? firstRow).cells.length;
-  return { shape: { delimiter, cellCount, dataOffset }, headings: headerRow?.cells ?? [], rows };
+  const hasNumberFirst = rows.filter(({ line }) => /^\d/.test(line.text)).length > rows.length / 2;
+  return {
+    shape: { delimiter, cellCount, dataOffset, hasNumberFirst },
+    headings: headerRow?.cells ?? [],
+    rows,
+  };
 }
 
 function* matchColumn(
@@ -91,6 +106,23 @@ function* matchChannels(table: Table, cellIndexes: number[]): Task<ColumnMatch[]
   return [yield* matchOrder([...cellIndexes].reverse(), 'first'), yield* matchOrder(cellIndexes, 'last')];
 }
 
+function isName(cell: string): boolean {
+  return /^[a-z_][\w.]*$/i.test(cell) && !/^[\da-f]+$/i.test(cell) && !isIgnoredLabel(cell);
+}
+
+/** Without a header, they are the cells before the value that hold a name in each of the first rows. */
+function findOriginCells({ headings, rows }: Table, valueIndex: number): OriginCell[] {
+  if (headings.length > 0) {
+    return headings
+      .map((heading, cellIndex) => ({ cellIndex, heading: heading.trim() }))
+      .filter(({ cellIndex, heading }) => cellIndex !== valueIndex && ORIGIN_HEADING_PATTERN.test(heading));
+  }
+  const firstRows = rows.slice(0, ORIGIN_ROW_COUNT);
+  return range(valueIndex)
+    .filter((cellIndex) => firstRows.every(({ cells }) => isName(cells[cellIndex]?.trim() ?? '')))
+    .map((cellIndex) => ({ cellIndex, heading: '' }));
+}
+
 function* matchColumns(table: Table): Task<ColumnMatch[]> {
   const { shape, headings } = table;
   const cellMatches: ColumnMatch[] = [];
@@ -99,8 +131,9 @@ function* matchColumns(table: Table): Task<ColumnMatch[]> {
     const heading = headings[cellIndex] ?? '';
     const isDistinct = hasContent(heading) && headings.indexOf(heading) === headings.lastIndexOf(heading);
     const title = isDistinct ? heading.trim() : `Column ${cellIndex + 1}`;
-    const match = yield* matchColumn(table, { kind: 'cell', table: shape, cellIndex }, title);
-    if (match.lineCount > 0) cellMatches.push(match);
+    const originCells = findOriginCells(table, cellIndex);
+    const match = yield* matchColumn(table, { kind: 'cell', table: shape, cellIndex, originCells }, title);
+    if (match.lineCount > 0) cellMatches.push({ ...match, isAddress: /addr|offset/i.test(title) });
     if (match.lineCount > table.rows.length / 2 && match.tokens.every(isBitToken))
       channelIndexes.push(cellIndex);
     yield cellIndex / shape.cellCount;
@@ -117,7 +150,12 @@ export function* surveyTable(lines: readonly SourceLine[]): Task<TableSurvey | n
     yield* visitItems(table.rows, ({ line, cells }) => {
       if (cells.some((cell) => /[a-z_][\d"]*[ =:]+[\da-f]/i.test(cell))) messageLines.push(line);
     });
-    return { matches: yield* matchColumns(table), messageLines, hasHeader: table.headings.length > 0 };
+    return {
+      matches: yield* matchColumns(table),
+      messageLines,
+      rowCount: table.rows.length,
+      hasHeader: table.headings.length > 0,
+    };
   }
   return null;
 }

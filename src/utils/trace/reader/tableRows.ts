@@ -1,7 +1,10 @@
 import Papa from 'papaparse';
 
 import type { SourceLine } from './sourceLines';
-import type { CellColumn, ChannelsColumn } from './traceFormat';
+import type { CellColumn, ChannelsColumn, OriginTerm, TokenRow } from './traceFormat';
+
+/** A first cell that starts with a letter and is not hex. */
+const WORD_START_PATTERN = /^(?=[a-z])[\da-f]*[g-z]/i;
 
 /** Each line is split on its own, so that a stray quote in a log cannot swallow the lines after it. */
 export function splitCells(lineText: string, delimiter: string): string[] {
@@ -44,11 +47,35 @@ export function selectCellTokens(cells: string[], column: CellColumn | ChannelsC
   return bits.every(isBitToken) ? [bits.join('')] : [];
 }
 
-export function readTableTokens(line: SourceLine, column: CellColumn | ChannelsColumn): string[] {
-  const { delimiter, cellCount, dataOffset } = column.table;
-  if (line.offset < dataOffset) return [];
-  const cells = splitCells(line.text, delimiter);
-  // An extra cell shifts the others, whereas missing cells are empty ones that the writer left off the end.
-  const hasExtraCell = cells.length > cellCount && cells.slice(cellCount).some(hasContent);
-  return hasExtraCell ? [] : selectCellTokens(cells, column);
+/**
+ * Returns a function to call with each line in order. An empty origin cell keeps the text above it, since an
+ * I²C export names the address only on the first row of a transfer.
+ */
+export function createTableRowReader(column: CellColumn | ChannelsColumn): (line: SourceLine) => TokenRow {
+  const { delimiter, cellCount, dataOffset, hasNumberFirst } = column.table;
+  const originCells = column.kind === 'cell' ? column.originCells : [];
+  const originTexts = originCells.map(() => '');
+  let originTerms: OriginTerm[] = [];
+
+  function updateOrigin(cells: string[]): void {
+    originCells.forEach(({ cellIndex }, index) => {
+      const text = cells[cellIndex]?.trim();
+      if (!text || text === originTexts[index]) return;
+      originTexts[index] = text;
+      originTerms = originCells.flatMap(({ heading }, termIndex) =>
+        originTexts[termIndex] ? [{ text: `${heading} ${originTexts[termIndex]}`.trim() }] : [],
+      );
+    });
+  }
+
+  return (line) => {
+    const cells = line.offset < dataOffset ? [] : splitCells(line.text, delimiter);
+    // An extra cell shifts the others, whereas missing cells are empty ones that the writer left off the end.
+    const hasExtraCell = cells.length > cellCount && cells.slice(cellCount).some(hasContent);
+    if (hasExtraCell || (hasNumberFirst && WORD_START_PATTERN.test(line.text))) {
+      return { line, tokens: [], isContinuation: true };
+    }
+    if (cells.length > 1) updateOrigin(cells);
+    return { line, tokens: selectCellTokens(cells, column), originTerms, isContinuation: true };
+  };
 }

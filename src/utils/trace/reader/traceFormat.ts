@@ -9,14 +9,23 @@ export type LogColumn = {
   numberIndex: number | 'all';
   /** How many numbers follow `label` on most lines. A line with more is reported. */
   usualNumberCount: number;
-  /** Whether most lines hold only numbers, so that a number which starts a sentence is no sample. */
-  isUsuallyWordless: boolean;
+  /** Whether no word follows the numbers on most lines, so that a number which starts a sentence is no sample. */
+  isUsuallyLast: boolean;
 };
 
-/** `dataOffset` is the offset of the first row below the header. */
-export type TableShape = { delimiter: string; cellCount: number; dataOffset: number };
+export type TableShape = {
+  delimiter: string;
+  cellCount: number;
+  /** The offset of the first row below the header. */
+  dataOffset: number;
+  /** Whether most rows start with a digit, so that one which starts with a word is a message or a header. */
+  hasNumberFirst: boolean;
+};
 
-export type CellColumn = { kind: 'cell'; table: TableShape; cellIndex: number };
+/** A cell that says whose value its row holds. `heading` is empty in a table without a header. */
+export type OriginCell = { cellIndex: number; heading: string };
+
+export type CellColumn = { kind: 'cell'; table: TableShape; cellIndex: number; originCells: OriginCell[] };
 
 /** One cell per bit, as a logic analyzer exports its channels. `cellIndexes` starts at the MSB. */
 export type ChannelsColumn = { kind: 'channels'; table: TableShape; cellIndexes: number[] };
@@ -33,8 +42,18 @@ export type BytePacking = { wordSizeBytes: number; wordOrder: ByteOrder; registe
 /** The radix of numbers without a `0x` prefix. With `prefixed`, such numbers are skipped. */
 export type TraceRadix = Radix | 'prefixed';
 
+/**
+ * A word or number that says whose value a line holds: "UART1" in "UART1 SR=0x1D84", or an address. A number
+ * that could also be a counter has a `slot`, which identifies its position across lines.
+ */
+export type OriginTerm = { text: string; slot?: string };
+
+/** Selects the lines whose terms, without the numbers in `counterSlots`, spell `name`. `null` selects all. */
+export type OriginFilter = { name: string | null; counterSlots: string[] };
+
 export type TraceFormat = {
   column: TraceColumn;
+  origin: OriginFilter;
   radix: TraceRadix;
   /** `null` when each number is one sample. */
   packing: BytePacking | null;
@@ -48,6 +67,7 @@ export type TraceFormat = {
 export type TokenRow = {
   line: SourceLine;
   tokens: string[];
+  originTerms?: OriginTerm[];
   /** Whether the bytes of `tokens` directly follow those of the previous row. */
   isContinuation: boolean;
   /** Set if the last token may hold fewer bytes than a full word. */
@@ -64,4 +84,6 @@ export type ColumnMatch = {
   firstOffset: number;
   /** Whether the text leaves doubt that every token belongs to one register. */
   isAmbiguous: boolean;
+  /** Whether the tokens look like the address or number of a register, rather than its value. */
+  isAddress?: boolean;
 };

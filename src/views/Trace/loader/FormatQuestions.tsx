@@ -11,6 +11,8 @@ type FormatQuestionsProps = {
   candidates: ColumnCandidate[];
   selection: FormatSelection;
   answers: FormatAnswers;
+  /** Whether reading the whole log found an origin that the survey may have missed. */
+  hasOtherOrigins: boolean;
   onChange: (answers: FormatAnswers) => void;
 };
 
@@ -21,13 +23,21 @@ const RADIX_OPTION_LABELS: Record<TraceRadix, string> = {
   prefixed: 'Skip',
 };
 
+/** No origin's name contains a line break. */
+const ANY_ORIGIN_OPTION = {
+  value: '\n',
+  label: 'Any source',
+  description: 'If they are all the same register',
+};
+
 export function FormatQuestions({
   candidates,
   selection,
   answers,
+  hasOtherOrigins,
   onChange,
 }: FormatQuestionsProps): ReactNode {
-  const { candidate, radix, packingOptions, packingOption } = selection;
+  const { candidate, origins, origin, radix, packingOptions, packingOption } = selection;
   return (
     <>
       {candidates.length > 1 && (
@@ -40,6 +50,19 @@ export function FormatQuestions({
           }))}
           value={candidate.key}
           onChange={(columnKey) => onChange({ columnKey, lineFilter: answers.lineFilter })}
+        />
+      )}
+      {(origins.length > 1 || origin === null || hasOtherOrigins) && (
+        <SelectField
+          label="Source"
+          options={[
+            ...origins.map(({ name }) => ({ value: name, label: name || 'Unnamed' })),
+            ANY_ORIGIN_OPTION,
+          ]}
+          value={origin?.name ?? ANY_ORIGIN_OPTION.value}
+          onChange={(name) =>
+            onChange({ ...answers, originName: name === ANY_ORIGIN_OPTION.value ? null : name })
+          }
         />
       )}
       {candidate.radixOptions.length > 1 && (

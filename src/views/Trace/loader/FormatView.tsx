@@ -21,6 +21,7 @@ type FormatViewProps = {
   /** `null` when the line filter leaves no number. */
   selection: FormatSelection | null;
   answers: FormatAnswers;
+  hasOtherOrigins: boolean;
   isSurveying: boolean;
   onAnswersChange: (answers: FormatAnswers) => void;
   onConfirm: () => void;
@@ -65,6 +66,7 @@ export function FormatView(props: FormatViewProps): ReactNode {
                 candidates={candidates}
                 selection={selection}
                 answers={answers}
+                hasOtherOrigins={props.hasOtherOrigins}
                 onChange={onAnswersChange}
               />
             )}

@@ -1,8 +1,9 @@
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 
+import type { LoadedTrace } from '../../../redux/trace/traceSlice';
 import type { TraceSource } from '../../../redux/trace/traceThunks';
 import { runTask, type TaskOptions } from '../../../utils/tasks/runTask';
-import { isUnambiguous, resolveFormat, type FormatAnswers } from '../../../utils/trace/reader/formatOptions';
+import { isUnambiguous, resolveFormat } from '../../../utils/trace/reader/formatOptions';
 import { surveyTrace } from '../../../utils/trace/reader/surveyTrace';
 import { useHardwareBack } from '../../shared/useHardwareBack';
 import { useTaskState } from '../../shared/useTaskState';
@@ -12,8 +13,8 @@ import { useLatestResult } from '../useLatestResult';
 import { FormatView } from './FormatView';
 import { ReadingView } from './ReadingView';
 
-/** `previousAnswers` is set when the user changes the format of a loaded trace. */
-export type PendingTrace = { source: TraceSource; previousAnswers: FormatAnswers | null };
+/** `previousTrace` is set when the user changes the format of a loaded trace. */
+export type PendingTrace = { source: TraceSource; previousTrace: LoadedTrace | null };
 
 type TraceLoaderProps = PendingTrace & {
   projectId: string;
@@ -28,12 +29,12 @@ export function TraceLoader({
   projectName,
   width,
   source,
-  previousAnswers,
+  previousTrace,
   onClose,
 }: TraceLoaderProps): ReactNode {
-  const [answers, setAnswers] = useState(previousAnswers ?? { lineFilter: '' });
+  const [answers, setAnswers] = useState(previousTrace?.answers ?? { lineFilter: '' });
   const [step, setStep] = useState<'undecided' | 'asking' | 'reading'>(
-    previousAnswers ? 'asking' : 'undecided',
+    previousTrace ? 'asking' : 'undecided',
   );
   const { lineFilter } = answers;
   const survey = useTaskState(
@@ -90,6 +91,7 @@ export function TraceLoader({
       candidates={candidates}
       selection={selection}
       answers={answers}
+      hasOtherOrigins={Boolean(previousTrace?.trace.skippedLines.other_origin.lineNumbers.length)}
       isSurveying={survey.status === 'running'}
       onAnswersChange={setAnswers}
       onConfirm={() => setStep('reading')}

@@ -63,7 +63,7 @@ export function TraceHeaderActions(props: TraceHeaderActionsProps): ReactNode {
         {
           label: 'Change format',
           icon: 'tune-variant',
-          description: 'Numbers, radix and byte order',
+          description: 'Value, source, radix and byte order',
           onPress: onChangeFormat,
         },
         { label: 'Paste another log', icon: 'content-paste', onPress: onPaste },
