@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactNode } from 'react';
+import chunk from 'lodash/chunk';
+import { memo, useMemo, type ReactNode } from 'react';
 import { Text } from 'react-native';
 
 import { highlightLine } from '../../utils/preview/highlightLine';
@@ -15,28 +16,36 @@ type CodePreviewProps = { lines: string[]; extension: string };
 /** Allows for glyph widths that are rounded to whole pixels. */
 const LINE_WIDTH_FACTOR = 1.05;
 
-function CodeLine({ line, extension }: { line: string; extension: string }): ReactNode {
+/** FlashList lays out its first screen in synchronous passes of a few items each, so an item is many lines. */
+const BLOCK_LINE_COUNT = 20;
+
+const CodeBlock = memo(function CodeBlock({ lines, extension }: CodePreviewProps): ReactNode {
   const styles = useStyles();
-  return (
-    <AppText variant="monoSmall">
-      {highlightLine(line || ' ', extension).map(({ type, text }, index) => (
-        <Text key={index} style={type && styles[type]}>
-          {text}
-        </Text>
-      ))}
+  return lines.map((line, lineIndex) => (
+    <AppText key={lineIndex} variant="monoSmall">
+      {highlightLine(line || ' ', extension).map(({ type, text }, index) =>
+        type ? (
+          <Text key={index} style={styles[type]}>
+            {text}
+          </Text>
+        ) : (
+          text
+        ),
+      )}
     </AppText>
-  );
-}
+  ));
+});
 
 export function CodePreview({ lines, extension }: CodePreviewProps): ReactNode {
   const styles = useStyles();
+  const blocks = useMemo(() => chunk(lines, BLOCK_LINE_COUNT), [lines]);
   const maxLineLength = useMemo(() => lines.reduce((max, { length }) => Math.max(max, length), 0), [lines]);
   const lineWidth = maxLineLength * useCharacterWidth('monoSmall') * LINE_WIDTH_FACTOR;
   return (
     <HorizontalScroll contentWidth={Math.ceil(lineWidth) + 2 * CARD_PADDING}>
       <FlashList
-        data={lines}
-        renderItem={({ item }) => <CodeLine line={item} extension={extension} />}
+        data={blocks}
+        renderItem={({ item }) => <CodeBlock lines={item} extension={extension} />}
         contentContainerStyle={styles.content}
       />
     </HorizontalScroll>
