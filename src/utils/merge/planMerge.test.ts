@@ -2,7 +2,7 @@ import { createBitRangeArbitrary, fc } from '../../../test/support/arbitraries';
 import { buildField, buildLayout } from '../../../test/support/layoutFactories';
 import { diagnoseLayout } from '../layout/diagnostics/diagnoseLayout';
 import { formatFieldLabel } from '../layout/formatFieldLabel';
-import { planMerge } from './planMerge';
+import { findConflicts, planMerge } from './planMerge';
 
 const TARGET = buildLayout(16, ['MODE[6:4]', 'EN[0]']);
 
@@ -20,6 +20,7 @@ test('adds a field that has no conflict', () => {
 
 test.each([
   ['READY[7:6]', ['Overlaps MODE [6:4] on bit 6.'], false],
+  ['LOW[4:0]', ['Overlaps MODE [6:4] and EN [0] on bits 0 and 4.'], false],
   ['COUNT[23:12]', ['Doesn’t fit in 16 bits.'], false],
   ['MODE[5:4]', ['Overlaps MODE [6:4] on bits 4–5.', 'Same name as MODE [6:4].'], false],
   ['MODE[9:8]', ['Same name as MODE [6:4].'], true],
@@ -27,6 +28,13 @@ test.each([
   const item = planMerge(TARGET, [buildSelection(notation)]).items.get(notation);
   expect(item.conflicts.map((conflict) => conflict.message)).toEqual(expectedMessages);
   expect(item).toMatchObject({ isRenamable, mergedField: null });
+});
+
+test('more than three overlapped fields are counted', () => {
+  const layout = buildLayout(8, ['A[0]', 'B[1]', 'C[2]', 'D[3]']);
+  expect(findConflicts(buildField('DATA[7:0]'), layout)).toEqual([
+    { kind: 'overlap', message: 'Overlaps 4 fields.' },
+  ]);
 });
 
 test('a rename resolves a naming conflict', () => {

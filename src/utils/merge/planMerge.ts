@@ -1,10 +1,14 @@
-import { describeBitRanges, intersectRanges, isValidRange } from '../bits/bitRange';
+import { describeBitRanges, getMaskRanges, intersectRanges, isValidRange } from '../bits/bitRange';
+import { combineMasks, getFieldMask } from '../bits/fieldMath';
 import { getValidFields } from '../layout/coverage';
 import { pickFieldColor } from '../layout/fieldColors';
 import { formatFieldLabel } from '../layout/formatFieldLabel';
 import { parseFieldName } from '../layout/parseFieldName';
+import { sortFields } from '../layout/sortFields';
 import type { Field } from '../model/field';
 import type { Layout } from '../model/register';
+import { formatCount } from '../text/formatCount';
+import { formatList } from '../text/formatList';
 
 /** `newName` is the typed name that resolves a naming conflict. With `null`, a conflicting field is skipped. */
 export type MergeSelection = { field: Field; newName: string | null };
@@ -27,6 +31,16 @@ type MergePlan = {
   addedFields: Field[];
 };
 
+const MAX_LISTED_OVERLAP_COUNT = 3;
+
+function describeOverlaps(field: Field, overlappedFields: Field[]): string {
+  if (overlappedFields.length > MAX_LISTED_OVERLAP_COUNT)
+    return formatCount(overlappedFields.length, 'field');
+  const fieldList = formatList(sortFields(overlappedFields).map(formatFieldLabel));
+  const sharedMask = getFieldMask(field) & combineMasks(overlappedFields);
+  return `${fieldList} on ${describeBitRanges(getMaskRanges(sharedMask))}`;
+}
+
 export function findConflicts(field: Field, layout: Layout): MergeConflict[] {
   if (!isValidRange(field, layout.width)) {
     const message =
@@ -35,11 +49,9 @@ export function findConflicts(field: Field, layout: Layout): MergeConflict[] {
   }
 
   const conflicts: MergeConflict[] = [];
-  for (const other of getValidFields(layout)) {
-    const sharedRange = intersectRanges(field, other);
-    if (!sharedRange) continue;
-    const message = `Overlaps ${formatFieldLabel(other)} on ${describeBitRanges([sharedRange])}.`;
-    conflicts.push({ kind: 'overlap', message });
+  const overlappedFields = getValidFields(layout).filter((other) => intersectRanges(field, other));
+  if (overlappedFields.length > 0) {
+    conflicts.push({ kind: 'overlap', message: `Overlaps ${describeOverlaps(field, overlappedFields)}.` });
   }
   const collidingField = layout.fields.find((other) => other.name === field.name);
   if (collidingField) {
