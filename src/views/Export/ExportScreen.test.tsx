@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildField } from '../../../test/support/layoutFactories';
 import { buildProjectBundle, buildVersion, buildWorkspace } from '../../../test/support/recordFactories';
-import { pressButton, pressControl, renderApp } from '../../../test/support/renderApp';
+import { enterText, pressButton, pressControl, renderApp } from '../../../test/support/renderApp';
 
 const OVERSIZED_RESET_FIELD = buildField('MODE[1:0]', { resetValue: '0x5' });
 
@@ -87,6 +87,24 @@ test('a conflicting reset refuses code and offers Diagnostics', async () => {
   expect(screen.getByRole('alert', { name: 'Fix 1 error to export code' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Open Diagnostics' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Save to Saved Files' })).toBeNull();
+});
+
+test('correcting the field of a listed error lifts the refusal', async () => {
+  await renderExport({ fields: [OVERSIZED_RESET_FIELD] });
+
+  await pressButton(/^Conflicting reset/);
+  await enterText('Reset value', '1');
+  await pressButton(/^Save/);
+
+  expect(screen.getByText('#ifndef CTRL_H')).toBeOnTheScreen();
+});
+
+test('a refusal offers the Markdown spec', async () => {
+  await renderExport({ fields: [OVERSIZED_RESET_FIELD] });
+
+  await pressButton('Use Markdown');
+
+  expect(screen.getByText('ctrl.md')).toBeOnTheScreen();
 });
 
 test('a refused version does not offer the diagnostics of the current layout', async () => {

@@ -92,6 +92,7 @@ export function ExportScreen({ route }: RouteProps<'Export'>): ReactNode {
             projectId={projectId}
             errors={result.errors}
             isVersion={selection.versionId !== null}
+            onSelectDocument={() => setSelection({ ...selection, kind: 'markdown' })}
           />
         )}
       </View>
