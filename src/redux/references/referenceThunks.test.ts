@@ -61,12 +61,14 @@ test.each([
   expect(getReference().lastStatus).toBe('pass');
 });
 
-test('a new reference is unchecked until the next recheck', () => {
-  const getStatusCounts = () => selectReferenceStatusCounts(store.getState(), 'project-1');
+test('a new reference is checked when it is saved', () => {
   store.dispatch(saveReference('project-1', { ...VALUES, expected: { MODE: '0x2' } }));
-  expect(getStatusCounts()).toEqual({ unchecked: 1, pass: 1, fail: 0, stale: 0 });
-  store.dispatch(recheckReferences('project-1'));
-  expect(getStatusCounts()).toEqual({ unchecked: 0, pass: 1, fail: 1, stale: 0 });
+  expect(selectReferenceStatusCounts(store.getState(), 'project-1')).toEqual({
+    unchecked: 0,
+    pass: 1,
+    fail: 1,
+    stale: 0,
+  });
 });
 
 test('renaming a reference keeps its status and its baseline', () => {

@@ -10,15 +10,23 @@ import type { AppThunk } from '../types';
 import { selectProjectReferences, selectReference } from './referenceSelectors';
 import { referencesSaved } from './referencesSlice';
 
-/** Adds a reference, or replaces `referenceId`. A change of name alone keeps the status and the baseline. */
+function saveCheckedReference(projectId: string, values: ReferenceValues, referenceId?: string): AppThunk {
+  return (dispatch, getState) => {
+    const layout = selectLayout(getState(), projectId);
+    const reference = createReference(projectId, values, layout, referenceId);
+    dispatch(referencesSaved({ references: [recheckReference(reference, layout, createTimestamp())] }));
+  };
+}
+
+/** Adds or replaces a reference, and checks it. A change of name alone keeps the status and the baseline. */
 export function saveReference(projectId: string, values: ReferenceValues, referenceId?: string): AppThunk {
   return (dispatch, getState) => {
     const saved = referenceId === undefined ? undefined : selectReference(getState(), referenceId);
-    const reference =
-      saved?.rawValue === values.rawValue && isEqual(saved.expected, values.expected)
-        ? { ...saved, name: values.name }
-        : createReference(projectId, values, selectLayout(getState(), projectId), referenceId);
-    dispatch(referencesSaved({ references: [reference] }));
+    if (saved?.rawValue === values.rawValue && isEqual(saved.expected, values.expected)) {
+      dispatch(referencesSaved({ references: [{ ...saved, name: values.name }] }));
+    } else {
+      dispatch(saveCheckedReference(projectId, values, referenceId));
+    }
   };
 }
 
@@ -40,9 +48,7 @@ export function updateExpectedValues(referenceId: string): AppThunk {
   return (dispatch, getState) => {
     const saved = selectReference(getState(), referenceId);
     if (!saved) return;
-    const layout = selectLayout(getState(), saved.projectId);
-    const values = { ...saved, expected: decodeCheckedFields(saved, layout) };
-    const reference = createReference(saved.projectId, values, layout, referenceId);
-    dispatch(referencesSaved({ references: [recheckReference(reference, layout, createTimestamp())] }));
+    const expected = decodeCheckedFields(saved, selectLayout(getState(), saved.projectId));
+    dispatch(saveCheckedReference(saved.projectId, { ...saved, expected }, referenceId));
   };
 }

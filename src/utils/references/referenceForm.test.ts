@@ -12,15 +12,15 @@ const LAYOUT = buildLayout(16, ['EN[0]', 'MODE[6:4]', buildField('RSVD[15:8]', {
 const FORM = { name: 'Capture', rawValue: '0x0031', expected: { MODE: '7', EN: '1' } };
 
 test('a new form is pre-filled from the decode, without reserved fields that are 0', () => {
-  expect(createReferenceForm(LAYOUT, 0x30n)).toEqual({
-    name: '',
+  expect(createReferenceForm('Boot', LAYOUT, 0x30n)).toEqual({
+    name: 'Boot',
     rawValue: '0x0030',
     expected: { MODE: '3', EN: '0' },
   });
 });
 
 test('a reserved field is pre-filled when the raw value sets one of its bits', () => {
-  expect(createReferenceForm(LAYOUT, 0x8030n).expected).toEqual({ RSVD: '128', MODE: '3', EN: '0' });
+  expect(createReferenceForm('Boot', LAYOUT, 0x8030n).expected).toEqual({ RSVD: '128', MODE: '3', EN: '0' });
 });
 
 test('a different raw value pre-fills the expected values that were not typed', () => {

@@ -29,9 +29,9 @@ function formatDefaultValues(layout: Layout, rawValue: bigint): ExpectedTexts {
   return formatExpectedValues(decodeExpectedValues(layout, rawValue), layout);
 }
 
-export function createReferenceForm(layout: Layout, rawValue: bigint): ReferenceForm {
+export function createReferenceForm(name: string, layout: Layout, rawValue: bigint): ReferenceForm {
   return {
-    name: '',
+    name,
     rawValue: formatHex(rawValue, layout.width),
     expected: formatDefaultValues(layout, rawValue),
   };

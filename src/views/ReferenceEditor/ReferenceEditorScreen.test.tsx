@@ -54,11 +54,10 @@ test('the rawValue parameter replaces the canvas value', async () => {
   expect(screen.getByLabelText('Expected MODE')).toHaveDisplayValue('7');
 });
 
-test('a saved reference is listed as unchecked', async () => {
-  await renderEditor();
-  await enterText('Name', 'Boot');
+test('a new reference can be saved as it is, under the next number', async () => {
+  await renderEditor({}, { references: [{ ...REFERENCE, name: 'Capture 7' }] });
   await pressButton('Save reference');
-  expect(screen.getByRole('button', { name: 'Boot, Unchecked' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Capture 8, Pass' })).toBeOnTheScreen();
 });
 
 test.each([

@@ -87,6 +87,7 @@ export function ReferenceFormView({ params, layout, headerProps }: ReferenceForm
           maxLength={MAX_NAME_LENGTH}
           hasCounter
           autoFocus={!reference}
+          selectTextOnFocus={!reference}
         />
         <NumberField
           ref={rawValueInputRef}

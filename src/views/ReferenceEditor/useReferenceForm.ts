@@ -4,6 +4,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { selectDraft } from '../../redux/draft/draftSelectors';
 import { useAppSelector } from '../../redux/hooks';
 import { selectRegisterValue } from '../../redux/layout/layoutSelectors';
+import { selectProjectReferences } from '../../redux/references/referenceSelectors';
 import type { Draft } from '../../utils/model/draft';
 import type { ReferenceInput } from '../../utils/model/reference';
 import type { ReferenceForm } from '../../utils/model/referenceForm';
@@ -14,6 +15,7 @@ import {
   findTypedValues,
   setFormRawValue,
 } from '../../utils/references/referenceForm';
+import { suggestNumberedName } from '../../utils/text/suggestNumberedName';
 import type { RouteParams } from '../navigation/routes';
 import { useFormDraft } from '../shared/useFormDraft';
 
@@ -33,11 +35,16 @@ export function useReferenceForm(
   layout: Layout,
 ): ReferenceFormState {
   const registerValue = useAppSelector((state) => selectRegisterValue(state, projectId));
+  const references = useAppSelector((state) => selectProjectReferences(state, projectId));
   const resumedDraft = useAppSelector((state) => (isDraftResumed ? selectDraft(state) : null));
   const [initialForm] = useState(() =>
     reference
       ? convertReferenceToForm(reference, layout)
-      : createReferenceForm(layout, BigInt(rawValue ?? registerValue)),
+      : createReferenceForm(
+          suggestNumberedName('Capture ', references),
+          layout,
+          BigInt(rawValue ?? registerValue),
+        ),
   );
   const [form, setForm] = useState(resumedDraft?.kind === 'reference' ? resumedDraft.form : initialForm);
   // Not derived from `form`: a partly typed raw value can decode to a typed value by chance.

@@ -3,16 +3,12 @@ import { useAppDispatch } from '../../redux/hooks';
 import { versionDeleted } from '../../redux/versions/versionsSlice';
 import { renameVersion, saveVersion } from '../../redux/versions/versionThunks';
 import type { Version } from '../../utils/model/version';
+import { suggestNumberedName } from '../../utils/text/suggestNumberedName';
 import { useAppNavigation } from '../navigation/routes';
 import { describeVersion } from './describeVersion';
 import { useRestoreVersion } from './useRestoreVersion';
 
 type VersionActions = { promptSave: () => Promise<void>; showVersionMenu: (version: Version) => void };
-
-function suggestVersionName(versions: readonly Version[]): string {
-  const versionNumbers = versions.map(({ name }) => Number(/^v(\d{1,6})$/.exec(name)?.[1] ?? 0));
-  return `v${Math.max(0, ...versionNumbers) + 1}`;
-}
 
 export function useVersionActions(projectId: string, versions: readonly Version[]): VersionActions {
   const dispatch = useAppDispatch();
@@ -21,7 +17,7 @@ export function useVersionActions(projectId: string, versions: readonly Version[
   const confirmRestore = useRestoreVersion();
 
   async function promptSave(): Promise<void> {
-    const initialName = suggestVersionName(versions);
+    const initialName = suggestNumberedName('v', versions);
     const name = await overlay.promptName({ title: 'Save version', initialName, confirmLabel: 'Save' });
     if (name) dispatch(saveVersion(projectId, name));
   }
