@@ -32,7 +32,7 @@ export function ChangedMappingsTab({
   return (
     <>
       <FixedContent>
-        <SelectField label="Changed since" options={options} value={baselineId} onChange={setBaselineId} />
+        <SelectField label="Compared with" options={options} value={baselineId} onChange={setBaselineId} />
       </FixedContent>
       {fieldChanges.length === 0 ? (
         <EmptyState

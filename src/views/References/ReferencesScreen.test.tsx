@@ -104,7 +104,7 @@ test('Changed mappings can use a version as its baseline', async () => {
   await renderReferences({ versions: [buildVersion({ snapshot: { fields: ['MODE[2:0]'] } })] });
   await pressControl('tab', 'Changed mappings');
   expect(screen.getByRole('heading', { name: 'No changed mappings' })).toBeOnTheScreen();
-  await pressButton('Changed since, References were saved');
+  await pressButton('Compared with, Saved references');
   await pressControl('radio', 'v1');
   expect(screen.getByText('Moved [2:0] → [6:4]')).toBeOnTheScreen();
 });

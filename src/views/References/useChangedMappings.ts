@@ -11,7 +11,7 @@ import { useVersionOptions } from '../Versions/useVersionOptions';
 
 const REFERENCES_OPTION: SelectOption<string> = {
   value: ':references',
-  label: 'References were saved',
+  label: 'Saved references',
   description: 'The layout that each reference’s expected values came from',
 };
 

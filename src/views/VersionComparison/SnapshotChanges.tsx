@@ -26,11 +26,13 @@ function ImpactSummary({ diff }: { diff: LayoutDiff }): ReactNode {
   }
   const changeCounts = countChanges(diff);
   return (
-    <View style={styles.badges}>
-      {CHANGE_IMPACTS.filter((impact) => changeCounts[impact] > 0).map((impact) => (
-        <ImpactCountBadge key={impact} impact={impact} changeCount={changeCounts[impact]} />
-      ))}
-    </View>
+    <Section title="Effect on firmware">
+      <View style={styles.badges}>
+        {CHANGE_IMPACTS.filter((impact) => changeCounts[impact] > 0).map((impact) => (
+          <ImpactCountBadge key={impact} impact={impact} changeCount={changeCounts[impact]} />
+        ))}
+      </View>
+    </Section>
   );
 }
 

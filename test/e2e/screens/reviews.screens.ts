@@ -7,6 +7,9 @@ test('reviews', { tag: '@main' }, async ({ app, captureScreen }) => {
   await captureScreen('reviews');
   await app.tap(/^Rev B sign-off/);
   await captureScreen('reviews-editor');
+  await app.tap(/^Transfer complete/);
+  await captureScreen('reviews-editor-reference');
+  await app.tap('Close');
   await app.tap('Add item');
   await captureScreen('reviews-editor-item');
   await app.tap('Choose references');
