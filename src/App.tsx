@@ -28,7 +28,7 @@ export function createApp(services: Services): ComponentType<AppProps> {
             <KeyboardProvider>
               <ToastProvider>
                 <WorkspaceProvider services={services}>
-                  <OverlayProvider>
+                  <OverlayProvider moveScreenReaderFocus={services.screenReader.moveFocus}>
                     <RootNavigator initialState={initialNavigationState} />
                   </OverlayProvider>
                 </WorkspaceProvider>

@@ -1,4 +1,5 @@
 import { createStore } from 'idb-keyval';
+import noop from 'lodash/noop';
 
 import type { AppStateService, Services } from '../../src/api/services';
 import type { Faults } from '../faults';
@@ -32,5 +33,6 @@ export function createPreviewServices(workspaceName: string, faults: Faults): Se
     },
     appState,
     launchScreen: { hide: async () => document.getElementById('root')?.removeAttribute('aria-busy') },
+    screenReader: { moveFocus: noop },
   };
 }

@@ -1,3 +1,5 @@
+import type { HostInstance } from 'react-native';
+
 import type { FilePickerService } from './filePicker';
 import type { FileSystemService, OutgoingFile, TransferStatus } from './fileSystem';
 import type { StorageService } from './storage';
@@ -23,6 +25,10 @@ type LaunchScreenService = {
   hide(): Promise<void>;
 };
 
+type ScreenReaderService = {
+  moveFocus: (view: HostInstance) => void;
+};
+
 /** Everything that the app needs from the device. The entry point constructs it. */
 export type Services = {
   storage: StorageService;
@@ -32,4 +38,5 @@ export type Services = {
   clipboard: ClipboardService;
   appState: AppStateService;
   launchScreen: LaunchScreenService;
+  screenReader: ScreenReaderService;
 };

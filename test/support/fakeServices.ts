@@ -48,6 +48,7 @@ export function createFakeServices() {
     clipboard: createFakeClipboard(),
     appState: createFakeAppState(),
     launchScreen: createFakeLaunchScreen(),
+    screenReader: { moveFocus: jest.fn() },
   };
 }
 

@@ -1,6 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 
 import type { AppStateService, Services } from '../services';
@@ -29,5 +29,6 @@ export function createNativeServices(): Services {
     clipboard: { getText: () => Clipboard.getString(), setText: (text) => Clipboard.setString(text) },
     appState: nativeAppState,
     launchScreen: { hide: () => BootSplash.hide({ fade: true }) },
+    screenReader: { moveFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus') },
   };
 }

@@ -6,7 +6,7 @@ import { AppText } from '../AppText';
 import { useIsViewportShort } from '../keyboard/KeyboardProvider';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../theme/tokens';
-import { useAnnouncement } from '../useAnnouncement';
+import { OverlayTitle } from './OverlayTitle';
 
 type DialogProps = {
   title: string;
@@ -20,7 +20,6 @@ export function Dialog({ title, message, actions, children }: DialogProps): Reac
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isViewportShort = useIsViewportShort();
-  useAnnouncement(title);
   return (
     <View
       role="dialog"
@@ -40,9 +39,7 @@ export function Dialog({ title, message, actions, children }: DialogProps): Reac
       >
         {!isViewportShort && (
           <>
-            <AppText role="heading" variant="headline">
-              {title}
-            </AppText>
+            <OverlayTitle title={title} />
             {Boolean(message) && <AppText color="textMuted">{message}</AppText>}
           </>
         )}

@@ -1,5 +1,13 @@
-import { createContext, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import {
+  createContext,
+  useEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { Keyboard, Pressable, StyleSheet, View, type HostInstance } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,6 +23,7 @@ type OverlayFrameProps = PropsWithChildren<{
   /** False while the overlay is closing or another one is above it. */
   isTopmost: boolean;
   isAnimated: boolean;
+  moveScreenReaderFocus: (view: HostInstance) => void;
   onDismiss: () => void;
   onHidden: () => void;
 }>;
@@ -30,6 +39,9 @@ const MIN_DURATION_MS = 1;
 /** Closes the enclosing overlay without a result. */
 export const DismissOverlayContext = createContext<() => void>(() => {});
 
+/** The view that a screen reader moves to when the enclosing overlay has opened. */
+export const TitleRefContext = createContext<Ref<View>>(null);
+
 /**
  * The backdrop, position and animation of one overlay. It is a plain view, not a native modal: iOS does not
  * present a modal or a share sheet while another modal is closing.
@@ -39,6 +51,7 @@ export function OverlayFrame({
   isVisible,
   isTopmost,
   isAnimated,
+  moveScreenReaderFocus,
   onDismiss,
   onHidden,
   children,
@@ -48,6 +61,13 @@ export function OverlayFrame({
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const [hasOpened, setHasOpened] = useState(false);
+  const isInteractive = hasOpened && isTopmost;
+
+  const titleRef = useRef<View>(null);
+  useEffect(() => {
+    if (isInteractive && titleRef.current) moveScreenReaderFocus(titleRef.current);
+  }, [isInteractive, moveScreenReaderFocus]);
+
   const durationMs = isAnimated ? ANIMATION_DURATION_MS : MIN_DURATION_MS;
   const padding = {
     paddingTop: insets.top + SPACING.md,
@@ -59,7 +79,7 @@ export function OverlayFrame({
     <View
       aria-hidden={!isTopmost}
       onAccessibilityEscape={onDismiss}
-      style={[StyleSheet.absoluteFill, styles.frame, !(hasOpened && isTopmost) && styles.inertFrame]}
+      style={[StyleSheet.absoluteFill, styles.frame, !isInteractive && styles.inertFrame]}
     >
       <Modal
         isVisible={isVisible}
@@ -89,7 +109,9 @@ export function OverlayFrame({
         style={styles.modal}
       >
         <View style={[styles.container, styles[kind], padding]}>
-          <DismissOverlayContext value={onDismiss}>{children}</DismissOverlayContext>
+          <DismissOverlayContext value={onDismiss}>
+            <TitleRefContext value={titleRef}>{children}</TitleRefContext>
+          </DismissOverlayContext>
         </View>
       </Modal>
     </View>

@@ -9,7 +9,7 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View, type HostInstance } from 'react-native';
 
 import { useIsReduceMotionEnabled } from '../theme/useIsReduceMotionEnabled';
 import { ConfirmDialog, type ConfirmOptions } from './ConfirmDialog';
@@ -84,7 +84,9 @@ function createOverlay(setEntries: Dispatch<SetStateAction<OverlayEntry[]>>): Ov
   };
 }
 
-export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
+type OverlayProviderProps = PropsWithChildren<{ moveScreenReaderFocus: (view: HostInstance) => void }>;
+
+export function OverlayProvider({ moveScreenReaderFocus, children }: OverlayProviderProps): ReactNode {
   const isReduceMotionEnabled = useIsReduceMotionEnabled();
   const [entries, setEntries] = useState<OverlayEntry[]>([]);
   const [overlay] = useState(() => createOverlay(setEntries));
@@ -102,6 +104,7 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
           isVisible={entry.isVisible}
           isTopmost={entry === topEntry}
           isAnimated={!isReduceMotionEnabled}
+          moveScreenReaderFocus={moveScreenReaderFocus}
           onDismiss={entry.dismiss}
           onHidden={() => setEntries((current) => current.filter(({ id }) => id !== entry.id))}
         >

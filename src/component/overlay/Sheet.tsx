@@ -8,8 +8,8 @@ import { useIsViewportShort } from '../keyboard/KeyboardProvider';
 import { CARD_PADDING } from '../layout/Card';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../theme/tokens';
-import { useAnnouncement } from '../useAnnouncement';
 import { DismissOverlayContext } from './OverlayFrame';
+import { OverlayTitle } from './OverlayTitle';
 
 type SheetFrameProps = {
   title: string;
@@ -38,7 +38,6 @@ function SheetFrame({ title, subtitle, footer, children }: PropsWithChildren<She
   const insets = useSafeAreaInsets();
   const dismissOverlay = useContext(DismissOverlayContext);
   const isViewportShort = useIsViewportShort();
-  useAnnouncement(title);
   return (
     <View
       role="dialog"
@@ -49,9 +48,7 @@ function SheetFrame({ title, subtitle, footer, children }: PropsWithChildren<She
       {!isViewportShort && (
         <View style={styles.header}>
           <View style={styles.titles}>
-            <AppText role="heading" variant="headline" numberOfLines={2}>
-              {title}
-            </AppText>
+            <OverlayTitle title={title} numberOfLines={2} />
             {Boolean(subtitle) && (
               <AppText variant="caption" color="textMuted" numberOfLines={2}>
                 {subtitle}

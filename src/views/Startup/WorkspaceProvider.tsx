@@ -14,7 +14,7 @@ export function WorkspaceProvider({ services, children }: WorkspaceProviderProps
   if (!result) return null;
   if (result.status === 'opened') return <Provider store={result.store}>{children}</Provider>;
   return (
-    <OverlayProvider>
+    <OverlayProvider moveScreenReaderFocus={services.screenReader.moveFocus}>
       <RecoveryScreen services={services} failure={result} reloadWorkspace={reloadWorkspace} />
     </OverlayProvider>
   );
