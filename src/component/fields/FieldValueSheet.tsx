@@ -14,7 +14,7 @@ import { NumberField } from '../inputs/NumberField';
 import { TextField } from '../inputs/TextField';
 import { DECIMAL_KEYBOARD_TYPE } from '../keyboard/keyboardTypes';
 import { ListRow } from '../layout/ListRow';
-import { Sheet } from '../overlay/Sheet';
+import { ListSheet } from '../overlay/Sheet';
 
 type FieldValueSheetProps = {
   field: Field;
@@ -103,15 +103,13 @@ function NumberEntry({
 export function FieldValueSheet(props: FieldValueSheetProps): ReactNode {
   const { field, initialValue, subtitle = `${formatBitRange(field)} ${field.access}`, onSubmit } = props;
   return (
-    <Sheet
+    <ListSheet
       title={field.name}
       subtitle={subtitle}
-      isList
       footer={getFieldWidth(field) > 1 && <NumberEntry {...props} />}
-    >
-      {getOptions(field).map(({ value, label }, index) => (
+      items={getOptions(field)}
+      renderItem={({ value, label }) => (
         <ListRow
-          key={index}
           role="radio"
           aria-checked={value === initialValue}
           accessibilityLabel={label}
@@ -124,7 +122,7 @@ export function FieldValueSheet(props: FieldValueSheetProps): ReactNode {
           trailing={value === initialValue && <Icon name="check" />}
           onPress={() => onSubmit(value)}
         />
-      ))}
-    </Sheet>
+      )}
+    />
   );
 }

@@ -7,9 +7,12 @@ import { useCharacterWidth } from '../theme/useCharacterWidth';
 const INPUT_SPACING = 36;
 const SUFFIX_CHARACTER_COUNT = 2.5;
 
+type NumberColumnsProps = PropsWithChildren<{ texts: string[]; minColumnWidth?: number }>;
+
 /** Side-by-side number inputs that are stacked when one of their `texts` would be cut off. */
-export function NumberColumns({ texts, children }: PropsWithChildren<{ texts: string[] }>): ReactNode {
+export function NumberColumns({ texts, minColumnWidth = 0, children }: NumberColumnsProps): ReactNode {
   const characterWidth = useCharacterWidth('mono');
   const characterCount = Math.max(...texts.map((text) => text.length)) + SUFFIX_CHARACTER_COUNT;
-  return <Columns minColumnWidth={characterCount * characterWidth + INPUT_SPACING}>{children}</Columns>;
+  const inputWidth = characterCount * characterWidth + INPUT_SPACING;
+  return <Columns minColumnWidth={Math.max(minColumnWidth, inputWidth)}>{children}</Columns>;
 }

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import range from 'lodash/range';
 
 import { restartServices } from '../../../test/support/fakeServices';
@@ -115,6 +115,15 @@ test('eight flags are named in a row without leaving the editor', async () => {
     await pressButton('Save & add next');
   }
   expect(screen.getAllByRole('switch', { name: /^Bit (\d), FLAG\1$/ })).toHaveLength(8);
+});
+
+test('after Save & add next, the return key saves the next field', async () => {
+  await openWorkbench({ width: 8 });
+  await enterNewField('RX', 0, 0);
+  await pressButton('Save & add next');
+  await enterText('Name', 'TX');
+  fireEvent(screen.getByLabelText('Name'), 'submitEditing');
+  expect(screen.getByRole('status')).toHaveTextContent('Added TX [1]');
 });
 
 test('a deleted field can be restored', async () => {

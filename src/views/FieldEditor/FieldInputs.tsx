@@ -7,17 +7,23 @@ import { InlineError, WithError } from '../../component/inputs/InlineError';
 import { NumberColumns } from '../../component/inputs/NumberColumns';
 import { NumberField } from '../../component/inputs/NumberField';
 import { TextField } from '../../component/inputs/TextField';
+import { MAX_COMPACT_FONT_SCALE } from '../../component/theme/tokens';
+import { useFontScale } from '../../component/theme/useFontScale';
 import { describeResetOverflow } from '../../utils/forms/fieldForm';
 import type { Diagnostic } from '../../utils/layout/diagnostics/diagnostic';
 import { ACCESS_KINDS, ACCESS_LABELS } from '../../utils/model/access';
 import { isReserved } from '../../utils/model/field';
 import { MAX_DESCRIPTION_LENGTH, MAX_FIELD_NAME_LENGTH } from '../../utils/model/limits';
+import { formatCount } from '../../utils/text/formatCount';
 import { ChoicesSection } from './ChoicesSection';
 import { ColorPicker } from './ColorPicker';
 import { NumberFormatSection } from './NumberFormatSection';
 import type { FieldEditor } from './useFieldEditor';
 
 const ACCESS_OPTIONS = ACCESS_KINDS.map((access) => ({ value: access, label: ACCESS_LABELS[access] }));
+
+/** Holds an access label on one line. */
+const MIN_ACCESS_WIDTH = 158;
 
 function summarizeDiagnostics(
   diagnostics: Diagnostic[],
@@ -26,11 +32,12 @@ function summarizeDiagnostics(
   const [first, ...others] = diagnostics.filter((diagnostic) => diagnostic.property === property);
   if (!first) return undefined;
   const summary = `${first.title}: ${first.message}`;
-  return others.length > 0 ? `${summary} ${others.length} more like it.` : summary;
+  return others.length > 0 ? `${summary} Plus ${formatCount(others.length, 'similar error')}.` : summary;
 }
 
 export function FieldInputs({ editor }: { editor: FieldEditor }): ReactNode {
   const { initialField, isNew, form, field, errors, diagnostics, hasSubmitted, layout, changeForm } = editor;
+  const fontScale = useFontScale(MAX_COMPACT_FONT_SCALE);
   const resetError =
     errors.resetValue ??
     (field && describeResetOverflow(field)) ??
@@ -55,6 +62,11 @@ export function FieldInputs({ editor }: { editor: FieldEditor }): ReactNode {
         value={form.name}
         error={hasSubmitted || form.name !== '' ? errors.name : null}
         onChangeText={(name) => changeForm({ name })}
+        {...(editor.isAddingNext && {
+          enterKeyHint: 'next',
+          submitBehavior: 'submit',
+          onSubmitEditing: editor.saveAndAddNext,
+        })}
       />
       <BitRangeField
         value={form}
@@ -63,7 +75,7 @@ export function FieldInputs({ editor }: { editor: FieldEditor }): ReactNode {
         onChange={changeForm}
       />
       <WithError message={resetError}>
-        <NumberColumns texts={[form.resetValue]}>
+        <NumberColumns texts={[form.resetValue]} minColumnWidth={MIN_ACCESS_WIDTH * fontScale}>
           <Dropdown
             label="Access"
             options={ACCESS_OPTIONS}

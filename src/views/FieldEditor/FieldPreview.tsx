@@ -1,4 +1,6 @@
-import type { ReactNode } from 'react';
+import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../component/AppText';
@@ -15,8 +17,21 @@ import { formatCount } from '../../utils/text/formatCount';
 
 type FieldPreviewProps = { layout: Layout; field: Field | null };
 
+const DRAWN_PROPERTIES = ['id', 'msb', 'lsb', 'color', 'access'];
+
+/** Typing a name must not draw the strip again, which has up to 64 segments. */
+function isDrawingEqual(previous: FieldPreviewProps, next: FieldPreviewProps): boolean {
+  return (
+    previous.layout === next.layout &&
+    isEqual(pick(previous.field, DRAWN_PROPERTIES), pick(next.field, DRAWN_PROPERTIES))
+  );
+}
+
 /** Shows where the edited field sits among the others. */
-export function FieldPreview({ layout: { width, fields }, field }: FieldPreviewProps): ReactNode {
+export const FieldPreview = memo(function FieldPreview({
+  layout: { width, fields },
+  field,
+}: FieldPreviewProps): ReactNode {
   return (
     <Card style={styles.card}>
       <LayoutStrip
@@ -37,7 +52,7 @@ export function FieldPreview({ layout: { width, fields }, field }: FieldPreviewP
       </View>
     </Card>
   );
-}
+}, isDrawingEqual);
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingVertical: SPACING.md },

@@ -29,6 +29,8 @@ type EditorState = {
   isNew: boolean;
   form: FieldForm;
   hasSubmitted: boolean;
+  /** The form follows a "Save & add next", so the return key repeats that. Before, it only closes the keyboard. */
+  isAddingNext: boolean;
 };
 
 export type FieldEditor = EditorState &
@@ -43,7 +45,13 @@ export type FieldEditor = EditorState &
 const FIRST_BIT = { lsb: 0, msb: 0 };
 
 function createEditorState(initialField: Field, isNew: boolean): EditorState {
-  return { initialField, isNew, form: createFieldForm(initialField), hasSubmitted: false };
+  return {
+    initialField,
+    isNew,
+    form: createFieldForm(initialField),
+    hasSubmitted: false,
+    isAddingNext: false,
+  };
 }
 
 function getInitialState(state: RootState, params: RouteParams['FieldEditor']): EditorState {
@@ -111,7 +119,8 @@ export function useFieldEditor(params: RouteParams['FieldEditor']): FieldEditor 
     const bitRange = suggestBitRange(savedLayout, savedField);
     showToast({ message: bitRange ? `Added ${formatFieldLabel(savedField)}` : 'Every bit is assigned' });
     if (!bitRange) return closeForm();
-    setEditorState(createEditorState({ ...createBlankField(bitRange), access: savedField.access }, true));
+    const nextField = { ...createBlankField(bitRange), access: savedField.access };
+    setEditorState({ ...createEditorState(nextField, true), isAddingNext: true });
   }
 
   function deleteAndClose(): void {

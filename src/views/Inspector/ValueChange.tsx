@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 
 import { BitCanvas } from '../../component/BitCanvas/BitCanvas';
 import { FieldValueChanges } from '../../component/fields/FieldValueChanges';
@@ -25,7 +25,7 @@ export function ChangedFields({ layout, before, after }: ValueChangeProps): Reac
   );
 }
 
-function ValueAfter({ layout, before, after }: ValueChangeProps): ReactNode {
+const ValueAfter = memo(function ValueAfter({ layout, before, after }: ValueChangeProps): ReactNode {
   const { changedMask, changedRanges } = diffValues(layout, before, after);
   const changeText = formatCount(countRangeBits(changedRanges), 'bit changes', 'bits change');
   return (
@@ -40,7 +40,7 @@ function ValueAfter({ layout, before, after }: ValueChangeProps): ReactNode {
       <ChangedFields layout={layout} before={before} after={after} />
     </>
   );
-}
+});
 
 /** Draws both values as bits and lists the changed fields. `after` is `null` while there is no result. */
 export function ValueChange({
@@ -48,11 +48,13 @@ export function ValueChange({
   before,
   after,
 }: Omit<ValueChangeProps, 'after'> & { after: bigint | null }): ReactNode {
+  // The footer shows the result at once. Its bits can follow, so that they delay neither a key nor the screen.
+  const deferredAfter = useDeferredValue(after, null);
   return (
     <>
       <ValueHeading label="Before" valueText={formatHex(before, layout.width)} />
       <BitCanvas accessibilityLabel="Before" layout={layout} registerValue={before} />
-      {after !== null && <ValueAfter layout={layout} before={before} after={after} />}
+      {deferredAfter !== null && <ValueAfter layout={layout} before={before} after={deferredAfter} />}
     </>
   );
 }
