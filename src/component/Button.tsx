@@ -91,6 +91,6 @@ const styles = StyleSheet.create({
   regular: { minHeight: 50, paddingHorizontal: SPACING.lg, borderRadius: RADIUS.button },
   compact: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 11, borderRadius: RADIUS.input },
   small: { minHeight: SMALL_HEIGHT, paddingHorizontal: SPACING.md, borderRadius: RADIUS.input },
-  expanded: { flexGrow: 1, flexShrink: 1 },
+  expanded: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 11 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useIsWindowShort } from './layout/useIsWindowShort';
 import { createThemedStyles } from './theme/createThemedStyles';
 import { SCREEN_MARGIN, SPACING } from './theme/tokens';
 
@@ -12,30 +13,36 @@ type EmptyStateProps = {
   icon?: IconName;
   /** Shown instead of `icon`. */
   illustration?: ReactNode;
-  /** Buttons, stacked below the message. */
+  /** Buttons, stacked below the message, or beside it in a short window. */
   children?: ReactNode;
 };
 
 /** Fills the screen's content area for an empty, no-results, error or success state. */
 export function EmptyState({ title, message, icon, illustration, children }: EmptyStateProps): ReactNode {
   const styles = useStyles();
+  const isSideBySide = useIsWindowShort() && Boolean(children);
   return (
-    <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled">
-      {illustration}
-      {icon && (
-        <View style={styles.iconTile}>
-          <Icon name={icon} size={32} color="textMuted" />
+    <ScrollView
+      contentContainerStyle={[styles.container, isSideBySide && styles.row]}
+      keyboardShouldPersistTaps="handled"
+    >
+      <View style={[styles.summary, isSideBySide && styles.column]}>
+        {illustration}
+        {icon && (
+          <View style={styles.iconTile}>
+            <Icon name={icon} size={32} color="textMuted" />
+          </View>
+        )}
+        <View style={styles.textBlock}>
+          <AppText role="heading" variant="title" style={styles.centeredText}>
+            {title}
+          </AppText>
+          <AppText color="textMuted" style={styles.centeredText}>
+            {message}
+          </AppText>
         </View>
-      )}
-      <View style={styles.textBlock}>
-        <AppText role="heading" variant="title" style={styles.centeredText}>
-          {title}
-        </AppText>
-        <AppText color="textMuted" style={styles.centeredText}>
-          {message}
-        </AppText>
       </View>
-      <View style={styles.actions}>{children}</View>
+      <View style={[styles.actions, isSideBySide && styles.column]}>{children}</View>
     </ScrollView>
   );
 }
@@ -51,6 +58,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     padding: SCREEN_MARGIN,
     paddingBottom: 2 * SPACING.xl,
   },
+  row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%', paddingBottom: SCREEN_MARGIN },
+  column: { flex: 1 },
+  summary: { gap: SPACING.xl },
   iconTile: {
     alignSelf: 'center',
     alignItems: 'center',

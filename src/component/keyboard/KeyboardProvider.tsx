@@ -9,7 +9,7 @@ import {
 import { Keyboard, Platform } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BottomInsetProvider } from '../layout/BottomInsetProvider';
+import { InsetProvider } from '../layout/InsetProvider';
 
 /** The height of a header, one labelled input and a footer. */
 const MIN_REGULAR_VIEWPORT_HEIGHT = 260;
@@ -41,9 +41,7 @@ export function KeyboardProvider({ children }: PropsWithChildren): ReactNode {
   const keyboardHeight = Math.max(0, frame.height - keyboardTop);
   return (
     <KeyboardHeightContext value={keyboardHeight}>
-      <BottomInsetProvider bottom={Math.max(0, insets.bottom - keyboardHeight)}>
-        {children}
-      </BottomInsetProvider>
+      <InsetProvider bottom={Math.max(0, insets.bottom - keyboardHeight)}>{children}</InsetProvider>
     </KeyboardHeightContext>
   );
 }

@@ -6,7 +6,7 @@ import { useIsViewportShort, useKeyboardHeight } from '../keyboard/KeyboardProvi
 import { ToastOutlet } from '../overlay/ToastOutlet';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, SPACING } from '../theme/tokens';
-import { BottomInsetProvider } from './BottomInsetProvider';
+import { InsetProvider } from './InsetProvider';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 export type ScreenProps = ScreenHeaderProps & {
@@ -51,7 +51,7 @@ export function Screen({
           {!isViewportShort && <ScreenHeader {...headerProps} />}
           {banner}
           <View style={styles.column}>
-            <BottomInsetProvider bottom={bottomInset}>{children}</BottomInsetProvider>
+            <InsetProvider bottom={bottomInset}>{children}</InsetProvider>
           </View>
           <View style={[styles.floatingLayer, isFullWidth && styles.firstPane, { bottom: bottomInset }]}>
             {isFocused && <ToastOutlet />}

@@ -57,6 +57,7 @@ export function DiagnosticsScreen({ navigation, route }: RouteProps<'Diagnostics
     return (
       <UnassignedRangeRow
         bitRange={row}
+        isOnlyRange={unassignedRanges.length === 1}
         onCreateField={() => navigation.navigate('FieldEditor', { ownerId, bitRange: row })}
         onMarkReserved={() => markReserved([row])}
       />

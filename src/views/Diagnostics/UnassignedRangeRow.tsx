@@ -8,19 +8,28 @@ import { CARD_PADDING } from '../../component/layout/Card';
 import { SPACING } from '../../component/theme/tokens';
 import { describeBitRanges, type BitRange } from '../../utils/bits/bitRange';
 
-type UnassignedRangeRowProps = { bitRange: BitRange; onCreateField: () => void; onMarkReserved: () => void };
+type UnassignedRangeRowProps = {
+  bitRange: BitRange;
+  /** The warning above already names a range that is the only one. */
+  isOnlyRange: boolean;
+  onCreateField: () => void;
+  onMarkReserved: () => void;
+};
 
 export function UnassignedRangeRow({
   bitRange,
+  isOnlyRange,
   onCreateField,
   onMarkReserved,
 }: UnassignedRangeRowProps): ReactNode {
   const rangeText = describeBitRanges([bitRange]);
   return (
     <View style={styles.row}>
-      <AppText variant="label" style={styles.range}>
-        {upperFirst(rangeText)}
-      </AppText>
+      {!isOnlyRange && (
+        <AppText variant="label" style={styles.range}>
+          {upperFirst(rangeText)}
+        </AppText>
+      )}
       <View style={styles.actions}>
         <Button
           label="Create field"
@@ -46,10 +55,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: SPACING.sm,
     paddingHorizontal: CARD_PADDING,
     paddingVertical: SPACING.sm,
   },
-  range: { flexGrow: 1 },
+  range: { flexGrow: 1, minWidth: 56 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: SPACING.sm },
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { BitCanvas } from '../../component/BitCanvas/BitCanvas';
 import { Button } from '../../component/Button';
@@ -7,6 +8,7 @@ import { createField } from '../../utils/layout/createField';
 import { FIELD_COLORS } from '../../utils/layout/fieldColors';
 import type { Layout } from '../../utils/model/register';
 import { GPIO_RECIPE } from '../../utils/recipes/gpio';
+import { usePickBackup } from '../ImportBackup/usePickBackup';
 import { useAppNavigation } from '../navigation/routes';
 
 const ILLUSTRATION_VALUE = 0xb5n;
@@ -27,6 +29,7 @@ const ILLUSTRATION_LAYOUT: Layout = {
 
 export function EmptyLibrary(): ReactNode {
   const navigation = useAppNavigation();
+  const pickBackup = usePickBackup();
   return (
     <EmptyState
       title="Plan your first register"
@@ -45,11 +48,19 @@ export function EmptyLibrary(): ReactNode {
         variant="secondary"
         onPress={() => navigation.navigate('NewProject', { templateId: GPIO_RECIPE.id })}
       />
-      <Button
-        label="Import registers"
-        variant="plain"
-        onPress={() => navigation.navigate('ImportRegisters')}
-      />
+      <View style={styles.importButtons}>
+        <Button
+          label="Import registers"
+          variant="plain"
+          isExpanded
+          onPress={() => navigation.navigate('ImportRegisters')}
+        />
+        <Button label="Import backup" variant="plain" isExpanded onPress={pickBackup} />
+      </View>
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({
+  importButtons: { flexDirection: 'row', flexWrap: 'wrap' },
+});

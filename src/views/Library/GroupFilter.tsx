@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { FlatList } from 'react-native';
 
 import { AppText } from '../../component/AppText';
 import { createThemedStyles } from '../../component/theme/createThemedStyles';
-import { SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
+import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
 import { Touchable } from '../../component/Touchable';
 
 type GroupFilterProps = {
@@ -23,7 +23,7 @@ export const GroupFilter = memo(function GroupFilter({
   const styles = useStyles();
   if (groupNames.length === 0) return null;
   return (
-    <ScrollView
+    <FlatList
       horizontal
       role="radiogroup"
       aria-label="Group"
@@ -31,12 +31,13 @@ export const GroupFilter = memo(function GroupFilter({
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
       contentContainerStyle={styles.chips}
-    >
-      {[null, ...groupNames].map((groupName) => {
+      data={[null, ...groupNames]}
+      keyExtractor={(groupName) => groupName ?? ''}
+      windowSize={5}
+      renderItem={({ item: groupName }) => {
         const isSelected = groupName === selectedGroupName;
         return (
           <Touchable
-            key={groupName ?? ''}
             role="radio"
             aria-checked={isSelected}
             aria-label={groupName ?? 'All groups'}
@@ -49,21 +50,23 @@ export const GroupFilter = memo(function GroupFilter({
             </AppText>
           </Touchable>
         );
-      })}
-    </ScrollView>
+      }}
+    />
   );
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
   scrollView: { flexGrow: 0, flexShrink: 0, marginTop: -CHIP_HIT_SLOP.top },
   chips: {
-    gap: SPACING.sm,
-    paddingHorizontal: SCREEN_MARGIN,
+    paddingLeft: SCREEN_MARGIN,
+    paddingRight: SCREEN_MARGIN - SPACING.sm,
     paddingTop: CHIP_HIT_SLOP.top,
     paddingBottom: SPACING.md,
   },
   chip: {
+    minWidth: MIN_TOUCH_SIZE,
     maxWidth: 220,
+    marginRight: SPACING.sm,
     paddingHorizontal: 14,
     paddingVertical: 7,
     borderRadius: 20,

@@ -28,6 +28,8 @@ type LibraryCardProps = {
   onMenuPress: (owner: LayoutOwner) => void;
 };
 
+const NO_BREAK_SPACE = '\u00A0';
+
 function joinParts(...parts: (string | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
@@ -46,7 +48,8 @@ export const LibraryCard = memo(function LibraryCard({
   const diagnosticCounts = useMemo(() => countDiagnostics(diagnoseLayout(layout)), [layout]);
   const isSelectable = isSelected !== undefined;
   const isRecipe = isTemplate(owner) && owner.builtIn;
-  const summary = `${describeLayout(layout)} · ${isRecipe ? 'Built in' : editTimeText}`;
+  const editTime = editTimeText.replace(/ /g, NO_BREAK_SPACE);
+  const summary = joinParts(describeLayout(layout), isRecipe ? 'Built in' : editTime);
   const project = isTemplate(owner) ? null : owner;
   const names = joinParts(matchedFieldName && `Field ${matchedFieldName}`, project?.groupName);
   const address = project?.address && formatAddress(project.address);
