@@ -6,13 +6,15 @@ import { AppText } from '../AppText';
 import { getFieldColor, getTintColor, type Theme } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 import { Touchable } from '../Touchable';
-import { getCellRadius, INDEX_LABEL_HEIGHT, type CellGeometry } from './canvasGeometry';
+import { getCellRadius, INDEX_LABEL_HEIGHT, type Frame } from './canvasGeometry';
 import { Hatching } from './Hatching';
 
 export const LONG_PRESS_DURATION_MS = 350;
 
-type BitCellProps = {
-  cell: CellGeometry;
+/** The frame is spread, so that `memo` skips a cell whose position is the same in a new geometry. */
+type BitCellProps = Frame & {
+  bitIndex: number;
+  claim: BitClaim;
   isSet: boolean;
   onPress?: (bitIndex: number) => void;
   onLongPress?: (bitIndex: number) => void;
@@ -44,19 +46,31 @@ function getAppearance(
   return { boxStyle: { backgroundColor: getTintColor(theme, color) }, digitColor: color };
 }
 
+const IndexLabel = memo(function IndexLabel({ bitIndex }: { bitIndex: number }): ReactNode {
+  return (
+    <AppText variant="monoTiny" color="textMuted" allowFontScaling={false} style={styles.indexLabel}>
+      {bitIndex}
+    </AppText>
+  );
+});
+
 /** One bit with its index above it. The index is part of the touch target. */
-export const BitCell = memo(function BitCell({ cell, isSet, onPress, onLongPress }: BitCellProps): ReactNode {
+export const BitCell = memo(function BitCell({
+  bitIndex,
+  claim,
+  isSet,
+  onPress,
+  onLongPress,
+  ...frame
+}: BitCellProps): ReactNode {
   const theme = useTheme();
-  const { bitIndex, claim, frame } = cell;
   const { boxStyle, digitColor } = getAppearance(theme, claim, isSet);
   const position = { left: frame.left, top: frame.top - INDEX_LABEL_HEIGHT, width: frame.width };
   const fontSize = Math.round(frame.height * 0.41);
 
   const content = (
     <>
-      <AppText variant="monoTiny" color="textMuted" allowFontScaling={false} style={styles.indexLabel}>
-        {bitIndex}
-      </AppText>
+      <IndexLabel bitIndex={bitIndex} />
       <View
         style={[styles.box, boxStyle, { height: frame.height, borderRadius: getCellRadius(frame.width) }]}
       >

@@ -28,20 +28,23 @@ export const BitRow = memo(function BitRow({
 }: BitRowProps): ReactNode {
   return (
     <>
-      {row.cells.map((cell) => (
+      {row.cells.map(({ bitIndex, claim, frame }) => (
         <BitCell
-          key={cell.bitIndex}
-          cell={cell}
-          isSet={isBitSet(shownValue, cell.bitIndex)}
+          key={bitIndex}
+          {...frame}
+          bitIndex={bitIndex}
+          claim={claim}
+          isSet={isBitSet(shownValue, bitIndex)}
           onPress={onBitPress}
           onLongPress={onBitLongPress}
         />
       ))}
-      {row.tracks.map((track) => (
+      {row.tracks.map(({ field, frame }) => (
         <FieldTrack
-          key={track.field.id}
-          track={track}
-          fieldValue={isValueShownOnTrack(track.field) ? extractFieldValue(shownValue, track.field) : null}
+          key={field.id}
+          {...frame}
+          field={field}
+          fieldValue={isValueShownOnTrack(field) ? extractFieldValue(shownValue, field) : null}
           onPress={onFieldPress}
         />
       ))}

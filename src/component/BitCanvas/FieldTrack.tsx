@@ -9,9 +9,9 @@ import { getFieldColor } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 import { MONO_CHARACTER_WIDTH_EM, TEXT_VARIANTS } from '../theme/typography';
 import { Touchable } from '../Touchable';
-import type { TrackGeometry } from './canvasGeometry';
+import type { Frame } from './canvasGeometry';
 
-type FieldTrackProps = { track: TrackGeometry; fieldValue: bigint | null; onPress?: (field: Field) => void };
+type FieldTrackProps = Frame & { field: Field; fieldValue: bigint | null; onPress?: (field: Field) => void };
 
 const CHARACTER_WIDTH = TEXT_VARIANTS.monoTiny.fontSize * MONO_CHARACTER_WIDTH_EM;
 
@@ -31,9 +31,10 @@ function getValueText(field: Field, fieldValue: bigint | null, maxLength: number
 
 /** The colored line under a field's bits, with its name, and its value where there is room. */
 export const FieldTrack = memo(function FieldTrack({
-  track: { field, frame },
+  field,
   fieldValue,
   onPress,
+  ...frame
 }: FieldTrackProps): ReactNode {
   const color = getFieldColor(useTheme(), field);
   const maxLength = Math.floor(frame.width / CHARACTER_WIDTH);

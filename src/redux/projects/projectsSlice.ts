@@ -1,5 +1,4 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
-import omit from 'lodash/omit';
 
 import { EMPTY_WORKSPACE } from '../../utils/model/workspace';
 import { isLayoutEditAction, itemsImported, projectAdded, projectsDeleted } from '../workspaceActions';
@@ -29,7 +28,8 @@ const projectsSlice = createSlice({
         const currentProjects = original(projects) ?? projects;
         const project = currentProjects[payload.ownerId];
         if (!project) return;
-        const editedProject = { ...project, ...omit(payload.changes, 'fields'), updatedAt: payload.editedAt };
+        const { fields, ...projectChanges } = payload.changes;
+        const editedProject = { ...project, ...projectChanges, updatedAt: payload.editedAt };
         return Object.freeze({ ...currentProjects, [project.id]: Object.freeze(editedProject) });
       });
   },

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import range from 'lodash/range';
 
+import { enterText, pressButton } from '../../../test/support/renderApp';
 import { openWorkbench } from '../../../test/support/workbenchActions';
 import * as touchableModule from '../../component/Touchable';
 
@@ -19,5 +20,23 @@ test('toggling a bit renders only its cell, the value of its field and the regis
     'Edit binary value, 00100001',
     'Bit 5, F5',
     'F5 value, 1',
+  ]);
+});
+
+test('saving a field renders no other field again', async () => {
+  const touchableSpy = jest.spyOn(touchableModule, 'Touchable');
+  await openWorkbench({ width: 8, fields: ['EN[0]', 'MODE[6:4]'] });
+  await pressButton('Edit EN');
+  await enterText('Name', 'RUN');
+  touchableSpy.mockClear();
+
+  await pressButton('Save');
+
+  const renderedLabels = touchableSpy.mock.calls.map(([props]) => props['aria-label']);
+  expect(renderedLabels.filter((label) => /RUN|MODE/.test(label))).toEqual([
+    'Bit 0, RUN',
+    'Select RUN',
+    'Edit RUN',
+    'RUN value, 0',
   ]);
 });
