@@ -17,6 +17,12 @@ test.each([
   ['18446744073709551615', 10, 0xffff_ffff_ffff_ffffn],
   ['0b1010_0101', 2, 0xa5n],
   ['1010\u00A00101', 2, 0xa5n],
+  ['\u200B0x1F\u200E', 16, 0x1fn],
+  ['0x1F;', 16, 0x1fn],
+  ['(0x1FU),', 16, 0x1fn],
+  ['$1 = 0xc0', 10, 0xc0n],
+  ['USART1->SR = 0x000000C0;', 16, 0xc0n],
+  ['0x40021000:\t0x00000083', 16, 0x83n],
 ])('parseValue reads %j in radix %d', (text, radix, value) => {
   expect(parseValue(text, radix, 64)).toEqual({ status: 'valid', value });
 });
@@ -30,6 +36,11 @@ test.each([
   ['12,34', 10, 16, 'Commas must separate groups of three digits.'],
   ['-1', 10, 8, 'Enter an unsigned value, without a minus sign.'],
   ['12\n34', 16, 16, 'Enter one value at a time.'],
+  ['CR=0x1 SR=0x2', 16, 16, 'Enter one value at a time.'],
+  ['$1 = 192', 16, 16, '“$” isn’t a hex digit.'],
+  ['CR |= 0x10', 16, 16, '“R” isn’t a hex digit.'],
+  ['0x40021000: 00000083', 16, 64, '“:” isn’t a hex digit.'],
+  ['(0x1 << 4)', 16, 16, '“<” isn’t a hex digit.'],
   ['100', 16, 8, '0x100 doesn’t fit in 8 bits. The largest value is 0xFF.'],
   [
     '18446744073709551616',

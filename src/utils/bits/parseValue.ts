@@ -14,8 +14,21 @@ const INVALID_DIGIT_PATTERNS: Record<Radix, RegExp> = { 2: /[^01]/u, 10: /[^0-9]
 const C_SUFFIX_PATTERN = /(?:ul{0,2}|l{1,2}u?)$/i;
 const COMMA_GROUPS_PATTERN = /^[1-9]\d{0,2}(?:,\d{3})+$/;
 
+/** Zero-width spaces, joiners and direction marks, which text copied from a web page or a chat can carry. */
+const INVISIBLE_CHARACTER_PATTERN = /[\u200B-\u200F\u202A-\u202E\u2060]/g;
+/** "$1 = " or "SR: ". Only before `0x`, because a debugger's unprefixed digits could be decimal or hex. */
+const LABEL_PATTERN = /^[^=:\r\n]*[\w)\]][ \t]*[=:][ \t]*(?=\(?0x)/i;
+
 function createFailure(message: string): ValueParseResult {
   return { status: 'invalid', message };
+}
+
+/** Removes what is copied along with a value from a debugger or source code: `UART->SR = (0xC0);`. */
+function stripSurroundingText(text: string): string {
+  return text
+    .replace(LABEL_PATTERN, '')
+    .replace(/[;,]$/, '')
+    .replace(/^\((.*)\)$/, '$1');
 }
 
 function stripRadixNotation(literal: string, radix: Radix): string {
@@ -46,13 +59,14 @@ export function describeOverflow(value: bigint, bitCount: number, radix: Radix =
  * A `0x` prefix selects hex whatever `inputRadix` is.
  */
 export function parseValue(text: string, inputRadix: Radix, bitCount: number): ValueParseResult {
-  const trimmedText = text.trim();
+  const trimmedText = text.replace(INVISIBLE_CHARACTER_PATTERN, '').trim();
   if (trimmedText.length > MAX_VALUE_TEXT_LENGTH) {
     return createFailure(`A value has at most ${MAX_VALUE_TEXT_LENGTH} characters.`);
   }
-  if (/[\t\r\n]/.test(trimmedText)) return createFailure('Enter one value at a time.');
+  const valueText = stripSurroundingText(trimmedText);
+  if (/[\t\r\n]|0x.*0x/i.test(valueText)) return createFailure('Enter one value at a time.');
 
-  const literal = trimmedText.replace(/[\s_]/g, '').replace(C_SUFFIX_PATTERN, '');
+  const literal = valueText.replace(/[\s_]/g, '').replace(C_SUFFIX_PATTERN, '');
   if (inputRadix === 16 && /^0b[01]+$/i.test(literal)) {
     const message = `${literal} could be hex or binary.`;
     return { status: 'ambiguous', message, hexValue: BigInt(`0x${literal}`), binaryValue: BigInt(literal) };
