@@ -139,6 +139,13 @@ describe('keypad', () => {
     expect(getShownValue()).toBe('0x8180');
   });
 
+  test('a valid paste closes the keypad, which would cover the decoded fields', async () => {
+    const { services } = await openWorkbench({ width: 8 });
+    services.clipboard.text = '0x30';
+    await typeOnKeypad('hex', ['Paste']);
+    expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
+  });
+
   test('pasting 0b11 into the hex input asks for its radix', async () => {
     const { services } = await openWorkbench({ width: 16 });
     services.clipboard.text = '0b11';

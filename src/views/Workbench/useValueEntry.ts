@@ -24,7 +24,7 @@ export type ValueEntryController = {
   selectRadix: (radix: Radix) => void;
   /** Applies text that is still being typed. */
   editText: (getText: TextEdit) => void;
-  /** Applies a complete value. If it is invalid, the value stays as it is. */
+  /** Applies a complete value and ends the session. If it is invalid, the value stays as it is. */
   replaceValue: (text: string) => void;
   pasteValue: () => Promise<void>;
   closeSession: () => void;
@@ -65,7 +65,7 @@ export function useValueEntry(ownerId: string): ValueEntryController {
     if (!session) return;
     const result = parseValue(text, session.radix, width);
     if (result.status !== 'valid') return setSession({ ...session, text: null, problem: result });
-    setSession({ ...session, text: null, fallbackValue: result.value, problem: null });
+    setSession(null);
     dispatch(setRegisterValue(ownerId, result.value, session.undoGroupId));
   }
 
