@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef, type ComponentProps, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, useRef, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   GestureDetector,
@@ -17,7 +17,7 @@ import { selectLayout, selectRegisterValue } from '../../redux/layout/layoutSele
 import { createBitRange, type BitRange } from '../../utils/bits/bitRange';
 import { getFieldMask } from '../../utils/bits/fieldMath';
 import type { Field } from '../../utils/model/field';
-import { getBitsPerRow, scaleZoom } from './zoom';
+import { getBitsPerRow, getPinchZoom } from './zoom';
 
 type EditableCanvasProps = {
   ownerId: string;
@@ -40,7 +40,7 @@ function CurrentValueGrid({
   return <BitGrid registerValue={registerValue} {...gridProps} />;
 }
 
-export function EditableCanvas({
+export const EditableCanvas = memo(function EditableCanvas({
   ownerId,
   zoom,
   selectedRange,
@@ -78,7 +78,7 @@ export function EditableCanvas({
     onActivate: () => {
       pinchStartZoomRef.current = zoom;
     },
-    onUpdate: ({ scale }) => onZoomChange(scaleZoom(pinchStartZoomRef.current, scale)),
+    onUpdate: ({ scale }) => onZoomChange(getPinchZoom(pinchStartZoomRef.current, scale)),
   });
   const gesture = useCompetingGestures(pinch, sidewaysDrag, longPressDrag);
 
@@ -101,4 +101,4 @@ export function EditableCanvas({
       </View>
     </GestureDetector>
   );
-}
+});

@@ -4,6 +4,7 @@ export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 4;
 
 const BITS_PER_ROW_AT_MIN_ZOOM = 16;
+const PINCH_EXPONENT = 1.5;
 
 export function getDefaultZoom(width: number): number {
   return width === 64 ? 1 : 2;
@@ -16,4 +17,9 @@ export function getBitsPerRow(zoom: number): number {
 /** Multiplies `zoom` by `factor` and rounds to the nearest step: 1, 2 or 4. */
 export function scaleZoom(zoom: number, factor: number): number {
   return clamp(2 ** Math.round(Math.log2(zoom * factor)), MIN_ZOOM, MAX_ZOOM);
+}
+
+/** A pinch doubles the zoom when the fingers spread by a quarter, which fits on a narrow screen. */
+export function getPinchZoom(startZoom: number, pinchScale: number): number {
+  return scaleZoom(startZoom, pinchScale ** PINCH_EXPONENT);
 }
