@@ -1,4 +1,4 @@
-import { memo, useCallback, type ReactNode } from 'react';
+import { memo, useCallback, useDeferredValue, type ReactNode } from 'react';
 
 import { FieldValueSheet } from '../../component/fields/FieldValueSheet';
 import { RowGroup } from '../../component/layout/Card';
@@ -14,11 +14,15 @@ import { DecodedFieldRow } from './DecodedFieldRow';
 
 type FieldListProps = { ownerId: string; onValueSheetOpen: () => void };
 
+/** The rows of the first frame. The others follow in a render that a touch can interrupt. */
+const INITIAL_ROW_COUNT = 8;
+
 export const FieldList = memo(function FieldList({ ownerId, onValueSheetOpen }: FieldListProps): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const overlay = useOverlay();
   const { width, fields } = useAppSelector((state) => selectLayout(state, ownerId));
+  const maxRowCount = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
 
   const editField = useCallback(
     (field: Field) => navigation.navigate('FieldEditor', { ownerId, fieldId: field.id }),
@@ -49,16 +53,18 @@ export const FieldList = memo(function FieldList({ ownerId, onValueSheetOpen }: 
   }
   return (
     <RowGroup>
-      {sortFields(fields).map((field) => (
-        <DecodedFieldRow
-          key={field.id}
-          ownerId={ownerId}
-          field={field}
-          width={width}
-          onFieldPress={editField}
-          onValuePress={editValue}
-        />
-      ))}
+      {sortFields(fields)
+        .slice(0, maxRowCount)
+        .map((field) => (
+          <DecodedFieldRow
+            key={field.id}
+            ownerId={ownerId}
+            field={field}
+            width={width}
+            onFieldPress={editField}
+            onValuePress={editValue}
+          />
+        ))}
     </RowGroup>
   );
 });
