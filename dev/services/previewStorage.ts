@@ -8,7 +8,7 @@ import {
 } from '../../src/redux/persistence/storageFormat';
 import { simulateReadFaults, simulateWriteFaults, type Faults } from '../faults';
 
-/** Only sample records are damaged, so that recovery can never discard a record made by hand. */
+/** Only sample records are damaged, so that recovery can never discard a record that was entered in the preview. */
 const DAMAGED_KEYS = [
   formatRecordKey('projects', 'power-control'),
   formatRecordKey('versions', 'dma-control-version-0'),

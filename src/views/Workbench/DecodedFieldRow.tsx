@@ -25,6 +25,17 @@ type DecodedFieldRowProps = {
 /** The padding, color bar and gap before the text, and a point for rounding. */
 const TEXT_INSET = CARD_PADDING + SPACING.xs + SPACING.md + 1;
 
+function describePosition(field: Field, width: number): { rangeText: string; maskText: string } {
+  const rangeText = `${formatBitRange(field)} ${field.access}`;
+  if (!isValidRange(field, width)) return { rangeText, maskText: 'Invalid range' };
+
+  const maskText = formatHex(getFieldMask(field), width);
+  const shiftText = `shift\u00A0${field.lsb}`;
+  // A 64-bit mask fills its line.
+  if (width === 64) return { rangeText: `${rangeText} · ${shiftText}`, maskText };
+  return { rangeText, maskText: `${maskText} · ${shiftText}` };
+}
+
 export const DecodedFieldRow = memo(function DecodedFieldRow({
   ownerId,
   field,
@@ -34,11 +45,7 @@ export const DecodedFieldRow = memo(function DecodedFieldRow({
 }: DecodedFieldRowProps): ReactNode {
   const styles = useStyles();
   const characterWidth = useCharacterWidth('monoSmall');
-  const isRangeValid = isValidRange(field, width);
-  const rangeText = `${formatBitRange(field)} ${field.access}`;
-  const maskText = isRangeValid
-    ? `${formatHex(getFieldMask(field), width)} · shift\u00A0${field.lsb}`
-    : 'Invalid range';
+  const { rangeText, maskText } = describePosition(field, width);
   // The value moves to a line of its own before it would split the mask.
   const definitionWidth = TEXT_INSET + formatHex(0n, width).length * characterWidth;
 
@@ -65,7 +72,7 @@ export const DecodedFieldRow = memo(function DecodedFieldRow({
               {rangeText}
             </AppText>
           </View>
-          <AppText variant="monoSmall" color={isRangeValid ? 'textMuted' : 'error'}>
+          <AppText variant="monoSmall" color={isValidRange(field, width) ? 'textMuted' : 'error'}>
             {maskText}
           </AppText>
         </View>

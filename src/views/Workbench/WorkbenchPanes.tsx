@@ -67,6 +67,6 @@ const styles = StyleSheet.create({
   sidePane: { flexGrow: 1, flexBasis: 0 },
   content: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
   sideContent: { paddingLeft: 0 },
-  inputCard: { marginRight: SCREEN_MARGIN, padding: SPACING.md },
+  inputCard: { marginTop: SPACING.sm, marginRight: SCREEN_MARGIN, padding: SPACING.md },
   fixedCard: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
 });

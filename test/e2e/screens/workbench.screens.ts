@@ -51,6 +51,16 @@ test('workbench sheets', async ({ app, captureScreen }) => {
   await captureScreen('workbench-save-template');
 });
 
+test('overlap and unassigned selection', async ({ app, page, touch, captureScreen }) => {
+  await app.open('sample');
+  await app.tap('Timer control');
+  await touch.drag(
+    page.getByRole('switch', { name: 'Bit 3,' }),
+    page.getByRole('switch', { name: 'Bit 2,' }),
+  );
+  await captureScreen('workbench-overlap');
+});
+
 test('scaled value and zoom', async ({ app, page, captureScreen }) => {
   await app.open('sample');
   await app.tap('Thermal status');

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { View, type Insets } from 'react-native';
 
 import { AppText } from '../../../component/AppText';
 import { createThemedStyles } from '../../../component/theme/createThemedStyles';
+import { SPACING } from '../../../component/theme/tokens';
 import { Touchable } from '../../../component/Touchable';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectRegisterValue } from '../../../redux/layout/layoutSelectors';
@@ -30,6 +31,26 @@ type ValueRowProps = {
 const LABEL_WIDTH = 32;
 const CARET_SPACE = 4;
 
+/** The outer rows extend over the card's padding. The keypad has a full-size button for each radix. */
+const HIT_SLOPS: Record<Radix, Insets> = { 16: { top: SPACING.sm }, 10: {}, 2: { bottom: SPACING.sm } };
+
+const RadixLabel = memo(function RadixLabel({
+  radix,
+  isActive,
+}: Pick<ValueRowProps, 'radix' | 'isActive'>): ReactNode {
+  const styles = useStyles();
+  return (
+    <AppText
+      variant={isActive ? 'monoTinyStrong' : 'monoTiny'}
+      color={isActive ? 'text' : 'textMuted'}
+      allowFontScaling={false}
+      style={styles.label}
+    >
+      {RADIX_LABELS[radix]}
+    </AppText>
+  );
+});
+
 export function ValueRow({
   radix,
   ownerId,
@@ -49,16 +70,10 @@ export function ValueRow({
       aria-label={`Edit ${RADIX_NAMES[radix]} value, ${spokenValue}`}
       onPress={onPress}
       onLongPress={onLongPress}
+      hitSlop={HIT_SLOPS[radix]}
       style={[styles.row, radix === 16 && styles.hexRow, { maxWidth: rowWidth }]}
     >
-      <AppText
-        variant={isActive ? 'monoTinyStrong' : 'monoTiny'}
-        color={isActive ? 'text' : 'textMuted'}
-        allowFontScaling={false}
-        style={styles.label}
-      >
-        {RADIX_LABELS[radix]}
-      </AppText>
+      <RadixLabel radix={radix} isActive={isActive} />
       {invalidText === null ? (
         <ValueDigits digits={digits} radix={radix} availableWidth={rowWidth - LABEL_WIDTH - CARET_SPACE} />
       ) : (
@@ -72,8 +87,8 @@ export function ValueRow({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', minHeight: 23 },
-  hexRow: { minHeight: 38 },
+  row: { flexDirection: 'row', alignItems: 'center', minHeight: 24, paddingVertical: 2 },
+  hexRow: { minHeight: 36, paddingVertical: 0 },
   label: { width: LABEL_WIDTH },
   invalidText: { flex: 1 },
   caret: {
