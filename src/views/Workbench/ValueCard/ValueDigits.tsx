@@ -2,7 +2,9 @@ import chunk from 'lodash/chunk';
 import type { ReactNode } from 'react';
 
 import { AppText } from '../../../component/AppText';
+import { MAX_COMPACT_FONT_SCALE } from '../../../component/theme/tokens';
 import { MONO_CHARACTER_WIDTH_EM } from '../../../component/theme/typography';
+import { useFontScale } from '../../../component/theme/useFontScale';
 import { groupDigits, type Radix } from '../../../utils/bits/formatValue';
 
 type ValueDigitsProps = { digits: string; radix: Radix; availableWidth: number };
@@ -21,7 +23,8 @@ export function ValueDigits({ digits, radix, availableWidth }: ValueDigitsProps)
   const prefix = radix === 16 ? '0x' : '';
   const lines = splitIntoLines(digits, radix);
   const lineWidthEm = (prefix + lines[0]).length * MONO_CHARACTER_WIDTH_EM;
-  const fontSize = Math.min(MAX_FONT_SIZES[radix], Math.floor((2 * availableWidth) / lineWidthEm) / 2);
+  const maxFontSize = MAX_FONT_SIZES[radix] * useFontScale(MAX_COMPACT_FONT_SCALE);
+  const fontSize = Math.min(maxFontSize, Math.floor((2 * availableWidth) / lineWidthEm) / 2);
   const sizeStyle = { fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_EM) };
 
   return (
