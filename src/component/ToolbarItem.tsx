@@ -32,7 +32,13 @@ export function ToolbarItem({ icon, label, onPress, isSelected, badge }: Toolbar
       style={styles.item}
     >
       <Icon name={icon} size={24} color={color} />
-      <AppText variant="tabLabel" color={color} numberOfLines={1} allowFontScaling={false}>
+      <AppText
+        variant="tabLabel"
+        color={color}
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={styles.label}
+      >
         {label}
       </AppText>
       {badge && (
@@ -48,13 +54,14 @@ export function ToolbarItem({ icon, label, onPress, isSelected, badge }: Toolbar
 
 const styles = StyleSheet.create({
   item: {
-    flexGrow: 1,
-    minWidth: 52,
+    flex: 1,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
   },
+  // At 320 points, the longest label is as wide as its column.
+  label: { maxWidth: '120%', marginHorizontal: -SPACING.xs },
   badge: {
     position: 'absolute',
     top: -2,

@@ -4,17 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { SPACING } from '../theme/tokens';
+import { useFontScale } from '../theme/useFontScale';
 import { useAnnouncement } from '../useAnnouncement';
 
 type InlineErrorProps = { message: string | null | undefined };
 
 /** Renders nothing without a `message`. */
 export function InlineError({ message }: InlineErrorProps): ReactNode {
+  const fontScale = useFontScale();
   useAnnouncement(message);
   if (!message) return null;
   return (
     <View style={styles.row}>
-      <Icon name="alert-circle-outline" size={15} color="error" style={styles.icon} />
+      <Icon name="alert-circle-outline" size={15 * fontScale} color="error" style={styles.icon} />
       <AppText role="alert" variant="caption" color="error" style={styles.message}>
         {message}
       </AppText>

@@ -96,7 +96,7 @@ export function ListSheet<Item>({ items, renderItem, ...frameProps }: ListSheetP
         data={items}
         renderItem={({ item, index }) => renderItem(item, index)}
         initialNumToRender={INITIAL_ROW_COUNT}
-        style={styles.scrollView}
+        style={[styles.scrollView, Boolean(frameProps.footer) && items.length > 0 && styles.listAboveFooter]}
         contentContainerStyle={styles.listContent}
       />
     </SheetFrame>
@@ -122,6 +122,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   titles: { flex: 1 },
   scrollView: { flexGrow: 0 },
+  listAboveFooter: { borderBottomWidth: 1, borderColor: colors.border },
   content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
   listContent: { paddingHorizontal: SCREEN_MARGIN - CARD_PADDING },
   footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md },

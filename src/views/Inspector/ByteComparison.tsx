@@ -79,7 +79,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   block: { gap: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   rowLabel: { width: 60 },
-  column: { flex: 1, maxWidth: 96 },
+  column: { flex: 1, maxWidth: 140 },
   offset: { textAlign: 'center' },
   cell: {
     alignItems: 'center',

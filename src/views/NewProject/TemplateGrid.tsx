@@ -39,12 +39,14 @@ export function TemplateGrid({ templates, selectedId, onSelect }: TemplateGridPr
           {template.name}
         </AppText>
         <LayoutStrip layout={template} />
-        <View style={styles.summaryRow}>
-          <AppText variant="small" color="textMuted" style={styles.summary}>
-            {describeLayout(template)}
-          </AppText>
-          {isSelected && <Icon name="check-circle" size={16} />}
-        </View>
+        <AppText variant="small" color="textMuted">
+          {describeLayout(template)}
+        </AppText>
+        {isSelected && (
+          <View style={styles.checkMark}>
+            <Icon name="check-bold" size={12} color="textOnFill" />
+          </View>
+        )}
       </TouchableCard>
     );
   }
@@ -66,6 +68,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   card: { flexGrow: 1, gap: 7, padding: SPACING.md },
   selectedCard: { borderWidth: 2, borderColor: colors.text, padding: SPACING.md - 1 },
   title: { flexGrow: 1 },
-  summaryRow: { flexDirection: 'row', alignItems: 'center', minHeight: 18 },
-  summary: { flex: 1 },
+  // On the corner, so that selecting a card wraps none of its text.
+  checkMark: {
+    position: 'absolute',
+    top: -6,
+    right: -6,
+    padding: SPACING.xs,
+    borderRadius: 10,
+    backgroundColor: colors.text,
+  },
 }));

@@ -36,8 +36,9 @@ test('project commands', { tag: '@main' }, async ({ app, page, captureScreen }) 
   await captureScreen('library-no-results');
 });
 
-test('1,000 projects', { tag: '@main' }, async ({ app, captureScreen }) => {
+test('1,000 projects', { tag: '@main' }, async ({ app, page, captureScreen }) => {
   await app.open('sample=large');
+  await expect(page.getByText('64 flags')).toBeVisible({ timeout: 60_000 });
   await captureScreen('library-large');
 });
 

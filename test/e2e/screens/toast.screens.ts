@@ -1,6 +1,15 @@
 import { test } from '../support/fixtures';
 
-test('toasts', { tag: '@main' }, async ({ app, captureScreen }) => {
+/** Runs in the page. Auditing and capturing two themes can take longer than a toast lasts. */
+function suppressLongTimeouts() {
+  const MIN_SUPPRESSED_DELAY_MS = 2_000;
+  const { setTimeout } = window;
+  window.setTimeout = (callback, delayMs, ...args) =>
+    delayMs >= MIN_SUPPRESSED_DELAY_MS ? 0 : setTimeout(callback, delayMs, ...args);
+}
+
+test('toasts', { tag: '@main' }, async ({ app, page, captureScreen }) => {
+  await page.addInitScript(suppressLongTimeouts);
   await app.open('sample');
   await app.tap('Actions for DMA control');
   await app.tap('Duplicate');
