@@ -107,6 +107,12 @@ test('the C header restores reserved bits that reset to 1', () => {
   expect(getField(parseCHeader(generateCHeader(register)), 'RSVD_7_4').resetValue).toBe('0xA');
 });
 
+test('a field that was added to the C header by hand joins its register', () => {
+  const register = buildRegister(8, ['EN[0]'], { symbolPrefix: 'CTRL' });
+  const text = `${generateCHeader(register)}#define CTRL_LOCK BIT(7)`;
+  expect(getLayouts(parseCHeader(text))).toEqual({ Control: 'EN[0] LOCK[7]' });
+});
+
 test('two concatenated C headers give two registers', () => {
   const status = buildRegister(8, ['BUSY[0]'], { name: 'Status', symbolPrefix: 'STATUS' });
   const text = generateCHeader(buildRegister(8, ['EN[0]'])) + generateCHeader(status);

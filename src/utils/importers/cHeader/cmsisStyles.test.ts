@@ -58,6 +58,35 @@ test('ST choices can have their own position and mask', () => {
   expect(getChoices(result, 'GEAR')).toBe('0x0=GEAR2 0x1=GEAR3 0x5=REVERSE');
 });
 
+test('a pointer to the struct takes precedence over a base address named as the peripheral', () => {
+  const { registers } = parseCHeader(`
+typedef struct {
+  __IO uint32_t ACR;
+} FLASH_TypeDef;
+#define FLASH_BASE   0x08000000UL
+#define FLASH_R_BASE 0x40023C00UL
+#define FLASH        ((FLASH_TypeDef *) FLASH_R_BASE)
+#define FLASH_ACR_EN_Msk 0x1UL`);
+  expect(registers).toMatchObject([{ name: 'FLASH_ACR', address: '0x40023C00' }]);
+});
+
+describe('numbered flags that have their own position', () => {
+  const defineFlags = (stem) =>
+    [0, 1].map(
+      (index) => `#define ${stem}${index}_Pos ${index}\n#define ${stem}${index}_Msk (1 << ${index})`,
+    );
+
+  test.each([
+    ['a lone mask above them', ['#define PUMP_IMR_CH_Msk 0x3', ...defineFlags('PUMP_IMR_CH')]],
+    [
+      'a field of another name below them',
+      [...defineFlags('PUMP_IMR_CH'), '#define PUMP_IMR_ALL_Pos 0', '#define PUMP_IMR_ALL_Msk 0x3'],
+    ],
+  ])('are kept instead of %s', (_, lines) => {
+    expect(getLayouts(parseCHeader(lines.join('\n')))).toEqual({ PUMP_IMR: 'CH0[0] CH1[1]' });
+  });
+});
+
 test('SVDConv style repeats the peripheral before a member that has it already', () => {
   const result = parseCHeader(`
 typedef struct {

@@ -1,5 +1,6 @@
 import {
   getChoices,
+  getField,
   getLayouts,
   getMessages,
   getThrownUserMessage,
@@ -21,6 +22,7 @@ describe('field bits', () => {
     ['a cast to a typedef', ['CTRL_MODE_MASK ((reg_t)7 << 4)']],
     ['a mask alone', ['CTRL_MODE_MASK 0x70']],
     ['an octal mask', ['CTRL_MODE_MASK 0160']],
+    ['an unshifted mask named as the field', ['CTRL_MODE_SHIFT 4', 'CTRL_MODE 7']],
     ['a shift expression', ['CTRL_MODE (7 << 4)']],
     ['an offset and a width', ['CTRL_MODE_OFFSET 4', 'CTRL_MODE_WIDTH 3']],
     ['a position and a length', ['CTRL_MODE_POS 4', 'CTRL_MODE_LEN 3']],
@@ -71,6 +73,11 @@ describe('field bits', () => {
       'CTRL_X_MASK is inverted. The bits that it clears are used.',
     ],
     [
+      ['CTRL_X_SHIFT 4', 'CTRL_X_MASK 0xFFFFFFCF'],
+      'X[5:4]',
+      'CTRL_X_MASK is inverted. The bits that it clears are used.',
+    ],
+    [
       ['CTRL_X_Pos 0', 'CTRL_X_Msk 0x3', 'CTRL_X1_Pos 1', 'CTRL_X1_Msk 0x2'],
       'X[1:0]',
       'Read as its bits, not as fields: X1.',
@@ -101,6 +108,21 @@ describe('field bits', () => {
       'CTRL_X_16_BIT 2',
     );
     expect(getChoices(result, 'X')).toBe('0x0=LSB 0x1=MSB 0x2=16_BIT');
+  });
+
+  test('a mask suffix is part of the name if the name without it is another bit', () => {
+    const result = parseDefinitions('CTRL_RX_MSK BIT(5)', 'CTRL_TX BIT(0)', 'CTRL_RX BIT(4)');
+    expect(getLayouts(result)).toEqual({ CTRL: 'RX_MSK[5] TX[0] RX[4]' });
+  });
+
+  test('a mask named as its peripheral does not take later flags as its choices', () => {
+    const result = parseDefinitions('FAN_MASK 0x1F', 'FAN_SHIFT 0', '/* Status */', '', 'FAN_SR_HOT BIT(4)');
+    expect(getLayouts(result)).toMatchObject({ FAN_SR: 'HOT[4]' });
+  });
+
+  test('a mask stays a field although it covers a distant field that starts with its name', () => {
+    const result = parseDefinitions('FAN_RX_MASK 0x3', 'FAN_REG_LEVEL 0x20', 'FAN_RX_LOW_MASK 0x1');
+    expect(getField(result, 'RX')).toMatchObject({ msb: 1, lsb: 0 });
   });
 
   test('values below a mask are its choices although their names differ', () => {
@@ -162,6 +184,11 @@ describe('register names', () => {
       { FAN_GAIN: 'HIGH[0]', FAN_TRIM: 'UP[0]' },
     ],
     [
+      'the address above fields of which only some name it',
+      ['FAN_REG_CTRL4 0x23', 'FAN_CTRL4_TEST BIT(0)', 'FAN_SCALE GENMASK(5, 4)'],
+      { FAN_CTRL4: 'TEST[0] SCALE[5:4]' },
+    ],
+    [
       'a comment that names an address',
       ['FAN_GAIN 0x8', 'FAN_TRIM 0x9', '/* FAN_GAIN = 0x8 */', 'FAN_HIGH BIT(0)'],
       { FAN_GAIN: 'HIGH[0]' },
@@ -201,6 +228,11 @@ describe('plain numbers', () => {
     });
   });
 
+  test('one in a list of register addresses is not a mask', () => {
+    const result = parseDefinitions('FAN_MODE GENMASK(5, 4)', 'FAN_REG_ID 0x0F');
+    expect(getLayouts(result)).toEqual({ FAN: 'MODE[5:4]' });
+  });
+
   test('numbered bits without a common mask are fields', () => {
     const result = parseDefinitions(
       '/* Bit definition for PORT_OUT register */',
@@ -223,6 +255,18 @@ describe('plain numbers', () => {
       '4 macros not recognized as part of a field: FAN_A, FAN_B, FAN_IRQ_MASK and FAN_C.',
     );
   });
+});
+
+test('only an adjustment that drops or guesses bits is a warning', () => {
+  const { adjustments } = parseDefinitions(
+    'VERSION 3',
+    'CTRL_OFFSET 0x4',
+    'CTRL_EN_SHIFT 4',
+    'CTRL_ON (1UL << 0)',
+  );
+  expect(adjustments.filter(({ isNote }) => !isNote).map(({ message }) => message)).toEqual([
+    'Imported as one bit: no mask or width is given.',
+  ]);
 });
 
 test.each([

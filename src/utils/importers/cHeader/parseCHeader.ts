@@ -4,12 +4,14 @@ import { scaleProgress } from '../../tasks/taskSteps';
 import { assertWithinTextLimit } from '../../text/textSizeLimit';
 import type { Adjustment, ImportResult } from '../importResult';
 import { normalizeParsedRegisters } from '../normalizeParsedRegisters';
-import { evaluateConstants } from './evaluateConstants';
+import { evaluateConstants } from './constants/evaluateConstants';
 import { collectFields } from './fields/collectFields';
 import { preprocessHeader } from './preprocessor/preprocessHeader';
 import type { Truncation } from './preprocessor/readSourceLines';
+import { createRawRegisters } from './properties/createRawRegisters';
+import { describeUnusedMacros } from './properties/unusedMacros';
+import { mergeAddedFields, readGeneratedRegisters } from './readGeneratedRegisters';
 import { collectRegisters } from './registers/collectRegisters';
-import { describeUnusedMacros } from './unusedMacros';
 
 const DEFINE_PATTERN = /^[^\S\r\n]{0,80}#[ \t]*define\s/m;
 const ENUM_PATTERN = /^(?:typedef )?enum\b[\w\s]{0,80}\{/m;
@@ -48,8 +50,11 @@ export function* createCHeaderTask(text: string): Task<ImportResult> {
   assertWithinTextLimit(text, 'header');
   const { macros, codeLines, truncation } = yield* scaleProgress(preprocessHeader(text), 0, 0.25);
   const constants = yield* scaleProgress(evaluateConstants(macros), 0.25, 0.4);
-  const fields = yield* scaleProgress(collectFields(constants), 0.4, 0.6);
-  const rawRegisters = yield* scaleProgress(collectRegisters(constants, fields, codeLines), 0.6, 0.9);
+  const generatedRegisters = yield* scaleProgress(readGeneratedRegisters(constants), 0.4, 0.42);
+  const fields = yield* scaleProgress(collectFields(constants), 0.42, 0.6);
+  const groups = yield* scaleProgress(collectRegisters(constants, fields, codeLines), 0.6, 0.75);
+  const vendorRegisters = yield* scaleProgress(createRawRegisters(groups, constants), 0.75, 0.9);
+  const rawRegisters = mergeAddedFields(generatedRegisters, vendorRegisters);
   const { registers, adjustments } = yield* scaleProgress(normalizeParsedRegisters(rawRegisters), 0.9, 0.99);
 
   if (truncation) adjustments.unshift(describeTruncation(truncation));

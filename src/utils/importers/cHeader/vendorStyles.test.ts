@@ -109,6 +109,26 @@ test('ESP-IDF fields belong to the register macro above them, whatever their nam
   ]);
 });
 
+test('ESP-IDF ends the lines of a comment with backslashes', () => {
+  const result = parseCHeader(String.raw`
+/** PUMP_CTRL_ON : R/W; bitpos: [0]; default: 0;
+ *  0: Off\\
+ *  1: On\\
+ */
+#define PUMP_CTRL_ON_V 0x1
+#define PUMP_CTRL_ON_S 0`);
+  expect(getChoices(result, 'ON')).toBe('0x0=Off 0x1=On');
+});
+
+test('libopencm3 style has upper-case choices that end like AVR suffixes', () => {
+  const result = parseCHeader(`
+#define PUMP_DMAR MMIO32(0x4C)
+#define PUMP_SMCR_SMS_GM   (0x5 << 0)
+#define PUMP_SMCR_SMS_MASK (0x7 << 0)
+#define PUMP_SR_UIF        (1 << 0)`);
+  expect(getLayouts(result)).toEqual({ PUMP_SMCR: 'SMS[2:0]', PUMP_SR: 'UIF[0]' });
+});
+
 test('Linux style has BIT and GENMASK below plain offsets', () => {
   const result = parseCHeader(`
 #define PUMP_CTRL            0x04 /* Control */
@@ -144,8 +164,11 @@ typedef enum PUMP_DRIVE_enum
 #define PUMP_DRIVE_gm  0x30  /* Drive group mask. */
 #define PUMP_DRIVE_gp  4  /* Drive group position. */
 #define PUMP_DRIVE0_bm  (1<<4)
-#define PUMP_DRIVE0_bp  4`);
-  expect(getLayouts(result)).toEqual({ PUMP_CTRLA: 'DRIVE[5:4]' });
+#define PUMP_DRIVE0_bp  4
+// Generic pins
+#define PIN0_bm 0x01
+#define PIN0_bp 0`);
+  expect(getLayouts(result)).toEqual({ PUMP_CTRLA: 'DRIVE[5:4]', Register: 'PIN0[0]' });
   expect(getField(result, 'DRIVE')).toMatchObject({
     description: 'Drive',
     choices: [{ value: '0x2', label: 'PWM' }],

@@ -21,10 +21,10 @@ const EXACT_SPELLINGS: Spellings = {
 
 /** Behavior that the data model lacks, such as write-once, and spellings that vendors define differently. */
 const APPROXIMATE_SPELLINGS: Spellings = {
-  RW: 'rwh rws rwl rwo rw1 rwsc rwonce readwriteonce',
-  RO: 'ros ru hwinit',
-  WO: 'w1 wt wsc wonce writeonce rtw',
-  W1C: 'rwc wc wtc rwtc rw1cs',
+  RW: 'rwh rws rwl rwo rw1 rwsc rwf sc rwonce readwriteonce',
+  RO: 'ros ru rf hro hwinit',
+  WO: 'w1 wt wf wsc wonce writeonce rtw',
+  W1C: 'rwc wc wtc rwtc rowtc rw1cs',
   W1S: 'rs',
   RSVD: 'u',
 };

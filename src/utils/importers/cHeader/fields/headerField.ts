@@ -1,25 +1,25 @@
 import { formatHex } from '../../../bits/formatValue';
-import type { RawChoice } from '../../rawRegister';
-import type { Constant } from '../constant';
+import type { Constant } from '../constants/constant';
 import { isContiguousMask } from '../masks';
 
 /**
- * - `labeled`: a family under a comment such as "MODE [6:4] RW", as in a generated header.
- * - `family`: macros with role suffixes, such as `_Pos` and `_Msk`.
- * - `single`: one macro that is the mask itself.
+ * What shows that a field is one, from strongest to weakest:
+ * - `position`: a position macro, such as `MODE_Pos`.
+ * - `mask`: a mask suffix without a position, as in `MODE_MASK`, or a list of its choices.
+ * - `value`: only the value of one macro, as in `EN BIT(3)`.
  */
-type FieldKind = 'labeled' | 'family' | 'single';
+export type FieldEvidence = 'position' | 'mask' | 'value';
 
 /** A field before its register is known. */
 export type HeaderField = {
-  kind: FieldKind;
+  evidence: FieldEvidence;
   /** The macro name without its role suffix: `USART_CR1_UE`. */
   stem: string;
   /** The stem without the register's prefix. Empty until the register is known. */
   name: string;
   /** The macros that define the bits. The first one has the mask, if any does. */
   definitions: [Constant, ...Constant[]];
-  /** Other macros that start with the stem: choices, single bits, the reset value and the access. */
+  /** Other macros that belong to the field: choices, single bits, the reset value and the access. */
   members: Constant[];
   /** Contiguous, or 0 if the field is skipped. */
   mask: bigint;
@@ -27,14 +27,6 @@ export type HeaderField = {
   /** The vendor's field names omit the register, so only the position in the file identifies it. */
   isPositional: boolean;
   adjustmentMessages: string[];
-};
-
-/** What a header can state about a field besides its bits. */
-export type FieldProperties = {
-  description: string;
-  accessText: string | null;
-  resetValue: bigint | null;
-  choices: RawChoice[];
 };
 
 export type MaskResult = { mask: bigint; adjustmentMessage?: string } | { skipReason: string };
@@ -50,14 +42,14 @@ function getSkipReason(result: MaskResult): string | null {
 }
 
 export function createHeaderField(
-  kind: FieldKind,
+  evidence: FieldEvidence,
   stem: string,
   definitions: HeaderField['definitions'],
   result: MaskResult,
 ): HeaderField {
   const skipReason = getSkipReason(result);
   return {
-    kind,
+    evidence,
     stem,
     name: '',
     definitions,
@@ -69,14 +61,14 @@ export function createHeaderField(
   };
 }
 
+/** Creates the field whose only macro is its mask. */
+export function createValueField(mask: Constant): HeaderField {
+  return createHeaderField('value', mask.name, [mask], getConstantMask(mask));
+}
+
 export function markMacrosAsUsed({ definitions, members }: HeaderField): void {
   for (const constant of definitions) constant.isUsed = true;
   for (const constant of members) constant.isUsed = true;
-}
-
-/** False for a field that only a mask defines, which is weaker evidence. */
-export function hasPositionMacro({ definitions }: HeaderField): boolean {
-  return definitions.length > 1;
 }
 
 export function getSourceIndex({ definitions }: HeaderField): number {
@@ -88,11 +80,7 @@ export function getFirstDefinition({ definitions }: HeaderField): Constant {
   return definitions.reduce((first, constant) => (constant.index < first.index ? constant : first));
 }
 
-/** Whether the last macro of `field` is the one before `constant`. */
-export function isDirectlyBefore({ definitions, members }: HeaderField, constant: Constant): boolean {
-  const previousIndex = constant.index - 1;
-  return (
-    members[members.length - 1]?.index === previousIndex ||
-    definitions.some(({ index }) => index === previousIndex)
-  );
+/** Whether a definition or the last member of `field` is directly before `constant`. */
+export function isDirectlyBefore({ definitions, members }: HeaderField, { previous }: Constant): boolean {
+  return previous !== null && (members[members.length - 1] === previous || definitions.includes(previous));
 }

@@ -1,9 +1,11 @@
 import { MAX_CHOICE_COUNT } from '../../../model/limits';
-import { isAlias, type Constant } from '../constant';
-import { findLongestPrefix, getLastWord, hasNumberSuffix, hasPrefix, removeLastWord } from '../macroNames';
+import { isExplicitAddress } from '../constants/addressMacros';
+import { isAlias, takeNeighbors, type Constant } from '../constants/constant';
+import { findLongestPrefix, hasNumberSuffix, hasPrefix, removeLastWord } from '../constants/macroNames';
 import { containsMask, getLowestBit, isSingleBit } from '../masks';
-import { isExplicitAddress } from '../registers/addressMacros';
-import { getSourceIndex, hasPositionMacro, isDirectlyBefore, type HeaderField } from './headerField';
+import { getSourceIndex, isDirectlyBefore, type HeaderField } from './headerField';
+
+export type FieldsByStem = Map<string, HeaderField>;
 
 /** A literal padded to the register's width is positioned, except in Silicon Labs' and the Pico SDK's values. */
 function isPositionedValue({ notation, macro }: Constant): boolean {
@@ -22,35 +24,37 @@ function hasMemberValue(constant: Constant, { mask, definitions }: HeaderField):
   return mask !== 0n && !isPositionedValue(constant) && containsMask(mask, value * getLowestBit(mask));
 }
 
-/** Far from the mask `IRQ_RX`, the flag `IRQ_RX_CLEAR` and the offset `IRQ_RX_COUNT` are not its choices. */
-function hasMemberPosition(constant: Constant, constants: readonly Constant[], field: HeaderField): boolean {
-  const { index, name, notation, value } = constant;
-  const maskIndex = getSourceIndex(field);
-  // A register with one field can share its stem: `COUNT_OFFSET`, then `COUNT_MASK`.
-  if (index < maskIndex && isExplicitAddress(constant, constants)) return false;
-  if (isDirectlyBefore(field, constant)) return true;
-  if (hasPositionMacro(field) && (index > maskIndex || notation !== 'hex')) return true;
-  if (notation === 'shift' && value !== field.mask && removeLastWord(name) === field.stem) return true;
-
-  const isShortlyBefore = index < maskIndex && maskIndex - index <= MAX_CHOICE_COUNT;
-  return (
-    isShortlyBefore &&
-    constants
-      .slice(index, maskIndex)
-      .every(
-        (other) => field.definitions.includes(other) || (!other.isUsed && hasPrefix(other.name, field.stem)),
-      )
+/** Whether only macros that start with the stem lie between `constant` and the mask below it. */
+function isInListAbove(constant: Constant, { stem, definitions }: HeaderField): boolean {
+  const distance = definitions[0].index - constant.index;
+  if (distance < 0 || distance > MAX_CHOICE_COUNT) return false;
+  return takeNeighbors(definitions[0], 'previous', ({ index }) => index >= constant.index).every(
+    (other) => definitions.includes(other) || (!other.isUsed && hasPrefix(other.name, stem)),
   );
 }
 
+/** Far from the mask `IRQ_RX`, the flag `IRQ_RX_CLEAR` and the offset `IRQ_RX_COUNT` are not its choices. */
+function hasMemberPosition(constant: Constant, field: HeaderField): boolean {
+  const { index, name, notation, value, macro } = constant;
+  const isAbove = index < getSourceIndex(field);
+  // A register with one field can share its stem: `COUNT_OFFSET`, then `COUNT_MASK`.
+  if (isAbove && isExplicitAddress(constant)) return false;
+  // The stem of `ADC_MASK` also starts every other macro of its peripheral, so only its own list counts.
+  if (!field.stem.includes('_')) {
+    const continuesList = isDirectlyBefore(field, constant) && macro.line.detachedComments.length === 0;
+    return continuesList || isInListAbove(constant, field);
+  }
+  if (isDirectlyBefore(field, constant)) return true;
+  if (field.evidence === 'position' && (!isAbove || notation !== 'hex')) return true;
+  if (notation === 'shift' && value !== field.mask && removeLastWord(name) === field.stem) return true;
+  return isInListAbove(constant, field);
+}
+
 /** ST appends some choices to the stem: `PLLMUL6` is a value of PLLMUL, whereas `EN1` is bit 0 or 1 of EN. */
-function findNumberedChoiceField(
-  constant: Constant,
-  fieldsByStem: ReadonlyMap<string, HeaderField>,
-): HeaderField | undefined {
+function findNumberedChoiceField(constant: Constant, fieldsByStem: FieldsByStem): HeaderField | undefined {
   const { name, value } = constant;
-  const digits = /\d+$/.exec(getLastWord(name))?.[0];
-  const field = digits ? fieldsByStem.get(name.slice(0, -digits.length)) : undefined;
+  const [, stem = '', digits] = /^(.*\D)(\d+)$/.exec(name) ?? [];
+  const field = fieldsByStem.get(stem);
   if (!field || value === null || (value !== 0n && !isAlias(constant))) return undefined;
   const bitNumber = (value / (getLowestBit(field.mask) || 1n)).toString(2).length;
   const isNumberedBit = isSingleBit(value) && [bitNumber - 1, bitNumber].includes(Number(digits));
@@ -58,15 +62,9 @@ function findNumberedChoiceField(
 }
 
 /** Returns the field of which `constant` is a choice, a bit or a property. */
-export function findParentField(
-  constant: Constant,
-  constants: readonly Constant[],
-  fieldsByStem: ReadonlyMap<string, HeaderField>,
-): HeaderField | null {
+export function findParentField(constant: Constant, fieldsByStem: FieldsByStem): HeaderField | null {
   const field =
     fieldsByStem.get(findLongestPrefix(removeLastWord(constant.name), fieldsByStem) ?? '') ??
     findNumberedChoiceField(constant, fieldsByStem);
-  return field && hasMemberValue(constant, field) && hasMemberPosition(constant, constants, field)
-    ? field
-    : null;
+  return field && hasMemberValue(constant, field) && hasMemberPosition(constant, field) ? field : null;
 }

@@ -90,7 +90,8 @@ export function* readSourceLines(
   const hasNonBreakingSpace = text.includes('\u00A0');
   yield* readLines(text, (physicalLine, lineNumber) => {
     const lineText = (hasNonBreakingSpace ? physicalLine.replaceAll('\u00A0', ' ') : physicalLine).trimEnd();
-    if (lineText.endsWith('\\')) {
+    // Inside a comment, ESP-IDF ends lines with backslashes that only mark a line break.
+    if (lineText.endsWith('\\') && !parts.isInBlockComment) {
       continuedText += lineText.slice(0, -1);
       return;
     }

@@ -1,12 +1,12 @@
 import type { RegisterReset } from '../../../layout/resetValue';
-import type { RawAdjustment } from '../../rawRegister';
-import type { Constant } from '../constant';
+import { createNote, type RawAdjustment } from '../../rawRegister';
+import { getRegisterName } from '../constants/addressMacros';
+import type { Constant } from '../constants/constant';
+import { matchHeading, type Heading } from '../constants/headings';
+import { findLongestPrefix } from '../constants/macroNames';
 import { getFirstDefinition, markMacrosAsUsed, type HeaderField } from '../fields/headerField';
-import { findLongestPrefix } from '../macroNames';
-import { getRegisterName } from './addressMacros';
-import { matchHeading, type Heading } from './headings';
+import type { RegisterFacts } from '../registerFacts';
 import type { Outline } from './outlineHeader';
-import type { RegisterFacts } from './registerFacts';
 import type { PrefixGroup } from './splitByPrefix';
 
 /** The fields of one register, with the evidence that names it. */
@@ -15,14 +15,14 @@ export type RegisterGroup = {
   name: string;
   fields: HeaderField[];
   heading: Heading | null;
-  addressMacro: Constant | null;
-  reset: RegisterReset | null;
+  structMember: RegisterFacts | undefined;
+  addressMacro: Constant | undefined;
+  reset?: RegisterReset | null;
   adjustments: RawAdjustment[];
 };
 
 /** The evidence in one header, and the registers found so far. */
 export type GroupingContext = Outline & {
-  constants: readonly Constant[];
   structMembers: ReadonlyMap<string, RegisterFacts>;
   groups: Map<string, RegisterGroup>;
 };
@@ -32,17 +32,19 @@ type DeclaredPrefix = { prefix: string; isCertain: boolean };
 
 /** Returns the prefix of `stem` that a heading, a struct member or an address macro names as a register. */
 export function findDeclaredPrefix(
-  context: GroupingContext,
+  { headings, structMembers, addressMacros }: GroupingContext,
   stem: string,
-  heading: Heading | null,
+  { index }: Constant,
 ): DeclaredPrefix | null {
-  const headingPrefix = matchHeading(heading, stem);
-  const certainPrefix = headingPrefix?.includes('_')
-    ? headingPrefix
-    : (findLongestPrefix(stem, context.structMembers) ?? stem.slice(0, Math.max(stem.lastIndexOf('__'), 0)));
+  const headingPrefix = matchHeading(headings[index] ?? null, stem);
+  if (headingPrefix?.includes('_')) return { prefix: headingPrefix, isCertain: true };
+
+  // AMD ends the register's name with two underscores.
+  const certainPrefix =
+    findLongestPrefix(stem, structMembers) ?? stem.slice(0, Math.max(stem.lastIndexOf('__'), 0));
   if (certainPrefix !== '') return { prefix: certainPrefix, isCertain: true };
 
-  const prefix = findLongestPrefix(stem, context.addressMacros) ?? headingPrefix;
+  const prefix = findLongestPrefix(stem, addressMacros) ?? headingPrefix;
   return prefix === null ? null : { prefix, isCertain: false };
 }
 
@@ -50,9 +52,7 @@ export function findDeclaredPrefix(
 function findOwnHeading({ headings }: GroupingContext, field: HeaderField): Heading | null {
   const { index } = getFirstDefinition(field);
   const heading = headings[index] ?? null;
-  const isOwnHeading =
-    field.kind === 'labeled' || heading !== headings[index - 1] || matchHeading(heading, field.stem) !== null;
-  return isOwnHeading ? heading : null;
+  return heading !== headings[index - 1] || matchHeading(heading, field.stem) !== null ? heading : null;
 }
 
 export function getGroupName({ addressMacros }: GroupingContext, registerPrefix: string): string {
@@ -61,11 +61,15 @@ export function getGroupName({ addressMacros }: GroupingContext, registerPrefix:
 }
 
 /** A field that shares its stem with its register takes the last word, with any index: `KEY_0` for `OTP_KEY_0`. */
-function getWholeFieldName(stem: string): string {
-  return /[^_]+(?:_\d+)*$/.exec(stem)?.[0] ?? stem;
+function getFieldName(stem: string, prefix: string): string {
+  return stem.slice(prefix.length).replace(/^_+/, '') || (/[^_]+(?:_\d+)*$/.exec(stem)?.[0] ?? stem);
 }
 
-/** Adds `fields` to a register, and names each one by the rest of its stem after `prefix`. */
+export function addGroupAdjustment({ adjustments }: RegisterGroup, adjustment: RawAdjustment): void {
+  if (!adjustments.some(({ message }) => message === adjustment.message)) adjustments.push(adjustment);
+}
+
+/** Adds `fields` to the register `registerPrefix`, and names each one by the rest of its stem after `prefix`. */
 export function addToGroup(
   context: GroupingContext,
   { prefix, fields }: PrefixGroup,
@@ -76,28 +80,20 @@ export function addToGroup(
     name,
     fields: [],
     heading: fields[0] ? findOwnHeading(context, fields[0]) : null,
-    addressMacro: context.addressMacros.get(registerPrefix) ?? null,
-    reset: null,
+    structMember: context.structMembers.get(name),
+    addressMacro: context.addressMacros.get(registerPrefix),
     adjustments: [],
   };
   context.groups.set(name, group);
   if (group.addressMacro) group.addressMacro.isUsed = true;
   if (name.endsWith(`_${registerPrefix}`)) {
-    reportGroupAdjustment(
-      group,
-      `Its fields are the macros that start with ${registerPrefix}, the end of its name.`,
-    );
+    const message = `Its fields are the macros that start with ${registerPrefix}, the end of its name.`;
+    addGroupAdjustment(group, createNote(message));
   }
   for (const field of fields) {
-    field.name ||= field.stem.slice(prefix.length).replace(/^_+/, '') || getWholeFieldName(field.stem);
+    field.name = getFieldName(field.stem, prefix);
     markMacrosAsUsed(field);
     group.fields.push(field);
   }
   return group;
-}
-
-export function reportGroupAdjustment({ adjustments }: RegisterGroup, message: string): void {
-  if (!adjustments.some((adjustment) => adjustment.message === message)) {
-    adjustments.push({ fieldName: null, message });
-  }
 }

@@ -1,17 +1,19 @@
 import sumBy from 'lodash/sumBy';
 
 import type { Task } from '../../../tasks/runTask';
+import { getLastWord, isRegisterWord } from '../constants/macroNames';
 import type { HeaderField } from '../fields/headerField';
-import { getLastWord, isRegisterWord } from '../macroNames';
 import { hasOverlap, mergeMasks } from '../masks';
 
 /** Fields whose stems all start with `prefix`, which may be empty. */
 export type PrefixGroup = { prefix: string; fields: HeaderField[] };
 
+export type PrefixGroups = Map<string, PrefixGroup>;
+
 /** `ownFields` belong to a register named by the group's prefix. Each subgroup must be split in turn. */
 type PrefixSplit = { ownFields: HeaderField[]; subgroups: PrefixGroup[] };
 
-export function addToPrefixGroup(groups: Map<string, PrefixGroup>, prefix: string, field: HeaderField): void {
+export function addToPrefixGroup(groups: PrefixGroups, prefix: string, field: HeaderField): void {
   const group = groups.get(prefix);
   if (group) group.fields.push(field);
   else groups.set(prefix, { prefix, fields: [field] });
@@ -19,7 +21,7 @@ export function addToPrefixGroup(groups: Map<string, PrefixGroup>, prefix: strin
 
 function splitByNextWord({ prefix, fields }: PrefixGroup): PrefixSplit {
   const ownFields: HeaderField[] = [];
-  const subgroups = new Map<string, PrefixGroup>();
+  const subgroups: PrefixGroups = new Map();
   for (const field of fields) {
     const wordEndIndex = field.stem.indexOf('_', prefix.length + 1);
     if (wordEndIndex === -1) ownFields.push(field);
@@ -81,18 +83,19 @@ function splitGroup(group: PrefixGroup, isDeclared: boolean): PrefixSplit {
   return { ownFields: group.fields.filter((field) => !movedFields.has(field)), subgroups };
 }
 
-/** Splits `declaredGroups` into one group per register. A group with an empty prefix declares nothing. */
-export function* splitByPrefix(declaredGroups: readonly PrefixGroup[]): Task<PrefixGroup[]> {
-  const fieldCount = sumBy(declaredGroups, ({ fields }) => fields.length);
-  const queue = [...declaredGroups];
-  const registerGroups: PrefixGroup[] = [];
+/** Splits `declaredGroups`, and visits one group per register. A group with an empty prefix declares nothing. */
+export function* splitByPrefix(
+  declaredGroups: PrefixGroups,
+  visitRegister: (group: PrefixGroup) => void,
+): Task<void> {
+  const queue = Array.from(declaredGroups.values());
+  const fieldCount = sumBy(queue, ({ fields }) => fields.length);
   let assignedCount = 0;
   for (const [index, group] of queue.entries()) {
-    const { ownFields, subgroups } = splitGroup(group, index < declaredGroups.length && group.prefix !== '');
-    if (ownFields.length > 0) registerGroups.push({ prefix: group.prefix, fields: ownFields });
+    const { ownFields, subgroups } = splitGroup(group, index < declaredGroups.size && group.prefix !== '');
+    if (ownFields.length > 0) visitRegister({ prefix: group.prefix, fields: ownFields });
     subgroups.forEach((subgroup) => queue.push(subgroup));
     assignedCount += ownFields.length;
     yield assignedCount / fieldCount;
   }
-  return registerGroups;
 }

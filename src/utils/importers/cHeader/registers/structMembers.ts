@@ -1,12 +1,12 @@
 import type { Access } from '../../../model/access';
 import type { Task } from '../../../tasks/runTask';
 import { visitItems } from '../../../tasks/taskSteps';
-import { getCommentText } from '../commentText';
+import { getCommentText } from '../constants/commentText';
 import { evaluateExpression } from '../expression/evaluateExpression';
 import { parseIntegerType } from '../expression/integerTypes';
-import { hasPrefix } from '../macroNames';
+import { hasPrefix } from '../constants/macroNames';
 import type { SourceLine } from '../preprocessor/readSourceLines';
-import type { RegisterFacts } from './registerFacts';
+import type { RegisterFacts } from '../registerFacts';
 
 type Member = { name: string; facts: RegisterFacts };
 

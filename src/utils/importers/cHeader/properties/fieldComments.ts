@@ -1,7 +1,10 @@
 import { getNumberValue, parseNumber } from '../../notation/parseNumber';
-import { getCommentLines, getTrailingDescription } from '../commentText';
-import { isHeadingComment } from '../registers/headings';
-import { getFirstDefinition, type FieldProperties, type HeaderField } from './headerField';
+import { getCommentLines, getTrailingDescription } from '../constants/commentText';
+import type { Constant } from '../constants/constant';
+import { getFirstDefinition, type HeaderField } from '../fields/headerField';
+
+/** The description keeps its line breaks, which delimit listed choices. */
+type CommentProperties = { description: string; accessText: string | null; resetValue: bigint | null };
 
 /** ESP-IDF: "UART_CLK_EN : R/W; bitpos: [25]; default: 1'h0;" */
 const PROPERTY_LINE_PATTERN = /^\w+ ?: ?([^;]*); ?bitpos ?:[^;]*; ?default ?:([^;]*);/;
@@ -23,22 +26,23 @@ function findTrailingDescription({ stem, definitions, members }: HeaderField): s
   return positionDescription.replace(POSITION_WORDS_PATTERN, '');
 }
 
-function findLeadingComment(field: HeaderField): string {
-  const firstDefinition = getFirstDefinition(field);
-  // In the Pico SDK, the comment is above the reset value, which is above the mask.
-  const precedingMembers = field.members.filter(({ index }) => index === firstDefinition.index - 1);
-  const leadingComment = field.definitions
-    .concat(precedingMembers)
-    .map(({ macro }) => macro.line.leadingComment)
-    .find((comment) => comment !== '' && !isHeadingComment(comment));
-  if (leadingComment) return leadingComment;
-  // A blank line can separate a comment from its field, if the comment names the field.
-  const lastComment = firstDefinition.macro.precedingComments.at(-1) ?? '';
-  return lastComment.includes(`${field.stem} :`) && !isHeadingComment(lastComment) ? lastComment : '';
+function hasOwnComment({ macro, heading }: Constant): boolean {
+  return macro.line.leadingComment !== '' && macro.line.leadingComment !== heading?.comment;
 }
 
-/** The description keeps its line breaks, which delimit listed choices. */
-export function readFieldComments(field: HeaderField): Omit<FieldProperties, 'choices'> {
+function findLeadingComment(field: HeaderField): string {
+  const { previous, macro, heading } = getFirstDefinition(field);
+  // In the Pico SDK, the comment is above the reset value, which is above the mask.
+  const constants =
+    previous && field.members.includes(previous) ? [...field.definitions, previous] : field.definitions;
+  const leadingComment = constants.find(hasOwnComment)?.macro.line.leadingComment;
+  if (leadingComment) return leadingComment;
+  // A blank line can separate a comment from its field, if the comment names the field.
+  const lastComment = macro.precedingComments.at(-1) ?? '';
+  return lastComment !== heading?.comment && lastComment.includes(`${field.stem} :`) ? lastComment : '';
+}
+
+export function readFieldComments(field: HeaderField): CommentProperties {
   const lines = getCommentLines(findLeadingComment(field)).filter((line) => line !== '');
   const properties = PROPERTY_LINE_PATTERN.exec(lines[0] ?? '');
   const leadingText = lines

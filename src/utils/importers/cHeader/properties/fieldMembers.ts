@@ -1,13 +1,13 @@
 import type { BitRange } from '../../../bits/bitRange';
 import { extractFieldValue } from '../../../bits/fieldMath';
 import type { RawChoice, ReportAdjustment } from '../../rawRegister';
-import { getTrailingDescription } from '../commentText';
-import type { Constant } from '../constant';
-import { findCommonPrefix, hasPrefix } from '../macroNames';
+import { getTrailingDescription } from '../constants/commentText';
+import type { Constant } from '../constants/constant';
+import { findCommonPrefix, hasPrefix } from '../constants/macroNames';
+import type { HeaderField } from '../fields/headerField';
 import { containsMask } from '../masks';
-import type { FieldProperties, HeaderField } from './headerField';
 
-type MemberProperties = Omit<FieldProperties, 'description'>;
+type MemberProperties = { choices: RawChoice[]; resetValue: bigint | null; accessText: string | null };
 
 /** `label` is the macro's name after the field's stem. */
 type Member = { constant: Constant; label: string; value: bigint };
@@ -94,8 +94,8 @@ export function readFieldMembers(
     const { name, value, macro, failure } = constant;
     const label = getMemberLabel(name, field.stem);
     if (value !== null) {
-      if (!LIMIT_COMMENT_PATTERN.test(macro.line.trailingComment))
-        rawMembers.push({ constant, label, value });
+      const isLimit = label === 'LIMIT' || LIMIT_COMMENT_PATTERN.test(macro.line.trailingComment);
+      if (!isLimit) rawMembers.push({ constant, label, value });
     } else if (label === 'ACCESS') {
       accessText = macro.body.replace(/"/g, '');
     } else if (!macro.parameters && !macro.body.startsWith('"')) {

@@ -1,10 +1,12 @@
 import { MAX_REGISTER_WIDTH } from '../../../model/limits';
-import { isPicoHexLiteral, type Constant } from '../constant';
+import { isPicoHexLiteral, type Constant } from '../constants/constant';
 import { getLowestBit, isContiguousMask } from '../masks';
-import type { FamilyRoles } from './familyMask';
 
 /** The macros that share a stem, keyed by upper-case suffix. The macro named as the stem has the key ''. */
 export type Family = Map<string, Constant>;
+
+/** The macros of one field, by what they state. */
+export type Roles = { position?: Constant; mask?: Constant; width?: Constant; msb?: Constant };
 
 // Each list is in order of precedence. A weak suffix is also a common last word of a field, choice or
 // address, so it counts only beside a macro in another role.
@@ -71,14 +73,21 @@ export function findDoubtfulPosition(family: Family, { value: mask }: Constant):
   );
 }
 
-/** `CTRL_EN`, defined as `1 << CTRL_EN_SHIFT`, is the mask of its own family. */
-function findWeakMask(family: Family, { value: lsb }: Constant): Constant | undefined {
+/**
+ * The macro named as the stem is the mask if it starts at the position, as `1 << CTRL_EN_SHIFT` does. ESP-IDF
+ * and libopencm3 write it unshifted, the latter directly below the `_SHIFT` macro.
+ */
+function findWeakMask(family: Family, position: Constant): Constant | undefined {
+  const lsb = position.value;
   if (lsb === null || lsb >= MAX_REGISTER_WIDTH) return undefined;
-  return findRole(family, [...WEAK_MASK_SUFFIXES, ''], ({ value, notation }, suffix) => {
+  return findRole(family, [...WEAK_MASK_SUFFIXES, ''], ({ value, notation, previous }, suffix) => {
     if (value === null || !isContiguousMask(value)) return false;
-    const isUnshifted = family.has('S') && getLowestBit(value) === 1n;
-    if (suffix === 'V') return isUnshifted;
-    return (notation === 'hex' || notation === 'shift') && (isUnshifted || getLowestBit(value) === 1n << lsb);
+    const isUnshifted = getLowestBit(value) === 1n;
+    if (isUnshifted && family.has('S')) return true;
+    if (isUnshifted && suffix === '' && previous === family.get('SHIFT')) return true;
+    return (
+      suffix !== 'V' && (notation === 'hex' || notation === 'shift') && getLowestBit(value) === 1n << lsb
+    );
   });
 }
 
@@ -99,7 +108,7 @@ function findWidth(family: Family, mask: Constant | undefined): Constant | undef
 }
 
 /** Returns no roles if the suffixes of `family` do not describe a field. */
-export function assignRoles(family: Family): FamilyRoles {
+export function assignRoles(family: Family): Roles {
   const strongMask = findRole(
     family,
     MASK_SUFFIXES,

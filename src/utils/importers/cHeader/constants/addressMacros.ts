@@ -1,19 +1,18 @@
-import { getCommentText, getTrailingDescription } from '../commentText';
-import { isAlias, isPicoHexLiteral, type Constant } from '../constant';
 import { parseIntegerType } from '../expression/integerTypes';
-import { hasPrefix, removeLastWord } from '../macroNames';
 import { isContiguousMask } from '../masks';
-import { findHeading } from './headings';
-import type { RegisterFacts } from './registerFacts';
+import type { RegisterFacts } from '../registerFacts';
+import { getCommentText, getTrailingDescription } from './commentText';
+import { isAlias, isPicoHexLiteral, type Constant } from './constant';
+import { hasPrefix, removeLastWord } from './macroNames';
 
 const ADDRESS_SUFFIX_PATTERN = /_(?:REG_)?(?:OFFSET|OFFS|OFST|OFS|ADDR)$|_(?:ADDRESS|REG)$/;
 const ADDRESS_WORD_PATTERN = /(^|_)(?:REG|O)_/;
 const OFFSET_NAME_PATTERN = /_O_|_OF(?:FSET|FS|ST|S)$/;
 const NON_ADDRESS_NAME_PATTERN = /_(?:BASE|RESET_?VALUE|RESET_BITS)$/i;
 
-/** Returns the type name of a macro such as `((UART_Type *)UART0_BASE)`. */
-export function getPointeeTypeName({ notation, expandedBody }: Constant): string | null {
-  return notation === 'pointer' ? (/\(([\w\s]+)\*/.exec(expandedBody)?.[1]?.trim() ?? null) : null;
+/** Returns the type name of a macro such as `((UART_Type *)UART0_BASE)`, or else ''. */
+export function getPointeeTypeName({ notation, expandedBody }: Constant): string {
+  return notation === 'pointer' ? (/\(([\w\s]+)\*/.exec(expandedBody)?.[1]?.trim() ?? '') : '';
 }
 
 /** The Pico SDK addresses its OTP registers by row. */
@@ -33,26 +32,24 @@ export function getRegisterName(constant: Constant): string {
  * Whether the name or the notation shows that `constant` is an address. ST's `I2C_SR1_ADDR` is not one: it is
  * cast like a mask, and it follows other macros of its register.
  */
-export function isExplicitAddress(constant: Constant, constants: readonly Constant[]): boolean {
-  const { name, notation, value, macro, index } = constant;
+export function isExplicitAddress(constant: Constant): boolean {
+  const { name, notation, value, macro, heading, previous } = constant;
   if (notation === 'pointer' || notation === 'address' || isRowAddress(constant)) return true;
   if (!ADDRESS_SUFFIX_PATTERN.test(name)) return name.includes('_O_');
   if (/int\d+_t/.test(macro.body) && isContiguousMask(value ?? 0n)) return false;
-  if (findHeading(macro.precedingComments)) return true;
-  const previousName = constants[index - 1]?.name ?? '';
-  return !hasPrefix(previousName, getRegisterName(constant)) || ADDRESS_SUFFIX_PATTERN.test(previousName);
+  if (heading || !previous) return true;
+  return !hasPrefix(previous.name, getRegisterName(constant)) || ADDRESS_SUFFIX_PATTERN.test(previous.name);
 }
 
 /** Any plain number can be an address. The fields that name or follow it decide. */
-export function canBeAddress(constant: Constant, constants: readonly Constant[]): boolean {
-  const { name, notation, value, index, isUsed } = constant;
+export function canBeAddress(constant: Constant): boolean {
+  const { name, notation, value, next, isUsed } = constant;
   if (isUsed || notation === 'shift' || NON_ADDRESS_NAME_PATTERN.test(name)) return false;
-  if (notation === 'pointer') return parseIntegerType(getPointeeTypeName(constant) ?? '') !== null;
+  if (notation === 'pointer') return parseIntegerType(getPointeeTypeName(constant)) !== null;
   if (notation === 'address') return true;
   if (value === null || isAlias(constant)) return false;
-  if (notation === 'hex' || isExplicitAddress(constant, constants)) return true;
-  const next = constants[index + 1];
-  return next !== undefined && hasPrefix(next.name, name) && (next.isUsed || next.notation !== 'decimal');
+  if (notation === 'hex' || isExplicitAddress(constant)) return true;
+  return next !== null && hasPrefix(next.name, name) && (next.isUsed || next.notation !== 'decimal');
 }
 
 export function getAddressFacts(constant: Constant): RegisterFacts {
@@ -60,7 +57,7 @@ export function getAddressFacts(constant: Constant): RegisterFacts {
   const leadingText = getCommentText(macro.line.leadingComment).replace(`${name} register`, '').trim();
   const facts: RegisterFacts = {
     description: getTrailingDescription(macro.line) || leadingText || undefined,
-    width: parseIntegerType(getPointeeTypeName(constant) ?? '')?.bitCount,
+    width: parseIntegerType(getPointeeTypeName(constant))?.bitCount,
   };
   if (value !== null) return { ...facts, [OFFSET_NAME_PATTERN.test(name) ? 'offset' : 'address']: value };
 

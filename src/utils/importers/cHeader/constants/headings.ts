@@ -1,16 +1,16 @@
-import { GENERATED_FILE_NOTICE } from '../../../exporters/code/codeModel';
 import { matchAccess } from '../../notation/parseAccess';
-import { getCommentLines, joinCommentLines } from '../commentText';
-import type { RegisterFacts } from './registerFacts';
+import type { RegisterFacts } from '../registerFacts';
+import { getCommentLines, joinCommentLines } from './commentText';
 
 /** A comment that introduces the macros of one register. */
 export type Heading = {
+  comment: string;
   /** The register as macro names spell it, with or without its peripheral. `null` in a prose heading. */
   identifier: string | null;
-  /** The project's name, in a generated header. */
-  title?: string;
   facts: RegisterFacts;
 };
+
+type HeadingContent = Omit<Heading, 'comment'>;
 
 export const MAX_HEADING_LENGTH = 300;
 const KEYWORD_PATTERN = /register|bit ?fields|bit masks|bit definition|@name|Offset:/i;
@@ -32,25 +32,8 @@ const MICROCHIP_PATTERN =
   /^(\w+) : \((\w+) Offset: (?:(0x[\dA-Fa-f]+)|[^)]*)\)(?: \((R?[ /]+W?) *(\d+)\))? *(.*)/;
 const PROSE_PATTERN =
   /^(?!Bits? \d|\w+ the ).*\bregister(?: (?:bits|fields|bit fields|definitions?))*[ .:]*(?:\([^)]*\))?$/i;
-const GENERATED_TITLE_PATTERN = /^(.*): (\d+)-bit register(?: of (.*?))??(?: at 0x[\dA-F]+)?\.$/;
 
-function parseGeneratedHeading(lines: string[]): Heading | null {
-  const paragraphs = lines
-    .join('\n')
-    .trim()
-    .split('\n\n')
-    .map((paragraph) => joinCommentLines(paragraph.split('\n')));
-  const [titleText = '', ...otherParagraphs] = paragraphs;
-  const [, title, width, groupName] =
-    GENERATED_TITLE_PATTERN.exec(titleText.slice(0, MAX_HEADING_LENGTH)) ?? [];
-  if (title === undefined) return null;
-  const description = otherParagraphs
-    .filter((paragraph) => paragraph !== GENERATED_FILE_NOTICE && !paragraph.startsWith('Overlap on bit'))
-    .join('\n\n');
-  return { identifier: null, title, facts: { width: Number(width), groupName, description } };
-}
-
-function parseMicrochipHeading(line: string): Heading | null {
+function parseMicrochipHeading(line: string): HeadingContent | null {
   const [, identifier, groupName, offset, accessText = '', width, description] =
     MICROCHIP_PATTERN.exec(line) ?? [];
   if (!identifier) return null;
@@ -60,7 +43,7 @@ function parseMicrochipHeading(line: string): Heading | null {
   return { identifier, facts };
 }
 
-function parseHeadingLine(line: string): Heading | null {
+function parseHeadingLine(line: string): HeadingContent | null {
   if (line.length > MAX_HEADING_LENGTH || !KEYWORD_PATTERN.test(line)) return null;
   for (const pattern of IDENTIFIER_PATTERNS) {
     const match = pattern.exec(line);
@@ -71,12 +54,9 @@ function parseHeadingLine(line: string): Heading | null {
   return parseMicrochipHeading(line);
 }
 
-function parseHeading(comment: string): Heading | null {
+function parseHeading(comment: string): HeadingContent | null {
   if (!KEYWORD_PATTERN.test(comment)) return null;
-  const allLines = getCommentLines(comment);
-  if (comment.includes(GENERATED_FILE_NOTICE)) return parseGeneratedHeading(allLines);
-
-  const lines = allLines.filter((line) => line !== '');
+  const lines = getCommentLines(comment).filter((line) => line !== '');
   for (const [index, line] of lines.entries()) {
     if (/^(?:Field|Description) *:/i.test(line)) return null;
     const heading = parseHeadingLine(line);
@@ -89,17 +69,12 @@ function parseHeading(comment: string): Heading | null {
   return isProse ? { identifier: null, facts: { description: line.replace(/ definitions?$/i, '') } } : null;
 }
 
-export function isHeadingComment(comment: string): boolean {
-  return parseHeading(comment) !== null;
-}
-
 /** Returns the last heading among `comments`, preferring one that identifies its register. */
 export function findHeading(comments: readonly string[]): Heading | null {
   let result: Heading | null = null;
   for (const comment of comments) {
-    const heading = parseHeading(comment);
-    if (heading?.title !== undefined) return heading;
-    if (heading && (heading.identifier !== null || !result?.identifier)) result = heading;
+    const content = parseHeading(comment);
+    if (content && (content.identifier !== null || !result?.identifier)) result = { comment, ...content };
   }
   return result;
 }

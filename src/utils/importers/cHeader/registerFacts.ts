@@ -1,4 +1,4 @@
-import type { Access } from '../../../model/access';
+import type { Access } from '../../model/access';
 
 /** What one source of evidence states about a register: a heading, a struct member or an address macro. */
 export type RegisterFacts = {

@@ -1,10 +1,10 @@
-import type { SourceLine } from './preprocessor/readSourceLines';
+import type { SourceLine } from '../preprocessor/readSourceLines';
 
 const BOILERPLATE_PATTERN =
   /^[\s*!<]*(?:0x[\da-f]+\s*$|(?:Position|Bit mask) of \w+ field|(?:Shift value|Bit mask) for \w+\s*$)/i;
 /** SVDConv writes "EN (Bit 3)" and "EN (Bitfield-Mask: 0x01)". */
 const SVDCONV_PATTERN = /^!< (?:\w+ \w+: )?[A-Z][A-Z\d_]\w* \(Bit(?: \d+|field-Mask: \w+)\)\s*$/;
-const RULE_PATTERN = /[-*=_#/]{4,}|\*{2,}/g;
+const RULE_PATTERN = /[-*=_#/]{4,}|\*{2,}|\\+$/gm;
 const DOXYGEN_PATTERN = /[@\\](?:brief\b|[{}])/g;
 const TEXT_START_PATTERN = /[^\s*!</]/;
 

@@ -1,5 +1,5 @@
-import { formatInteger } from '../../text/formatCount';
-import { formatList } from '../../text/formatList';
+import { formatInteger } from '../../../text/formatCount';
+import { formatList } from '../../../text/formatList';
 
 const MAX_LISTED_NAME_COUNT = 12;
 
