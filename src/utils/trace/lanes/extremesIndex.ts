@@ -50,7 +50,7 @@ function scanExtremes(reader: FieldReader, startIndex: number, endIndex: number)
   return { minIndex: min.index, maxIndex: max.index };
 }
 
-export function mergeExtremes(reader: FieldReader, first: Extremes, second: Extremes): Extremes {
+function mergeExtremes(reader: FieldReader, first: Extremes, second: Extremes): Extremes {
   if (Number.isNaN(reader.readLow(first.minIndex))) return second;
   return {
     minIndex: subtractSamples(reader, second.minIndex, first.minIndex) < 0 ? second.minIndex : first.minIndex,
@@ -107,4 +107,19 @@ export function getBucketExtremes(index: ExtremesIndex, startIndex: number, buck
   const level = bucketSize >= BLOCK_SIZE && index.levels[Math.round(Math.log2(bucketSize / BLOCK_SIZE))];
   if (level) return getBlock(level, startIndex / bucketSize);
   return scanExtremes(index.reader, startIndex, Math.min(startIndex + bucketSize, index.sampleCount));
+}
+
+/** Merges the largest aligned buckets that cover the range. `endIndex` is exclusive. */
+export function getRangeExtremes(index: ExtremesIndex, startIndex: number, endIndex: number): Extremes {
+  // The last bucket of a trace may be partial.
+  const maxEndIndex = endIndex === index.sampleCount ? 2 ** Math.ceil(Math.log2(endIndex)) : endIndex;
+  let extremes = { minIndex: startIndex, maxIndex: startIndex };
+  for (let sampleIndex = startIndex; sampleIndex < endIndex;) {
+    let bucketSize = 1;
+    while (sampleIndex % (2 * bucketSize) === 0 && sampleIndex + 2 * bucketSize <= maxEndIndex)
+      bucketSize *= 2;
+    extremes = mergeExtremes(index.reader, extremes, getBucketExtremes(index, sampleIndex, bucketSize));
+    sampleIndex += bucketSize;
+  }
+  return extremes;
 }

@@ -9,7 +9,7 @@ import { analyzeValues } from '../../../../test/support/traceFactories';
 import { extractFieldValue } from '../../bits/fieldMath';
 import { runTaskSync } from '../../tasks/runTask';
 import { createSamples } from '../trace';
-import { buildLane, summarizeLane } from './lane';
+import { buildLane, findValueRange, listBuckets } from './lane';
 import { plotLane, plotMarkers, segmentLane } from './laneShapes';
 import { snapToEdge, snapToMarker } from './snapCursor';
 
@@ -51,7 +51,7 @@ test('each bucket holds the extremes that extractFieldValue gives, at every widt
         const start = offset % values.length;
         const lane = createLane(buildField('X[0]', bitRange), values);
         const fieldValues = values.map((value) => extractFieldValue(value, bitRange));
-        const { buckets } = summarizeLane(lane, { start, span: values.length - start }, bucketCount);
+        const buckets = listBuckets(lane, { start, span: values.length - start }, bucketCount);
 
         expect(buckets.length).toBeLessThanOrEqual(bucketCount + 1);
         expect(buckets.at(-1).endIndex).toBe(values.length);
@@ -63,6 +63,26 @@ test('each bucket holds the extremes that extractFieldValue gives, at every widt
         }
       },
     ),
+  );
+});
+
+test('the value range is that of the visible samples', () => {
+  const valuesArbitrary = fc.array(fc.nat(65_535), { minLength: 1, maxLength: 600, size: 'max' });
+  fc.assert(
+    fc.property(valuesArbitrary, fc.nat(), fc.nat(), (values, startOffset, spanOffset) => {
+      const start = startOffset % values.length;
+      const span = 1 + (spanOffset % (values.length - start));
+      const { bottomIndex, topIndex } = findValueRange(
+        createLane(buildField('X[15:0]'), values),
+        { start, span },
+        span,
+      );
+      const visibleValues = values.slice(start, start + span);
+      expect([values[bottomIndex], values[topIndex]]).toEqual([
+        Math.min(...visibleValues),
+        Math.max(...visibleValues),
+      ]);
+    }),
   );
 });
 

@@ -7,7 +7,7 @@ import { isEnumeration } from '../tracedFields';
 import {
   buildExtremesIndex,
   getBucketExtremes,
-  mergeExtremes,
+  getRangeExtremes,
   type Extremes,
   type ExtremesIndex,
 } from './extremesIndex';
@@ -20,12 +20,11 @@ export type Lane = ExtremesIndex & { field: Field; kind: LaneKind };
 /** Consecutive samples that are drawn as one column. `endIndex` is exclusive. */
 export type Bucket = Extremes & { startIndex: number; endIndex: number };
 
-/** `bottomIndex` and `topIndex` are the samples with the lowest and highest scaled value in `buckets`. */
-export type LaneSummary = { buckets: Bucket[]; bottomIndex: number; topIndex: number };
+/** The samples with the lowest and the highest scaled value. */
+export type ValueRange = { bottomIndex: number; topIndex: number };
 
 function getLaneKind(field: Field, index: ExtremesIndex): LaneKind {
-  const wholeTraceSize = getBucketSize({ start: 0, span: index.sampleCount }, 1);
-  const { minIndex, maxIndex } = getBucketExtremes(index, 0, wholeTraceSize);
+  const { minIndex, maxIndex } = getRangeExtremes(index, 0, index.sampleCount);
   // Equal extremes do not make a float constant: they ignore NaN and infinity.
   if (subtractSamples(index.reader, maxIndex, minIndex) === 0 && !isFloatField(field)) return 'constant';
   if (getFieldWidth(field) === 1) return 'flag';
@@ -37,28 +36,38 @@ export function* buildLane(samples: Samples, field: Field): Task<Lane> {
   return { ...index, field, kind: getLaneKind(field, index) };
 }
 
-/** Reduces the visible samples to at most `maxBucketCount + 1` buckets, which keep every extreme. */
-export function summarizeLane(lane: Lane, viewport: Viewport, maxBucketCount: number): LaneSummary {
-  const { reader, sampleCount, field } = lane;
-  const bucketSize = getBucketSize(viewport, maxBucketCount);
-  const firstIndex = Math.floor(viewport.start / bucketSize) * bucketSize;
-  const visibleEnd = Math.min(viewport.start + viewport.span, sampleCount);
+/** Returns the first and the exclusive last sample of the buckets that cover `viewport`. */
+function getBucketRange(
+  { sampleCount }: Lane,
+  { start, span }: Viewport,
+  bucketSize: number,
+): [number, number] {
+  const endIndex = Math.ceil((start + span) / bucketSize) * bucketSize;
+  return [Math.floor(start / bucketSize) * bucketSize, Math.min(endIndex, sampleCount)];
+}
 
+/** Reduces the visible samples to at most `maxBucketCount + 1` buckets, which keep every extreme. */
+export function listBuckets(lane: Lane, viewport: Viewport, maxBucketCount: number): Bucket[] {
+  const bucketSize = getBucketSize(viewport, maxBucketCount);
+  const [firstIndex, lastEndIndex] = getBucketRange(lane, viewport, bucketSize);
   const buckets: Bucket[] = [];
-  for (let startIndex = firstIndex; startIndex < visibleEnd; startIndex += bucketSize) {
+  for (let startIndex = firstIndex; startIndex < lastEndIndex; startIndex += bucketSize) {
     const { minIndex, maxIndex } = getBucketExtremes(lane, startIndex, bucketSize);
     buckets.push({
       startIndex,
-      endIndex: Math.min(startIndex + bucketSize, sampleCount),
+      endIndex: Math.min(startIndex + bucketSize, lastEndIndex),
       minIndex,
       maxIndex,
     });
   }
-  const { minIndex, maxIndex } = buckets.reduce<Extremes>(
-    (extremes, bucket) => mergeExtremes(reader, extremes, bucket),
-    { minIndex: firstIndex, maxIndex: firstIndex },
-  );
-  return hasNegativeScale(field)
-    ? { buckets, bottomIndex: maxIndex, topIndex: minIndex }
-    : { buckets, bottomIndex: minIndex, topIndex: maxIndex };
+  return buckets;
+}
+
+/** Covers the same samples as `listBuckets`. */
+export function findValueRange(lane: Lane, viewport: Viewport, maxBucketCount: number): ValueRange {
+  const bucketRange = getBucketRange(lane, viewport, getBucketSize(viewport, maxBucketCount));
+  const { minIndex, maxIndex } = getRangeExtremes(lane, ...bucketRange);
+  return hasNegativeScale(lane.field)
+    ? { bottomIndex: maxIndex, topIndex: minIndex }
+    : { bottomIndex: minIndex, topIndex: maxIndex };
 }

@@ -1,7 +1,7 @@
 import { subtractSamples } from '../fieldReader';
 import { findNextRow } from '../sampleRows';
 import { getBucketExtremes } from './extremesIndex';
-import { summarizeLane, type Bucket, type Lane, type LaneSummary } from './lane';
+import { findValueRange, listBuckets, type Bucket, type Lane, type ValueRange } from './lane';
 import { getBucketSize, getSampleCenter, getViewportFraction, type Viewport } from './viewport';
 
 /** The area in which a lane is drawn, in points. */
@@ -13,7 +13,7 @@ export type LaneFrame = { viewport: Viewport; width: number; height: number };
  */
 export type Segment = { left: number; right: number; sampleIndex: number; isMixed: boolean };
 
-type LanePlot = Omit<LaneSummary, 'buckets'> & { path: string };
+type LanePlot = ValueRange & { path: string };
 
 /** A bucket is 1.5 to 3 points wide, unless it holds a single sample. */
 const MIN_BUCKET_WIDTH = 1.5;
@@ -27,11 +27,18 @@ function getX({ viewport, width }: LaneFrame, position: number): number {
 }
 
 /** Maps a sample to its height in the lane: 0 at the bottom, 1 at the top, NaN if it has none. */
-function createLevelReader({ kind, reader }: Lane, summary: LaneSummary): (sampleIndex: number) => number {
+function createLevelReader(
+  { kind, reader }: Lane,
+  { bottomIndex, topIndex }: ValueRange,
+): (sampleIndex: number) => number {
   if (kind === 'flag') return (sampleIndex) => Math.abs(reader.readLow(sampleIndex));
-  const range = subtractSamples(reader, summary.topIndex, summary.bottomIndex);
+  const range = subtractSamples(reader, topIndex, bottomIndex);
+  const { readLow, readHigh } = reader;
+  const bottomLow = readLow(bottomIndex);
   return (sampleIndex) => {
-    const difference = subtractSamples(reader, sampleIndex, summary.bottomIndex);
+    const difference = readHigh
+      ? subtractSamples(reader, sampleIndex, bottomIndex)
+      : readLow(sampleIndex) - bottomLow;
     if (difference !== range) return difference / range;
     return range === 0 ? 0.5 : 1;
   };
@@ -42,8 +49,8 @@ function createLevelReader({ kind, reader }: Lane, summary: LaneSummary): (sampl
  * Each bucket passes through both of its extremes, so a one-sample pulse has its full height at any zoom.
  */
 export function plotLane(lane: Lane, frame: LaneFrame): LanePlot {
-  const summary = summarizeLane(lane, frame.viewport, getMaxBucketCount(frame));
-  const readLevel = createLevelReader(lane, summary);
+  const valueRange = findValueRange(lane, frame.viewport, getMaxBucketCount(frame));
+  const readLevel = createLevelReader(lane, valueRange);
   const commands: string[] = [];
   let currentY = NaN;
 
@@ -55,12 +62,12 @@ export function plotLane(lane: Lane, frame: LaneFrame): LanePlot {
     else if (!Number.isNaN(y)) commands.push(`M${x} ${y}`);
     currentY = y;
   };
-  for (const { minIndex, maxIndex } of summary.buckets) {
+  for (const { minIndex, maxIndex } of listBuckets(lane, frame.viewport, getMaxBucketCount(frame))) {
     stepToSample(Math.min(minIndex, maxIndex));
     if (minIndex !== maxIndex) stepToSample(Math.max(minIndex, maxIndex));
   }
   if (!Number.isNaN(currentY)) commands.push(`H${frame.width}`);
-  return { path: commands.join(''), bottomIndex: summary.bottomIndex, topIndex: summary.topIndex };
+  return { path: commands.join(''), ...valueRange };
 }
 
 /** Returns up to two samples of a bucket that differ from the sample before them, by bisection. */
@@ -76,21 +83,18 @@ function findEdges(lane: Lane, startIndex: number, bucketSize: number): number[]
 
 /** A plain transition is not a mixed segment, so that a mixed segment always means a short run. */
 export function segmentLane(lane: Lane, frame: LaneFrame): Segment[] {
-  const segments: Segment[] = [];
+  const runs: { startIndex: number; endIndex: number; isMixed: boolean }[] = [];
   const appendRun = (startIndex: number, endIndex: number, isMixed: boolean): void => {
-    const previous = segments[segments.length - 1];
-    const left = getX(frame, startIndex);
-    const right = getX(frame, endIndex);
+    const previous = runs[runs.length - 1];
     const isSameRun =
       previous?.isMixed === isMixed &&
-      (isMixed || subtractSamples(lane.reader, previous.sampleIndex, startIndex) === 0);
-    if (isSameRun) previous.right = right;
-    else if (right > 0 && left < frame.width)
-      segments.push({ left, right, sampleIndex: startIndex, isMixed });
+      (isMixed || subtractSamples(lane.reader, previous.startIndex, startIndex) === 0);
+    if (isSameRun) previous.endIndex = endIndex;
+    else runs.push({ startIndex, endIndex, isMixed });
   };
 
   const bucketSize = getBucketSize(frame.viewport, getMaxBucketCount(frame));
-  const { buckets } = summarizeLane(lane, frame.viewport, getMaxBucketCount(frame));
+  const buckets = listBuckets(lane, frame.viewport, getMaxBucketCount(frame));
   const isConstant = (bucket: Bucket | undefined): boolean => bucket?.minIndex === bucket?.maxIndex;
   buckets.forEach((bucket, index) => {
     const isIsolated =
@@ -101,7 +105,14 @@ export function segmentLane(lane: Lane, frame: LaneFrame): Segment[] {
     appendRun(bucket.startIndex, edgeIndex, false);
     appendRun(edgeIndex, bucket.endIndex, false);
   });
-  return segments;
+  return runs
+    .map(({ startIndex, endIndex, isMixed }) => ({
+      left: getX(frame, startIndex),
+      right: getX(frame, endIndex),
+      sampleIndex: startIndex,
+      isMixed,
+    }))
+    .filter(({ left, right }) => right > 0 && left < frame.width);
 }
 
 /** Returns an SVG path with a vertical line for each bucket that holds one of the sorted `sampleIndexes`. */

@@ -2,7 +2,7 @@ import minBy from 'lodash/minBy';
 
 import { subtractSamples } from '../fieldReader';
 import { findNextRow, findPreviousRow } from '../sampleRows';
-import { summarizeLane, type Lane } from './lane';
+import { findValueRange, type Lane } from './lane';
 import type { Viewport } from './viewport';
 
 /** In a plot, a step counts as an edge if it covers this share of the visible range. */
@@ -11,7 +11,7 @@ const RANGE_BUCKET_COUNT = 64;
 
 function getEdgeThreshold(lane: Lane, viewport: Viewport): number {
   if (lane.kind !== 'number') return 0;
-  const { topIndex, bottomIndex } = summarizeLane(lane, viewport, RANGE_BUCKET_COUNT);
+  const { topIndex, bottomIndex } = findValueRange(lane, viewport, RANGE_BUCKET_COUNT);
   return Math.abs(subtractSamples(lane.reader, topIndex, bottomIndex)) * MIN_PLOT_EDGE_SHARE;
 }
 

@@ -5,23 +5,25 @@ import type { BytePacking } from './traceFormat';
 export class SampleAssembler {
   private readonly packing: BytePacking;
   private readonly sampleSizeBytes: number;
+  private readonly onSample: (registerValue: bigint) => void;
   // Both buffers are little-endian.
   private readonly wordView = new DataView(new ArrayBuffer(MAX_REGISTER_WIDTH / 8));
   private readonly sampleView = new DataView(new ArrayBuffer(MAX_REGISTER_WIDTH / 8));
   private pendingByteCount = 0;
   private hasUnreadableByte = false;
 
-  constructor(packing: BytePacking, width: number) {
+  constructor(packing: BytePacking, width: number, onSample: (registerValue: bigint) => void) {
+    this.onSample = onSample;
     this.packing = packing;
     this.sampleSizeBytes = width / 8;
   }
 
   /**
-   * Appends the samples that `word` completes to `samples`. A `null` word still takes its position: its sample
+   * Calls `onSample` for each sample that `word` completes. A `null` word still takes its position: its sample
    * is dropped, and the following samples stay aligned. For the last word of a row, `rowSizeBytes` tells
    * whether the word is partial.
    */
-  addWord(word: bigint | null, samples: bigint[], rowSizeBytes: number | undefined): void {
+  addWord(word: bigint | null, rowSizeBytes: number | undefined): void {
     const { wordView, sampleView, sampleSizeBytes } = this;
     const { wordSizeBytes, wordOrder, registerOrder } = this.packing;
     const byteCount = (rowSizeBytes ?? 0) % wordSizeBytes || wordSizeBytes;
@@ -32,7 +34,7 @@ export class SampleAssembler {
       const byteIndex = this.pendingByteCount++;
       sampleView.setUint8(registerOrder === 'LE' ? byteIndex : sampleSizeBytes - 1 - byteIndex, byte);
       if (this.pendingByteCount < sampleSizeBytes) continue;
-      if (!this.hasUnreadableByte) samples.push(sampleView.getBigUint64(0, true));
+      if (!this.hasUnreadableByte) this.onSample(sampleView.getBigUint64(0, true));
       this.discardPendingBytes();
     }
   }

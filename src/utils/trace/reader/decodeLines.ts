@@ -7,28 +7,34 @@ import type { SourceLine } from './sourceLines';
 import { iterateTokenRows } from './tokenRows';
 import type { TokenRow, TraceFormat } from './traceFormat';
 
-/** A line can have both values and a `skipReason`, if only some of its numbers are usable. */
-export type DecodedLine = { line: SourceLine; values: bigint[]; skipReason: SkipReason | null };
+/** A line can be passed to both functions, if only some of its numbers are usable. */
+export type LineListener = {
+  onSample: (registerValue: bigint, line: SourceLine) => void;
+  onSkip: (reason: SkipReason, line: SourceLine) => void;
+};
 
-const MAX_VALUES_PER_YIELD = 128;
+/** Work is counted in characters, plus a fixed cost for each row and token. */
+const WORK_PER_STEP = 4_000;
+const WORK_PER_ITEM = 20;
 
-function findRowSkipReason({ line, tokens }: TokenRow, lineFilter: string): SkipReason | null {
-  if (line.isTooLong) return 'line_too_long';
-  if (line.text === '') return null;
-  if (lineFilter !== '' && !line.text.includes(lineFilter)) return 'filtered';
-  return tokens.length === 0 ? 'no_value' : null;
-}
-
-/** Yields each line at least once. One with many values, or with leftover bytes, is yielded again. */
+/** Passes each sample and each skipped line to the listener. Yields the current line after each step of work. */
 export function* decodeLines(
   lines: Iterable<SourceLine>,
   { column, origin, radix, packing, minTokenLength, lineFilter }: TraceFormat,
   width: number,
-): Generator<DecodedLine, void> {
+  { onSample, onSkip }: LineListener,
+): Generator<SourceLine, void> {
   const maxValue = getMaxValue(packing ? packing.wordSizeBytes * 8 : width);
-  const assembler = packing && new SampleAssembler(packing, width);
   const hasOrigin = createOriginMatcher(origin);
-  let previousLine: SourceLine | null = null;
+  const assembler = packing && new SampleAssembler(packing, width, (value) => onSample(value, lastLine));
+  let lastLine: SourceLine;
+
+  function findSkipReason(row: TokenRow): SkipReason | null {
+    if (row.line.isTooLong) return 'line_too_long';
+    if (lineFilter !== '' && !row.line.text.includes(lineFilter)) return 'filtered';
+    if (row.tokens.length === 0) return 'no_value';
+    return hasOrigin(row) ? null : 'other_origin';
+  }
 
   function readWord(token: string): bigint | SkipReason {
     const result = parseToken(token, radix);
@@ -37,35 +43,42 @@ export function* decodeLines(
     return token.length < minTokenLength ? 'missing_digits' : result;
   }
 
-  for (const row of iterateTokenRows(lines, column, { lineFilter, counterSlots: origin.counterSlots })) {
-    const { line, tokens } = row;
-    let skipReason = findRowSkipReason(row, lineFilter);
-    if (skipReason === null && tokens.length > 0 && !hasOrigin(row)) skipReason = 'other_origin';
-    if (skipReason !== null || tokens.length === 0) {
-      yield { line, values: [], skipReason };
-      continue;
-    }
-    if (previousLine && !row.isContinuation && assembler?.discardPendingBytes()) {
-      yield { line: previousLine, values: [], skipReason: 'incomplete_value' };
-    }
+  function reportPendingBytes(): void {
+    if (assembler?.discardPendingBytes()) onSkip('incomplete_value', lastLine);
+  }
 
-    if (row.hasExtraNumbers) skipReason = 'extra_numbers';
-    let values: bigint[] = [];
+  function decodeTokens({
+    line,
+    tokens,
+    isContinuation,
+    sizeBytes,
+    hasExtraNumbers,
+  }: TokenRow): SkipReason | null {
+    if (!isContinuation) reportPendingBytes();
+    lastLine = line;
+    let skipReason: SkipReason | null = hasExtraNumbers ? 'extra_numbers' : null;
     for (let index = 0; index < tokens.length; index++) {
-      if (values.length >= MAX_VALUES_PER_YIELD) {
-        yield { line, values, skipReason: null };
-        values = [];
-      }
       const result = readWord(tokens[index] as string);
       if (typeof result === 'string') skipReason = result;
       const word = typeof result === 'string' ? null : result;
-      if (assembler) assembler.addWord(word, values, index === tokens.length - 1 ? row.sizeBytes : undefined);
-      else if (word !== null) values.push(word);
+      if (assembler) assembler.addWord(word, index === tokens.length - 1 ? sizeBytes : undefined);
+      else if (word !== null) onSample(word, line);
     }
-    yield { line, values, skipReason };
-    previousLine = line;
+    return skipReason;
   }
-  if (previousLine && assembler?.discardPendingBytes()) {
-    yield { line: previousLine, values: [], skipReason: 'incomplete_value' };
+
+  let stepWork = 0;
+  for (const row of iterateTokenRows(lines, column, { lineFilter, counterSlots: origin.counterSlots })) {
+    const { line, tokens } = row;
+    const isBlank = line.text === '' && !line.isTooLong;
+    const skipReason = isBlank ? null : (findSkipReason(row) ?? decodeTokens(row));
+    if (skipReason !== null) onSkip(skipReason, line);
+
+    stepWork += line.text.length + WORK_PER_ITEM * (1 + tokens.length);
+    if (stepWork >= WORK_PER_STEP) {
+      stepWork = 0;
+      yield line;
+    }
   }
+  reportPendingBytes();
 }

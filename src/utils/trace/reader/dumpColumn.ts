@@ -2,7 +2,7 @@ import { formatHex } from '../../bits/formatValue';
 import type { Task } from '../../tasks/runTask';
 import { parseDumpLine, type DumpLine } from './dumpLine';
 import { mapLines, type SourceLine } from './sourceLines';
-import type { ColumnMatch, DumpColumn, TokenRow } from './traceFormat';
+import { createEmptyRow, type ColumnMatch, type DumpColumn, type TokenRow } from './traceFormat';
 
 /** hexdump and `xxd -a` print this instead of lines that equal the line above. */
 export const REPEAT_MARKER = '*';
@@ -69,7 +69,7 @@ export function* iterateDumpRows(lines: Iterable<SourceLine>, column: DumpColumn
       }
       expectedAddress = nextAddress;
     } else if (!dumpLine || dumpLine.address !== expectedAddress) {
-      yield { line, tokens: [], isContinuation: true };
+      yield createEmptyRow(line);
     }
   }
 }

@@ -2,12 +2,15 @@ import { findCommandOperands, getOriginTerms } from './logOrigin';
 import { createLinePattern, getLabelName, tokenizeLogLine, type TokenGroup } from './logTokens';
 import { omitCounters } from './origins';
 import type { SourceLine } from './sourceLines';
-import type { LogColumn, OriginTerm, TokenRow } from './traceFormat';
+import { createEmptyRow, type LogColumn, type OriginTerm, type TokenRow } from './traceFormat';
 
 /** Digits alone or hex letters alone, then a word: "3 sensors found", "ADC ready". */
 const SENTENCE_PATTERN = /^(?:\d+|[a-f]+) [a-z]/i;
 /** Compiling a pattern costs as much as tokenizing several lines. */
-const MAX_PATTERN_MISS_COUNT = 32;
+const ROWS_PER_TEMPLATE = 16;
+const MAX_TEMPLATE_COUNT = 8;
+
+type RowTemplate = { pattern: RegExp; originTerms: TokenRow['originTerms'] };
 
 export function selectTokens(tokens: string[], numberIndex: LogColumn['numberIndex']): string[] {
   return numberIndex === 'all' ? tokens : tokens.slice(numberIndex, numberIndex + 1);
@@ -34,7 +37,8 @@ function hasExtraNumbers(lineText: string, labelTokens: string[], column: LogCol
 /** A label can occur several times on a line. Its numbers are counted across the occurrences. */
 function findOriginTerms(groups: readonly TokenGroup[], { label, numberIndex }: LogColumn): OriginTerm[] {
   let tokenIndex = numberIndex === 'all' ? 0 : numberIndex;
-  for (const [groupIndex, group] of groups.entries()) {
+  for (let groupIndex = 0; groupIndex < groups.length; groupIndex++) {
+    const group = groups[groupIndex] as TokenGroup;
     if (group.label !== label) continue;
     if (tokenIndex < group.tokens.length) return getOriginTerms(groups, groupIndex, tokenIndex);
     tokenIndex -= group.tokens.length;
@@ -68,8 +72,8 @@ function createRowPattern(row: TokenRow, column: LogColumn, counterSlots: readon
 }
 
 /**
- * Returns a function to call with each line in order. With `counterSlots`, most lines are read by one pattern,
- * in a tenth of the time of tokenizing, and their rows repeat the counters of an earlier line.
+ * Returns a function to call with each line in order. With `counterSlots`, most lines are read by the pattern of
+ * an earlier line, in a tenth of the time of tokenizing, and their rows repeat that line's counters.
  */
 export function createLogRowReader(
   column: LogColumn,
@@ -78,30 +82,34 @@ export function createLogRowReader(
   const labelName = getLabelName(column.label);
   const isUnlabelled = column.label === '';
   let commandTerms: OriginTerm[] = [];
-  let pattern: RegExp | null = null;
-  let patternTerms: OriginTerm[] | undefined;
-  let remainingMissCount = 0;
+  let templates: RowTemplate[] = [];
+  let tokenizedRowCount = 0;
 
-  return (line) => {
-    const token = pattern?.exec(line.text)?.[1];
-    if (token !== undefined) {
-      remainingMissCount = MAX_PATTERN_MISS_COUNT;
-      return { line, tokens: [token], originTerms: patternTerms, isContinuation: true };
-    }
-
-    const operands = isUnlabelled || line.text[0] === '(' ? findCommandOperands(line.text) : undefined;
+  function readCommand({ text }: SourceLine): boolean {
+    const operands = isUnlabelled || text[0] === '(' ? findCommandOperands(text) : undefined;
     if (operands !== undefined && operands !== commandTerms[0]?.text) {
       commandTerms = [{ text: operands }];
-      pattern = null;
+      templates = [];
     }
-    if (operands !== undefined || !line.text.includes(labelName))
-      return { line, tokens: [], isContinuation: true };
+    return operands !== undefined;
+  }
+
+  return (line) => {
+    for (let index = 0; index < templates.length; index++) {
+      const { pattern, originTerms } = templates[index] as RowTemplate;
+      const token = pattern.exec(line.text)?.[1];
+      if (token !== undefined) return { line, tokens: [token], originTerms, isContinuation: true };
+    }
+    if (readCommand(line) || !line.text.includes(labelName)) return createEmptyRow(line);
 
     const row = readLogRow(line, column, isUnlabelled || line.text[0] === '$' ? commandTerms : []);
-    if (counterSlots && row.tokens.length > 0 && remainingMissCount-- === 0) {
-      pattern = createRowPattern(row, column, counterSlots);
-      patternTerms = row.originTerms;
-      remainingMissCount = MAX_PATTERN_MISS_COUNT;
+    if (counterSlots && row.tokens.length > 0 && tokenizedRowCount++ % ROWS_PER_TEMPLATE === 0) {
+      const pattern = createRowPattern(row, column, counterSlots);
+      if (pattern)
+        templates = [
+          { pattern, originTerms: row.originTerms },
+          ...templates.slice(0, MAX_TEMPLATE_COUNT - 1),
+        ];
     }
     return row;
   };

@@ -99,7 +99,9 @@ export function createLinePattern(
   if (parts.indexOf(valueToken) !== parts.lastIndexOf(valueToken)) return null;
   const partPatterns = parts.map((part, index) => {
     if (index % 2 === 0) return escapeRegExp(part).replace(/ +/g, ' +');
-    if (part === valueToken) return `(${generalizeNumber(part)})`;
+    // Elsewhere on the line, a word of hex letters could be a label.
+    const isLastHexWord = index === parts.length - 2 && parts.at(-1) === '' && /^[\da-f]+$/i.test(part);
+    if (part === valueToken) return `(${isLastHexWord ? '[\\dA-F]+|[\\da-f]+' : generalizeNumber(part)})`;
     return /^[\d$]/.test(part) && !fixedTokens.includes(part) ? generalizeNumber(part) : escapeRegExp(part);
   });
   return new RegExp(`^${partPatterns.join('')}$`);

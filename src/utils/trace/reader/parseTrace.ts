@@ -8,18 +8,15 @@ import {
   getHighWord,
   getLowWord,
   SKIP_REASONS,
+  WORD_BIT_COUNT,
   type LinePositions,
   type SkipReason,
   type Trace,
 } from '../trace';
 import { Uint32List } from '../Uint32List';
-import { decodeLines } from './decodeLines';
+import { decodeLines, type LineListener } from './decodeLines';
 import { iterateLines, type SourceLine } from './sourceLines';
 import type { TraceFormat } from './traceFormat';
-
-/** Work is counted in characters, plus a fixed cost for each line. */
-const WORK_PER_STEP = 4_000;
-const WORK_PER_LINE = 20;
 
 class LinePositionList {
   private readonly lineNumbers = new Uint32List();
@@ -50,22 +47,17 @@ export function* parseTrace(text: string, format: TraceFormat, width: number): T
     SKIP_REASONS.map((reason) => [reason, new LinePositionList()]),
   ) as Record<SkipReason, LinePositionList>;
 
-  let stepWork = 0;
-  for (const { line, values, skipReason } of decodeLines(iterateLines(text), format, width)) {
-    if (skipReason !== null) skippedLines[skipReason].push(line);
-    for (const value of values) {
-      lowWords.push(getLowWord(value));
-      highWords.push(getHighWord(value));
+  const listener: LineListener = {
+    onSample: (registerValue, line) => {
+      if (lowWords.length === MAX_TRACE_SAMPLE_COUNT) throw createSampleLimitError(line);
+      lowWords.push(getLowWord(registerValue));
+      highWords.push(width > WORD_BIT_COUNT ? getHighWord(registerValue) : 0);
       sampleLines.push(line);
-    }
-    if (lowWords.length > MAX_TRACE_SAMPLE_COUNT) throw createSampleLimitError(line);
-
-    stepWork += line.text.length + WORK_PER_LINE * (1 + values.length);
-    if (stepWork >= WORK_PER_STEP) {
-      stepWork = 0;
-      yield line.offset / text.length;
-    }
-  }
+    },
+    onSkip: (reason, line) => skippedLines[reason].push(line),
+  };
+  for (const { offset } of decodeLines(iterateLines(text), format, width, listener))
+    yield offset / text.length;
 
   return {
     text,

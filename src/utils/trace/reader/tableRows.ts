@@ -1,7 +1,13 @@
 import Papa from 'papaparse';
 
 import type { SourceLine } from './sourceLines';
-import type { CellColumn, ChannelsColumn, OriginTerm, TokenRow } from './traceFormat';
+import {
+  createEmptyRow,
+  type CellColumn,
+  type ChannelsColumn,
+  type OriginTerm,
+  type TokenRow,
+} from './traceFormat';
 
 /** A first cell that starts with a letter and is not hex. */
 const WORD_START_PATTERN = /^(?=[a-z])[\da-f]*[g-z]/i;
@@ -73,7 +79,7 @@ export function createTableRowReader(column: CellColumn | ChannelsColumn): (line
     // An extra cell shifts the others, whereas missing cells are empty ones that the writer left off the end.
     const hasExtraCell = cells.length > cellCount && cells.slice(cellCount).some(hasContent);
     if (hasExtraCell || (hasNumberFirst && WORD_START_PATTERN.test(line.text))) {
-      return { line, tokens: [], isContinuation: true };
+      return createEmptyRow(line);
     }
     if (cells.length > 1) updateOrigin(cells);
     return { line, tokens: selectCellTokens(cells, column), originTerms, isContinuation: true };

@@ -3,7 +3,7 @@ import { createLogRowReader, selectLastToken } from './logRows';
 import { tokenizeLogLine } from './logTokens';
 import type { SourceLine } from './sourceLines';
 import { createTableRowReader } from './tableRows';
-import type { DumpColumn, TokenRow, TraceColumn } from './traceFormat';
+import { createEmptyRow, type DumpColumn, type TokenRow, type TraceColumn } from './traceFormat';
 
 /** The survey passes `null` for `counterSlots`, since it needs each row's own counters to find them. */
 type RowOptions = { lineFilter: string; counterSlots: readonly string[] | null };
@@ -32,7 +32,7 @@ function* iterateLineRows(
   for (const line of lines) {
     // The survey does not see a filtered line, so it must not set the origin of later lines.
     const isFiltered = lineFilter !== '' && !line.text.includes(lineFilter);
-    yield isFiltered ? { line, tokens: [], isContinuation: true } : readRow(line);
+    yield isFiltered ? createEmptyRow(line) : readRow(line);
   }
 }
 

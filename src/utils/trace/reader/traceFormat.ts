@@ -87,3 +87,7 @@ export type ColumnMatch = {
   /** Whether the tokens look like the address or number of a register, rather than its value. */
   isAddress?: boolean;
 };
+
+export function createEmptyRow(line: SourceLine): TokenRow {
+  return { line, tokens: [], isContinuation: true };
+}
