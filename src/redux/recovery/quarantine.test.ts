@@ -166,6 +166,24 @@ test.each([0, 1, 2])('1,000 damaged records survive a failure of quarantine batc
   expect([...new Set(getQuarantinedValues(services))]).toEqual(rawValues);
 });
 
+test('an interrupted repair of damaged fields leaves none of 1,000 references passing', async () => {
+  const referenceEntries = times(1_000, (index) => {
+    const reference = buildReference({ id: `passing-${index}`, lastStatus: 'pass' });
+    return [`references:${reference.id}`, JSON.stringify(reference)];
+  });
+  const services = createDamagedServices({
+    ...Object.fromEntries(referenceEntries),
+    'fields:project-1': '[',
+  });
+  const { storage } = services;
+  storage.beforeOperation = () => (storage.isWriteFailing = storage.getWriteOperations().length === 2);
+  await expect(recoverWorkspace(services)).rejects.toThrow('setMany failed');
+
+  const { references } = await recoverWorkspace(services);
+
+  expect(new Set(Object.values(references).map(({ lastStatus }) => lastStatus))).toEqual(new Set(['stale']));
+});
+
 test.each([
   [truncateBefore('projects:project-1', '"width"'), 'Settings of “DMA control”'],
   [{ 'projects:project-1': null }, 'Settings of “Recovered project”'],

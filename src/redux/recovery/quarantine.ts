@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk';
+import partition from 'lodash/partition';
 
 import type { StorageService } from '../../api/storage';
 import { createTimestamp } from '../../utils/model/primitives';
@@ -6,6 +7,7 @@ import type { WorkspaceDamage } from '../persistence/loadWorkspace';
 import { serializeChanges } from '../persistence/serializeWorkspace';
 import {
   MAX_BATCH_KEY_COUNT,
+  parseRecordKey,
   QUARANTINE_KEY_PREFIX,
   SCHEMA_VERSION_ENTRY,
   TOMBSTONE,
@@ -28,8 +30,15 @@ export async function quarantineDamagedRecords(
     ...serializeChanges(damage.validRecords, repairWorkspace(damage)),
   ]);
 
-  // Every copy is stored no later than the entry that overwrites its original.
-  for (const batch of chunk([SCHEMA_VERSION_ENTRY, ...copies, ...replacements], MAX_BATCH_KEY_COUNT)) {
+  const [referenceEntries, otherEntries] = partition(
+    [...replacements],
+    ([key]) => parseRecordKey(key)?.collectionName === 'references',
+  );
+
+  // Every copy is stored no later than the entry that overwrites its original, and every stale mark no later
+  // than the rebuilt layout.
+  const entries = [SCHEMA_VERSION_ENTRY, ...copies, ...referenceEntries, ...otherEntries];
+  for (const batch of chunk(entries, MAX_BATCH_KEY_COUNT)) {
     await storage.setMany(Object.fromEntries(batch));
   }
 }
