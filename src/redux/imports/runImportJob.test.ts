@@ -172,7 +172,7 @@ describe('a failed import', () => {
     );
   });
 
-  test('is resumed in the middle of a last project that takes two writes', async () => {
+  test('is resumed in the middle of a last project that takes several writes', async () => {
     const versions = times(1_200, (index) => buildVersion({ id: `version-${index}` }));
     const bundles = [...buildProjects(['A']), buildProjectBundle({ name: 'B', versions })];
     const largeSource = buildImportSource(buildWorkspace({ bundles }));

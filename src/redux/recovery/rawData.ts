@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import type { TransferStatus } from '../../api/fileSystem';
 import type { Services } from '../../api/services';
 import type { StorageService } from '../../api/storage';
+import { RAW_DATA_FORMAT_NAME } from '../../utils/backup/backupFormat';
 import { UserFacingError } from '../../utils/errors/UserFacingError';
 import { isQuarantineKey } from '../persistence/storageFormat';
 import { sendFile, type FileDestination } from '../savedFiles/outgoingFiles';
@@ -39,7 +40,7 @@ export async function exportRawData(
 ): Promise<RawDataExport> {
   const rawData = await readRawData(services.storage, isKeyIncluded);
   const name = `maskwork-raw-data-${format(new Date(), 'yyyy-MM-dd')}.json`;
-  const text = JSON.stringify({ format: 'maskwork-raw-data', ...rawData }, null, 2);
+  const text = JSON.stringify({ format: RAW_DATA_FORMAT_NAME, ...rawData }, null, 2);
   const status = await sendFile(services, { name, kind: 'backup', text }, destination);
   return { status, unreadableKeyCount: rawData.unreadableKeys.length };
 }

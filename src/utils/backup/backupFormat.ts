@@ -5,6 +5,9 @@ import { TimestampSchema } from '../model/primitives';
 export const BACKUP_FORMAT_NAME = 'maskwork-backup';
 export const BACKUP_SCHEMA_VERSION = 1;
 
+/** The `format` of the file that "Export raw data" writes. */
+export const RAW_DATA_FORMAT_NAME = 'maskwork-raw-data';
+
 /** What a UTF-8 decoder returns for invalid bytes. A backup holds it only as a JSON escape. */
 export const REPLACEMENT_CHARACTER = '\uFFFD';
 

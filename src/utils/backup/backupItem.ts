@@ -47,13 +47,13 @@ export function listBackupItems(collections: BackupCollections): BackupItem[] {
   ];
 }
 
-/** Formats "32-bit · 8 fields · 3 versions" or "Template · 16-bit · 6 fields". */
-export function formatItemSummary(item: BackupItem): string {
+/** Returns "32-bit · 8 fields", then "3 versions · 1 review" if the item has such records. */
+export function listSummaryLines(item: BackupItem): string[] {
   const layoutSummary = describeLayout(getItemLayout(item));
-  if (item.kind === 'template') return `Template · ${layoutSummary}`;
+  if (item.kind === 'template') return [`Template · ${layoutSummary}`];
   const { versions, references, reviews } = item.bundle;
   const childCounts = Object.entries({ version: versions, reference: references, review: reviews })
     .filter(([, records]) => records.length > 0)
     .map(([noun, records]) => formatCount(records.length, noun).replace(' ', NO_BREAK_SPACE));
-  return [layoutSummary, ...childCounts].join(' · ');
+  return childCounts.length > 0 ? [layoutSummary, childCounts.join(' · ')] : [layoutSummary];
 }

@@ -27,7 +27,7 @@ const backupText = buildBackupText(buildWorkspace({ bundles: [bundle], templates
 const CUT_OFF_MESSAGE =
   'This backup is cut off or damaged. Copy the file to this phone again, or export a new backup.';
 const NOT_A_BACKUP_MESSAGE =
-  'This file isn’t a Maskwork backup. Choose a UTF-8 JSON file that was exported from Backups.';
+  'This file isn’t a Maskwork backup. Choose a UTF-8 JSON file from Export backup. For an SVD file, a C header or a table, use Import registers.';
 
 function editBackup(path, value) {
   return JSON.stringify(set(JSON.parse(backupText), path, value));
@@ -62,7 +62,7 @@ describe('a valid backup', () => {
       { name: 'House GPIO', summary: 'Template · 16-bit · 2 fields', content: { template } },
       {
         name: 'DMA control',
-        summary: '8-bit · 2 fields · 1\u00A0version · 1\u00A0reference · 1\u00A0review',
+        summary: '8-bit · 2 fields\n1\u00A0version · 1\u00A0reference · 1\u00A0review',
         content: { bundle },
       },
     ]);
@@ -101,6 +101,11 @@ describe('a bad file', () => {
     ['a C header', '#define MODE_MASK 0x70', NOT_A_BACKUP_MESSAGE],
     ['other JSON', '{"name":"maskwork","projects":[]}', NOT_A_BACKUP_MESSAGE],
     ['JSON null', 'null', NOT_A_BACKUP_MESSAGE],
+    [
+      'raw data from Recovery',
+      '{"format":"maskwork-raw-data","entries":{}}',
+      'This file is raw data for manual repair, and can’t be imported. Choose a file from Export backup.',
+    ],
     [
       'a newer schema with another structure',
       '{"format":"maskwork-backup","schemaVersion":2,"items":[]}',

@@ -12,7 +12,7 @@ import { ProjectBundleSchema } from '../model/projectBundle';
 import { TemplateSchema } from '../model/template';
 import type { Task } from '../tasks/runTask';
 import { formatCount } from '../text/formatCount';
-import { formatItemSummary, getItemRecord, type BackupItem } from './backupItem';
+import { getItemRecord, listSummaryLines, type BackupItem } from './backupItem';
 import { describeIssue, describeRecord } from './describeIssue';
 import { findInconsistency } from './findInconsistency';
 import { parseBackupDocument, SPLIT_ADVICE } from './parseBackupDocument';
@@ -86,7 +86,7 @@ function parseItem(rawItem: RawItem, itemIndex: number, seenIds: Set<string>): I
   seenIds.add(id);
 
   const key = formatItemKey(itemIndex, hashItem(content));
-  return { key, name, summary: formatItemSummary(content), content };
+  return { key, name, summary: listSummaryLines(content).join('\n'), content };
 }
 
 /**

@@ -8,6 +8,7 @@ import {
   BACKUP_SCHEMA_VERSION,
   BackupDocumentSchema,
   BackupHeaderSchema,
+  RAW_DATA_FORMAT_NAME,
   REPLACEMENT_CHARACTER,
   type BackupDocument,
 } from './backupFormat';
@@ -16,6 +17,7 @@ import { describeIssue } from './describeIssue';
 export const SPLIT_ADVICE = 'Export it again, split into several files.';
 
 const FormatSchema = v.pick(BackupHeaderSchema, ['format']);
+const RawDataFormatSchema = v.object({ format: v.literal(RAW_DATA_FORMAT_NAME) });
 
 /** @throws UserFacingError if `sizeBytes` exceeds `MAX_BACKUP_SIZE_BYTES`. */
 export function assertWithinBackupLimit(sizeBytes: number): void {
@@ -29,7 +31,7 @@ export function assertWithinBackupLimit(sizeBytes: number): void {
 function createFormatError(cause?: unknown): UserFacingError {
   return new UserFacingError(
     `text must be a JSON object whose format is "${BACKUP_FORMAT_NAME}"`,
-    'This file isn’t a Maskwork backup. Choose a UTF-8 JSON file that was exported from Backups.',
+    'This file isn’t a Maskwork backup. Choose a UTF-8 JSON file from Export backup. For an SVD file, a C header or a table, use Import registers.',
     { cause },
   );
 }
@@ -60,6 +62,12 @@ export function parseBackupDocument(fileText: string): BackupDocument {
     throw new UserFacingError('fileText is empty', 'This file is empty. Choose another backup.');
 
   const json = parseJson(text);
+  if (v.is(RawDataFormatSchema, json)) {
+    throw new UserFacingError(
+      `format must be "${BACKUP_FORMAT_NAME}", received "${json.format}"`,
+      'This file is raw data for manual repair, and can’t be imported. Choose a file from Export backup.',
+    );
+  }
   if (!v.is(FormatSchema, json)) throw createFormatError();
   if (v.is(BackupHeaderSchema, json) && json.schemaVersion > BACKUP_SCHEMA_VERSION) {
     throw new UserFacingError(

@@ -1,8 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
+import difference from 'lodash/difference';
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../component/AppText';
+import { Button } from '../../component/Button';
 import { EmptyState } from '../../component/EmptyState';
 import { LayoutStrip } from '../../component/fields/LayoutStrip';
 import { CheckboxRow } from '../../component/inputs/Checkbox';
@@ -13,27 +15,28 @@ import { List } from '../../component/layout/List';
 import { Notice } from '../../component/Notice';
 import { SPACING } from '../../component/theme/tokens';
 import {
-  formatItemSummary,
   getItemLayout,
   getItemRecord,
+  listSummaryLines,
   type BackupItem,
 } from '../../utils/backup/backupItem';
 import { getBackupSizeBytes } from '../../utils/backup/splitBackup';
 import { formatByteSize } from '../../utils/text/byteSize';
-import { formatInteger } from '../../utils/text/formatCount';
+import { formatCount, formatInteger } from '../../utils/text/formatCount';
 import { filterByQuery } from '../../utils/text/search';
 import { DamagedRecordsNotice } from './DamagedRecordsNotice';
 import type { BackupSelection } from './useBackupSelection';
 
 function ItemRow({ item, selection }: { item: BackupItem; selection: BackupSelection }): ReactNode {
   const { name } = getItemRecord(item);
-  const summary = formatItemSummary(item);
+  const summaryLines = listSummaryLines(item);
+  const [layoutSummary, childSummary] = summaryLines;
   const sizeBytes = selection.getSizeBytes(item);
   return (
     <CheckboxRow
       title={name}
       accessibilityLabel={item.kind === 'template' ? `${name}, template` : name}
-      accessibilityHint={summary}
+      accessibilityHint={summaryLines.join(', ')}
       isChecked={selection.isSelected(item)}
       onChange={(isChecked) => selection.setSelected([item], isChecked)}
     >
@@ -42,12 +45,17 @@ function ItemRow({ item, selection }: { item: BackupItem; selection: BackupSelec
       </View>
       <View style={styles.details}>
         <AppText variant="small" color="textMuted" style={styles.summary}>
-          {summary}
+          {layoutSummary}
         </AppText>
         <AppText variant="small" color="textMuted">
           {sizeBytes !== undefined && formatByteSize(sizeBytes)}
         </AppText>
       </View>
+      {childSummary !== undefined && (
+        <AppText variant="small" color="textMuted">
+          {childSummary}
+        </AppText>
+      )}
     </CheckboxRow>
   );
 }
@@ -68,6 +76,7 @@ export function BackupList({ selection, exportNotice, ref }: BackupListProps): R
   const [searchText, setSearchText] = useState('');
   const isSearching = searchText.trim() !== '';
   const matches = filterByQuery(selection.items, searchText, (item) => getItemRecord(item).name);
+  const hiddenSelectedItems = difference(selection.items, matches).filter(selection.isSelected);
 
   const header = (
     <>
@@ -78,6 +87,19 @@ export function BackupList({ selection, exportNotice, ref }: BackupListProps): R
           title="Not in your phone’s cloud backup"
           message="Maskwork stores your work only on this phone. Export a backup and keep it somewhere else."
         />
+      )}
+      {matches.length > 0 && hiddenSelectedItems.length > 0 && (
+        <Notice
+          title={`Also selected: ${formatCount(hiddenSelectedItems.length, 'other item')}`}
+          message="The backup includes selected items that your search hides."
+        >
+          <Button
+            label="Deselect others"
+            size="small"
+            variant="secondary"
+            onPress={() => selection.setSelected(hiddenSelectedItems, false)}
+          />
+        </Notice>
       )}
       {matches.length > 0 ? (
         <RowGroup>

@@ -46,6 +46,24 @@ describe('the selection', () => {
     expect(getItemNames(services.share.sharedFiles)).toEqual([['House GPIO', 'DMA control', 'DMA status']]);
   });
 
+  test('counts the selected items that a search hides', async () => {
+    await renderBackups();
+
+    await enterText(SEARCH_LABEL, 'radio');
+
+    expect(screen.getByText('Also selected: 3 other items')).toBeOnTheScreen();
+  });
+
+  test('is narrowed to the matches of a search with one tap', async () => {
+    const services = await renderBackups();
+    await enterText(SEARCH_LABEL, 'dma');
+
+    await pressButton('Deselect others');
+    await exportBackup('Share');
+
+    expect(getItemNames(services.share.sharedFiles)).toEqual([['DMA control', 'DMA status']]);
+  });
+
   test('has a no-results state', async () => {
     await renderBackups();
     await enterText(SEARCH_LABEL, 'uart');
@@ -152,6 +170,15 @@ describe('a split export', () => {
     await pressButton('Share next file');
 
     expect(getItemNames(services.share.sharedFiles)).toEqual(SPLIT_NAMES);
+  });
+
+  test('can be cancelled between two share sheets', async () => {
+    await renderBackups();
+    await exportBackup('Share', '2');
+
+    await pressButton('Cancel');
+
+    expect(screen.getByText('Backup stopped after 1 of 2 files')).toBeOnTheScreen();
   });
 
   test('refuses more files than items', async () => {

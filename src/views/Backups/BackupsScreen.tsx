@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 
 import { Button } from '../../component/Button';
 import { EmptyState } from '../../component/EmptyState';
@@ -28,14 +28,16 @@ export function BackupsScreen(): ReactNode {
   const selection = useBackupSelection();
   const { progress, result, startExport, cancelExport } = useBackupExport();
   const listRef = useRef<FlashListRef<BackupItem>>(null);
+  // The result scrolls with the list, so a new one is brought into view.
+  useEffect(() => {
+    if (result) listRef.current?.scrollToTop();
+  }, [result]);
 
   async function exportSelection(): Promise<void> {
     const request = await overlay.showSheet<BackupRequest>((close) => (
       <ExportSheet sizedItems={selection.selectedItems ?? []} onSubmit={close} />
     ));
-    if (!request) return;
-    await startExport(request);
-    listRef.current?.scrollToTop();
+    if (request) await startExport(request);
   }
 
   if (selection.items.length === 0) {
@@ -55,9 +57,26 @@ export function BackupsScreen(): ReactNode {
     );
   }
 
-  const footer =
-    progress === null ? (
-      <BottomBar>
+  function renderButtons(): ReactNode {
+    const cancelButton = <Button label="Cancel" variant="secondary" onPress={cancelExport} />;
+    if (progress !== null) {
+      return (
+        <>
+          {cancelButton}
+          <LabeledProgress label="Writing backup" progress={progress} />
+        </>
+      );
+    }
+    if (result?.status === 'paused') {
+      return (
+        <>
+          {cancelButton}
+          <Button label="Share next file" isExpanded onPress={() => void startExport(result.request)} />
+        </>
+      );
+    }
+    return (
+      <>
         <Button label="Import" variant="secondary" accessibilityLabel="Import backup" onPress={pickBackup} />
         <Button
           label="Export backup"
@@ -66,19 +85,15 @@ export function BackupsScreen(): ReactNode {
           isBusy={!selection.selectedItems}
           onPress={() => void exportSelection()}
         />
-      </BottomBar>
-    ) : (
-      <BottomBar>
-        <Button label="Cancel" variant="secondary" onPress={cancelExport} />
-        <LabeledProgress label="Writing backup" progress={progress} />
-      </BottomBar>
+      </>
     );
+  }
 
   return (
     <AppScreen
       title="Backups"
       subtitle={lastBackupAt ? `Last backup: ${formatRelativeTime(lastBackupAt)}` : 'No backup yet'}
-      footer={footer}
+      footer={<BottomBar>{renderButtons()}</BottomBar>}
     >
       <BackupList
         ref={listRef}

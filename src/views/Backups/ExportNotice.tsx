@@ -31,11 +31,7 @@ export function ExportNotice({
   useAnnouncement(result.status === 'paused' ? pausedTitle : null);
 
   if (result.status === 'paused') {
-    return (
-      <Notice title={pausedTitle} message="The backup is complete once you’ve shared them all.">
-        <Button label="Share next file" size="small" onPress={onContinue} />
-      </Notice>
-    );
+    return <Notice title={pausedTitle} message="The backup is complete once you’ve shared them all." />;
   }
 
   if (result.status !== 'completed') {

@@ -14,6 +14,7 @@ type BackupExport = {
   progress: number | null;
   result: ExportResult | null;
   startExport: (request: BackupRequest) => Promise<void>;
+  /** Stops a running or paused export. */
   cancelExport: () => void;
 };
 
@@ -46,5 +47,10 @@ export function useBackupExport(): BackupExport {
     }
   }
 
-  return { progress, result, startExport, cancelExport: () => abortControllerRef.current?.abort() };
+  function cancelExport(): void {
+    abortControllerRef.current?.abort();
+    if (result?.status === 'paused') setResult({ status: 'cancelled', request: result.request });
+  }
+
+  return { progress, result, startExport, cancelExport };
 }

@@ -39,7 +39,7 @@ describe('the preview', () => {
     for (const label of ['Projects: 3', 'Template: 1', 'Schema version: 1']) {
       expect(screen.getByLabelText(label)).toBeOnTheScreen();
     }
-    for (const text of [...ITEM_NAMES, '32-bit · 1 field · 1 version']) {
+    for (const text of [...ITEM_NAMES, '32-bit · 1 field 1 version']) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
   });

@@ -2,9 +2,6 @@ import { useCallback, type ReactNode } from 'react';
 
 import { Button } from '../../component/Button';
 import { EmptyState } from '../../component/EmptyState';
-import { LabeledProgress } from '../../component/LabeledProgress';
-import { Card } from '../../component/layout/Card';
-import { FixedContent } from '../../component/layout/FixedContent';
 import { readBackup } from '../../redux/backups/readBackup';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectSavedFile } from '../../redux/savedFiles/savedFileSelectors';
@@ -13,6 +10,7 @@ import type { TaskOptions } from '../../utils/tasks/runTask';
 import { ImportJobView } from '../ImportJob/ImportJobView';
 import type { RouteProps } from '../navigation/routes';
 import { AppScreen } from '../shared/AppScreen';
+import { ProgressScreen } from '../shared/ProgressScreen';
 import { useGoBack } from '../shared/useGoBack';
 import { READ_FAILURE_MESSAGE } from '../shared/usePickFile';
 import { useTaskState } from '../shared/useTaskState';
@@ -51,23 +49,27 @@ export function ImportBackupScreen({ navigation, route: { params } }: RouteProps
     );
   }
 
+  if (reading.status === 'running') {
+    return (
+      <ProgressScreen
+        title={TITLE}
+        sourceName={file?.name ?? ''}
+        label="Checking the backup"
+        progress={reading.progress}
+        onCancel={goBack}
+      />
+    );
+  }
+
   return (
     <AppScreen title={TITLE} subtitle={file?.name} backIcon="close">
-      {reading.status === 'running' ? (
-        <FixedContent>
-          <Card>
-            <LabeledProgress label="Checking the backup" progress={reading.progress} />
-          </Card>
-        </FixedContent>
-      ) : (
-        <EmptyState
-          icon="file-alert-outline"
-          title="Nothing was imported"
-          message={getUserMessage(reading.error, READ_FAILURE_MESSAGE)}
-        >
-          <Button label="Choose another file" onPress={pickBackup} />
-        </EmptyState>
-      )}
+      <EmptyState
+        icon="file-alert-outline"
+        title="Nothing was imported"
+        message={getUserMessage(reading.error, READ_FAILURE_MESSAGE)}
+      >
+        <Button label="Choose another file" onPress={pickBackup} />
+      </EmptyState>
     </AppScreen>
   );
 }

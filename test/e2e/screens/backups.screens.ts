@@ -19,9 +19,11 @@ test('backups', { tag: '@main' }, async ({ app, captureScreen }) => {
   await captureScreen('backups-export-sheet');
   await app.receiveFile(() => app.tap('Share'));
   await captureScreen('backups-share-next');
+  await app.tap('Cancel');
+  await captureScreen('backups-stopped');
 });
 
-test('backups: results of an export and a search', async ({ app, page, captureScreen }) => {
+test('backups: results of an export', async ({ app, captureScreen }) => {
   await exportSampleBackup(app);
   await captureScreen('backups-saved');
   await app.tap('Export backup');
@@ -37,7 +39,15 @@ test('backups: results of an export and a search', async ({ app, page, captureSc
   await app.tap('Export backup');
   await app.tap('Save to Saved Files');
   await captureScreen('backups-writing');
-  await page.getByRole('searchbox', { name: 'Search by name' }).fill('uart');
+});
+
+test('backups: search', { tag: '@main' }, async ({ app, page, captureScreen }) => {
+  const searchBox = page.getByRole('searchbox', { name: 'Search by name' });
+  await app.open('sample');
+  await app.tap('Backups');
+  await searchBox.fill('control');
+  await captureScreen('backups-search');
+  await searchBox.fill('uart');
   await captureScreen('backups-no-results');
 });
 
@@ -77,6 +87,9 @@ test('import backup: bad file, stop, success and reading', async ({ app, page, c
   await app.pickFile(invalidFile, () => app.tap('Import backup'));
   await captureScreen('import-backup-invalid');
 
+  await app.pickFile({ name: 'dma.h', text: '#define EN 1' }, () => app.tap('Choose another file'));
+  await captureScreen('import-backup-other-file');
+
   await app.pickFile(backupFile, () => app.tap('Choose another file'));
   await app.setFaults({ writeDelayMs: 3_000 });
   await app.tap('Import 6 items');
@@ -85,6 +98,9 @@ test('import backup: bad file, stop, success and reading', async ({ app, page, c
   await captureScreen('import-backup-stopped');
 
   await app.setFaults({ writeDelayMs: 0 });
+  await app.tap('Cancel');
+  await app.pickFile(backupFile, () => app.tap('Import backup'));
+  await captureScreen('import-backup-resumable');
   await app.tap('Resume import');
   await expect(page.getByText('Imported 6 items')).toBeVisible();
   await captureScreen('import-backup-saved');
