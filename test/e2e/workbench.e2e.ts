@@ -33,7 +33,7 @@ test('lays out the DNS flags, decodes 0x8180, survives a reload and exports the 
 
   await app.tap(/^Edit hex value/);
   for (const keyName of ['8', '1', '8', '0', 'Done']) await app.tap(keyName);
-  await touch.pinch(getBit(page, 12), 2);
+  await touch.pinch(getBit(page, 12), 2.2);
   await expect(page.getByText('4×')).toBeVisible();
   await expect(page.getByText('16-bit · Saved')).toBeVisible();
 

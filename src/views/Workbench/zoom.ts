@@ -19,7 +19,7 @@ export function scaleZoom(zoom: number, factor: number): number {
   return clamp(2 ** Math.round(Math.log2(zoom * factor)), MIN_ZOOM, MAX_ZOOM);
 }
 
-/** A pinch doubles the zoom when the fingers spread by a quarter, which fits on a narrow screen. */
+/** Amplifies `pinchScale`, which leaves out the movement before the gesture activated. A scale of 1.26 is one step. */
 export function getPinchZoom(startZoom: number, pinchScale: number): number {
   return scaleZoom(startZoom, pinchScale ** PINCH_EXPONENT);
 }
