@@ -26,6 +26,9 @@ const LABEL_PROPS = { maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE };
 // Spread, because `itemLabelProps` is missing from the library's type declarations.
 const TEXT_PROPS = { labelProps: LABEL_PROPS, itemLabelProps: LABEL_PROPS };
 
+// The list is as tall as its options. If it bounced, iOS would give it the drags that should scroll the form.
+const SCROLL_VIEW_PROPS = { alwaysBounceVertical: false };
+
 const ExpandIcon = (): ReactNode => <Icon name="chevron-down" size={20} />;
 const CollapseIcon = (): ReactNode => <Icon name="chevron-up" size={20} />;
 const SelectedIcon = (): ReactNode => <Icon name="check" size={18} />;
@@ -61,6 +64,7 @@ export function Dropdown<Value extends string>({
           onSelectItem={(item) => item.value && handleChange(item.value)}
           theme={isDark ? 'DARK' : 'LIGHT'}
           listMode="SCROLLVIEW"
+          scrollViewProps={SCROLL_VIEW_PROPS}
           dropDownDirection="BOTTOM"
           disableBorderRadius={false}
           maxHeight={listHeight}

@@ -21,7 +21,7 @@ export function Columns({ minColumnWidth = 0, isCentered = false, children }: Co
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.md },
   centeredRow: { alignItems: 'center' },
   column: { flexGrow: 1, flexShrink: 1 },
 });

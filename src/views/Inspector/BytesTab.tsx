@@ -88,7 +88,7 @@ export function BytesTab({ layout, registerValue, form, onChange }: BytesTabProp
         <NumberField
           label="Decoded value"
           isLabelHidden
-          placeholder="Or a value to compare"
+          placeholder="Or a value"
           radix={16}
           value={decoded.valueText}
           error={decoded.valueError}

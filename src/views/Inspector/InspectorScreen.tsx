@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { EmptyState } from '../../component/EmptyState';
 import { SegmentedControl } from '../../component/inputs/SegmentedControl';
+import { useIsViewportShort } from '../../component/keyboard/KeyboardProvider';
 import { FixedContent } from '../../component/layout/FixedContent';
 import { ScrollContent } from '../../component/layout/ScrollContent';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks';
@@ -32,6 +33,7 @@ export function InspectorScreen({ route }: RouteProps<'Inspector'>): ReactNode {
   const { ownerId } = route.params;
   const dispatch = useAppDispatch();
   const store = useAppStore();
+  const isViewportShort = useIsViewportShort();
   const goBack = useGoBack();
   const ownerName = useAppSelector((state) => selectOwnerName(state, ownerId));
   const layout = useAppSelector((state) => selectLayout(state, ownerId));
@@ -88,15 +90,17 @@ export function InspectorScreen({ route }: RouteProps<'Inspector'>): ReactNode {
         )
       }
     >
-      <FixedContent>
-        <SegmentedControl
-          accessibilityLabel="Inspector"
-          segmentRole="tab"
-          segments={TABS}
-          value={tab}
-          onChange={setTab}
-        />
-      </FixedContent>
+      {!isViewportShort && (
+        <FixedContent>
+          <SegmentedControl
+            accessibilityLabel="Inspector"
+            segmentRole="tab"
+            segments={TABS}
+            value={tab}
+            onChange={setTab}
+          />
+        </FixedContent>
+      )}
       {isWriteEmpty ? (
         <EmptyState
           icon="pencil-off-outline"

@@ -35,7 +35,7 @@ export function WriteTab({ layout, registerValue, requests, preview, onChange }:
       {blockingNotes.map((note) => (
         <Notice key={note.title} {...note} />
       ))}
-      <Section title="Fields to change, from the value on the canvas">
+      <Section title="Fields to change in the canvas value">
         <RowGroup>
           {listWritableFields(layout).map((field) => (
             <WriteFieldRow

@@ -8,7 +8,6 @@ import { BottomBar } from '../../component/layout/BottomBar';
 import { InsetProvider } from '../../component/layout/InsetProvider';
 import { useIsWindowShort } from '../../component/layout/useIsWindowShort';
 import { createThemedStyles } from '../../component/theme/createThemedStyles';
-import { SPACING } from '../../component/theme/tokens';
 import { ToolbarItem } from '../../component/ToolbarItem';
 import { ProjectsTab } from './ProjectsTab';
 import { FavoritesTab, TemplatesTab } from './SectionedTab';
@@ -78,5 +77,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  railItems: { width: 76, gap: SPACING.xl },
+  railItems: { width: 76, height: 204 },
 }));

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import type { TextInput } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
 
 import { AppText } from '../../component/AppText';
 import { Button } from '../../component/Button';
@@ -70,6 +70,8 @@ export function NewProjectScreen({ navigation, route }: RouteProps<'NewProject'>
 
   function chooseSource(chosenSource: Source): void {
     if (chosenSource === source) return;
+    // The keyboard would cover the layouts to choose from.
+    Keyboard.dismiss();
     setSource(chosenSource);
     chooseTemplate(templatesBySource[chosenSource][0]);
   }

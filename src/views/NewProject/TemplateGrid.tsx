@@ -65,8 +65,13 @@ export function TemplateGrid({ templates, selectedId, onSelect }: TemplateGridPr
 
 const useStyles = createThemedStyles(({ colors }) => ({
   grid: { gap: SPACING.sm },
-  card: { flexGrow: 1, gap: 7, padding: SPACING.md },
-  selectedCard: { borderWidth: 2, borderColor: colors.text, padding: SPACING.md - 1 },
+  card: { flexGrow: 1, gap: 5, paddingHorizontal: SPACING.md, paddingVertical: 10 },
+  selectedCard: {
+    borderWidth: 2,
+    borderColor: colors.text,
+    paddingHorizontal: SPACING.md - 1,
+    paddingVertical: 9,
+  },
   title: { flexGrow: 1 },
   // On the corner, so that selecting a card wraps none of its text.
   checkMark: {
