@@ -27,6 +27,15 @@ test('first version', async ({ app, captureScreen }) => {
   await app.tap('Save');
   await app.tap('Compare v1');
   await captureScreen('versions-comparison-equal');
+
+  await app.tap('Back');
+  await app.tap('Back');
+  await openTool(app, 'Project settings');
+  await app.tap('16 bits', 'radio');
+  await app.tap(/^Save/);
+  await openTool(app, 'Versions');
+  await app.tap('Compare v1');
+  await captureScreen('versions-comparison-width');
 });
 
 test('versions with the longest names', async ({ app, captureScreen }) => {
