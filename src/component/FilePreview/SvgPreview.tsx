@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { PixelRatio, ScrollView, View } from 'react-native';
 import { parse, SvgAst, type JsxAST, type XmlAST } from 'react-native-svg';
 
+import { SVG_COLORS } from '../../utils/exporters/diagram/svgElements';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { useMeasuredWidth } from '../layout/useMeasuredWidth';
@@ -47,7 +48,7 @@ export function SvgPreview({ xml }: { xml: string }): ReactNode {
   const height = width / aspectRatio;
   return (
     <View style={styles.container} onLayout={handleLayout}>
-      <ScrollView>
+      <ScrollView style={styles.paper}>
         <ScrollView horizontal bounces={false} contentContainerStyle={styles.content}>
           <View accessible role="img" aria-label="Diagram of the register layout">
             <SvgAst ast={syntaxTree} override={{ width, height }} />
@@ -71,6 +72,7 @@ export function SvgPreview({ xml }: { xml: string }): ReactNode {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { flex: 1 },
+  paper: { backgroundColor: SVG_COLORS.paper },
   content: { flexGrow: 1, justifyContent: 'center' },
   toolbar: { padding: SPACING.xs, borderTopWidth: 1, borderColor: colors.border },
 }));

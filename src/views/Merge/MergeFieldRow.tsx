@@ -29,7 +29,7 @@ function describeOutcome({
   item,
   hasTargetConflict,
 }: MergeFieldRowProps): ComponentProps<typeof Badge> | null {
-  if (item?.mergedField) return { field: item.mergedField, icon: 'plus', label: 'Add' };
+  if (item?.mergedField) return { tone: 'success', icon: 'plus', label: 'Add' };
   if (item?.nameError === null) return { tone: 'warning', icon: 'alert-outline', label: 'Skipped' };
   return item || hasTargetConflict ? { icon: 'alert-outline', label: 'Conflict' } : null;
 }

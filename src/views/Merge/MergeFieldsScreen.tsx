@@ -82,7 +82,9 @@ export function MergeFieldsScreen({ navigation, route }: RouteProps<'MergeFields
       footer={
         <BottomBar variant="panel">
           <InlineError
-            message={invalidField && `Correct the new name for ${invalidField.name}, or skip it.`}
+            message={
+              invalidField && `New name for ${invalidField.name}: ${items.get(invalidField.id)?.nameError}`
+            }
           />
           <Button
             label={selections.length === 0 ? 'Select fields to merge' : `Merge ${summary}`}

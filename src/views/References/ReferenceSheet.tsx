@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../component/Button';
@@ -21,6 +22,7 @@ type ReferenceSheetProps = {
 export function ReferenceSheet({ reference, layout, onSelect }: ReferenceSheetProps): ReactNode {
   const { name, rawValue, lastCheckedAt } = reference;
   const comparison = compareReference(reference, layout);
+  const failingRowsFirst = sortBy(comparison.rows, (row) => row.outcome === 'match');
   const checkTime = lastCheckedAt ? `Last check: ${formatRelativeTime(lastCheckedAt)}` : 'Not checked yet';
   return (
     <Sheet
@@ -45,7 +47,7 @@ export function ReferenceSheet({ reference, layout, onSelect }: ReferenceSheetPr
         </>
       }
     >
-      <ReferenceTable comparison={comparison} />
+      <ReferenceTable comparison={{ ...comparison, rows: failingRowsFirst }} />
     </Sheet>
   );
 }

@@ -78,6 +78,13 @@ test('a raw value wider than the register cannot be loaded', async () => {
   expect(screen.getByRole('button', { name: 'Load onto canvas' })).toBeDisabled();
 });
 
+test('the sheet of a reference lists its failing fields first', async () => {
+  const references = [{ ...REFERENCE, expected: { MODE: '0x3', EN: '0x1' } }];
+  await renderReferences({ fields: ['MODE[6:4]', 'EN[0]'], references });
+  await pressButton('Boot, Stale');
+  expect(screen.getAllByLabelText(/: expected /)[0]).toHaveAccessibleName('EN: expected 1, actual 0');
+});
+
 test('Load onto canvas shows the raw value in the Workbench', async () => {
   await renderReferences();
   await pressButton('Boot, Stale');
