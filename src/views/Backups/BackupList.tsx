@@ -4,14 +4,15 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../component/AppText';
-import { Button } from '../../component/Button';
 import { EmptyState } from '../../component/EmptyState';
 import { LayoutStrip } from '../../component/fields/LayoutStrip';
+import { Icon } from '../../component/Icon';
 import { CheckboxRow } from '../../component/inputs/Checkbox';
 import { SearchField } from '../../component/inputs/SearchField';
 import { RowGroup } from '../../component/layout/Card';
 import { FixedContent } from '../../component/layout/FixedContent';
 import { List } from '../../component/layout/List';
+import { ListRow } from '../../component/layout/ListRow';
 import { Notice } from '../../component/Notice';
 import { SPACING } from '../../component/theme/tokens';
 import {
@@ -77,6 +78,7 @@ export function BackupList({ selection, exportNotice, ref }: BackupListProps): R
   const isSearching = searchText.trim() !== '';
   const matches = filterByQuery(selection.items, searchText, (item) => getItemRecord(item).name);
   const hiddenSelectedItems = difference(selection.items, matches).filter(selection.isSelected);
+  const deselectLabel = `Deselect ${formatCount(hiddenSelectedItems.length, 'other item')}`;
 
   const header = (
     <>
@@ -88,19 +90,6 @@ export function BackupList({ selection, exportNotice, ref }: BackupListProps): R
           message="Maskwork stores your work only on this phone. Export a backup and keep it somewhere else."
         />
       )}
-      {matches.length > 0 && hiddenSelectedItems.length > 0 && (
-        <Notice
-          title={`Also selected: ${formatCount(hiddenSelectedItems.length, 'other item')}`}
-          message="The backup includes selected items that your search hides."
-        >
-          <Button
-            label="Deselect others"
-            size="small"
-            variant="secondary"
-            onPress={() => selection.setSelected(hiddenSelectedItems, false)}
-          />
-        </Notice>
-      )}
       {matches.length > 0 ? (
         <RowGroup>
           <CheckboxRow
@@ -109,6 +98,15 @@ export function BackupList({ selection, exportNotice, ref }: BackupListProps): R
             isChecked={matches.every(selection.isSelected)}
             onChange={(isChecked) => selection.setSelected(matches, isChecked)}
           />
+          {hiddenSelectedItems.length > 0 && (
+            <ListRow
+              accessibilityLabel={deselectLabel}
+              title={deselectLabel}
+              subtitle="Hidden, but still in the backup"
+              leading={<Icon name="eye-off-outline" size={20} color="textMuted" />}
+              onPress={() => selection.setSelected(hiddenSelectedItems, false)}
+            />
+          )}
         </RowGroup>
       ) : (
         <EmptyState
