@@ -56,6 +56,13 @@ test('a message that starts like the usual lines is no sample', () => {
   expect(readTrace('status 7556\nstatus 3 retries left\nstatus 65289', { radix: 10 }).values).toEqual(VALUES);
 });
 
+test('a value that equals a number earlier on its line is a sample', () => {
+  expect(readTrace('pump 1 state 2\npump 1 state 1', { column: 'state', radix: 10 }).values).toEqual([
+    '0x2',
+    '0x1',
+  ]);
+});
+
 test('values that are all followed by a word are samples', () => {
   expect(readTrace('7556 ok\n65289 ok', { radix: 10 }).values).toEqual(VALUES);
 });

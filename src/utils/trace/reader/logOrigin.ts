@@ -3,6 +3,7 @@ import { getSlot } from './origins';
 import type { OriginTerm } from './traceFormat';
 
 const LOG_LEVELS = 'trace debug dbg verbose info inf notice warn warning wrn error err fatal crit critical';
+const KERNEL_LEVELS = '<0> <1> <2> <3> <4> <5> <6> <7>';
 const DATE_WORDS = 'jan feb mar apr may jun jul aug sep oct nov dec mon tue wed thu fri sat sun am pm utc';
 const TIME_UNITS = 'ms us µs ns sec';
 const COUNTER_NAMES = 'time timestamp ts tick ticks uptime sample seq count cnt iter loop step frame';
@@ -11,7 +12,7 @@ function createWordSet(...wordLists: string[]): Set<string> {
   return new Set(wordLists.join(' ').split(' '));
 }
 
-const IGNORED_WORDS = createWordSet(LOG_LEVELS, DATE_WORDS, TIME_UNITS, COUNTER_NAMES);
+const IGNORED_WORDS = createWordSet(LOG_LEVELS, KERNEL_LEVELS, DATE_WORDS, TIME_UNITS, COUNTER_NAMES);
 const COUNTER_WORDS = createWordSet(DATE_WORDS, COUNTER_NAMES);
 /** ESP-IDF and Android abbreviate the level. T and Z are part of a timestamp. */
 const LEADING_LETTERS = createWordSet('v d i w e t z s');

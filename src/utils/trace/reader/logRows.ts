@@ -9,6 +9,7 @@ const SENTENCE_PATTERN = /^(?:\d+|[a-f]+) [a-z]/i;
 /** Compiling a pattern costs as much as tokenizing several lines. */
 const ROWS_PER_TEMPLATE = 16;
 const MAX_TEMPLATE_COUNT = 8;
+const MAX_TEMPLATE_LINE_LENGTH = 500;
 
 type RowTemplate = { pattern: RegExp; originTerms: TokenRow['originTerms'] };
 
@@ -21,7 +22,7 @@ export function selectLastToken(groups: readonly TokenGroup[]): string[] {
 }
 
 function isSentenceStart(token: string, lineText: string): boolean {
-  const tokenIndex = ` ${lineText}`.indexOf(` ${token} `);
+  const tokenIndex = ` ${lineText}`.lastIndexOf(` ${token} `);
   return tokenIndex !== -1 && SENTENCE_PATTERN.test(lineText.slice(tokenIndex));
 }
 
@@ -52,7 +53,9 @@ function readLogRow(line: SourceLine, column: LogColumn, commandTerms: OriginTer
   const labelTokens = groups.flatMap((group) => (group.label === label ? group.tokens : []));
   const tokens = selectTokens(labelTokens, numberIndex);
   const lastToken = labelTokens[labelTokens.length - 1] ?? '';
-  const isProse = isUsuallyLast && tokens[0] === lastToken && isSentenceStart(lastToken, line.text);
+  const isFollowedByWord = groups.at(-1)?.label !== label;
+  const isProse =
+    isUsuallyLast && isFollowedByWord && tokens[0] === lastToken && isSentenceStart(lastToken, line.text);
   return {
     line,
     tokens: isProse ? [] : tokens,
@@ -68,6 +71,7 @@ function createRowPattern(row: TokenRow, column: LogColumn, counterSlots: readon
   const { line, tokens, originTerms = [], hasExtraNumbers: hasExtras } = row;
   const canBeProse = column.isUsuallyLast && line.text.includes(`${tokens[0]} `);
   if (column.numberIndex === 'all' || tokens[0] === undefined || hasExtras || canBeProse) return null;
+  if (line.text.length > MAX_TEMPLATE_LINE_LENGTH) return null;
   return createLinePattern(line.text, tokens[0], omitCounters(originTerms, counterSlots));
 }
 

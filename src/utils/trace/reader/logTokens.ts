@@ -22,7 +22,9 @@ const NAME_PART = String.raw`[${LETTERS}\d${NOISE}]*`;
 /** `STATUS`, `REG[3]`, `GPIOA->IDR`, `uart.status` or sigrok's `spi-1`. */
 const NAME = String.raw`[${LETTERS}]${NAME_PART}(?:(?:->|\.(?=[A-Za-z])|\[\w+\]|-\d+(?=:))${NAME_PART})*`;
 const GDB_HISTORY_NAME = String.raw`\$\d+(?= =)`;
-const WORD = String.raw`(?:${NAME}|${GDB_HISTORY_NAME})(?:"?[ \t\xA0]*[=:])?`;
+/** The kernel's log level, as in "<6>". */
+const KERNEL_LEVEL = String.raw`^<\d>`;
+const WORD = String.raw`(?:${NAME}|${KERNEL_LEVEL}|${GDB_HISTORY_NAME})(?:"?[ \t\xA0]*[=:])?`;
 /** Most tokens. `NUMBER` matches them too, but only after every form of timestamp has failed. */
 const PLAIN_NUMBER = String.raw`\d\w*(?![^ ,])`;
 
@@ -96,12 +98,15 @@ export function createLinePattern(
 ): RegExp | null {
   // Even indexes hold the text between the tokens.
   const parts = lineText.split(TOKEN_SPLIT_PATTERN);
-  if (parts.indexOf(valueToken) !== parts.lastIndexOf(valueToken)) return null;
+  const valueIndex = parts.indexOf(valueToken);
+  if (valueIndex !== parts.lastIndexOf(valueToken)) return null;
+  // Another value could join these characters in one token, as a sign or an exponent.
+  if (/[\w−-]$/.test(parts.slice(0, valueIndex).join('')) || parts[valueIndex + 1]?.[0] === '-') return null;
   const partPatterns = parts.map((part, index) => {
     if (index % 2 === 0) return escapeRegExp(part).replace(/ +/g, ' +');
     // Elsewhere on the line, a word of hex letters could be a label.
     const isLastHexWord = index === parts.length - 2 && parts.at(-1) === '' && /^[\da-f]+$/i.test(part);
-    if (part === valueToken) return `(${isLastHexWord ? '[\\dA-F]+|[\\da-f]+' : generalizeNumber(part)})`;
+    if (index === valueIndex) return `(${isLastHexWord ? '[\\dA-F]+|[\\da-f]+' : generalizeNumber(part)})`;
     return /^[\d$]/.test(part) && !fixedTokens.includes(part) ? generalizeNumber(part) : escapeRegExp(part);
   });
   return new RegExp(`^${partPatterns.join('')}$`);

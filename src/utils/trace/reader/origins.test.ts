@@ -49,6 +49,7 @@ describe('a line that the survey misses', () => {
     ['I ({n}) app: SR=0x1', 'E ({n}) app: SR=0x2'],
     ['[00:00:01.234,567] <inf> app: SR 0x1', '[00:00:02.000,001] <wrn> app: SR 0x2'],
     ['May 31 23:59:59 kernel: SR=0x1', 'Jun  1 00:00:00 kernel: SR=0x2'],
+    ['<6>[{n}.0] spi0: SR=0x1', '<3>[{n}.0] spi0: SR=0x2'],
     ['poll {n} SR=0x1', 'poll {n} SR=0x2'],
     ['tick 7 SR=0x1', 'tick 8 SR=0x2'],
     ['CTRL=0x1 SR=0x1', 'CTRL=0x3 SR=0x2'],

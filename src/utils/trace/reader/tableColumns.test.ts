@@ -59,6 +59,12 @@ test('reads decimal cells with thousands separators', () => {
   );
 });
 
+test('reads decimal cells whose digits are grouped by spaces', () => {
+  expect(readTrace('Zeit;Wert\n0,5;7 556\n1,5;65\u202F289', { column: 'Wert', radix: 10 }).values).toEqual(
+    VALUES,
+  );
+});
+
 test('reads whole numbers that end in .0', () => {
   expect(readTrace('Time,Value\n0.5,7556.0\n1.5,65289.0', { radix: 10 }).values).toEqual(VALUES);
 });

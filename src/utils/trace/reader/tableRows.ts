@@ -9,6 +9,7 @@ import {
   type TokenRow,
 } from './traceFormat';
 
+const SPACED_DECIMAL_PATTERN = /^[1-9]\d{0,2}(?:\s\d{3})+$/;
 /** A first cell that starts with a letter and is not hex. */
 const WORD_START_PATTERN = /^(?=[a-z])[\da-f]*[g-z]/i;
 
@@ -28,10 +29,11 @@ export function splitCells(lineText: string, delimiter: string): string[] {
   return cells;
 }
 
-/** Saleae can write 97 as `'a' (0x61)` or `0b  0110  0001`, and pandas as `97.0`. */
+/** Saleae can write 97 as `'a' (0x61)` or `0b  0110  0001`, and pandas as `97.0`. Spreadsheets write `7 556`. */
 export function getCellToken(cell = ''): string {
   const text = cell.trim();
   if (text.endsWith('.0')) return text.slice(0, -2);
+  if (SPACED_DECIMAL_PATTERN.test(text)) return text.replace(/\s/g, ',');
   if (text.startsWith('0b ')) return text.replace(/ /g, '');
   return text.endsWith(')') ? (/\((0x\w+)\)$/.exec(text)?.[1] ?? text) : text;
 }
