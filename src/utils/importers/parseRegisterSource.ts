@@ -1,3 +1,4 @@
+import { BACKUP_FORMAT_NAME } from '../backup/backupFormat';
 import { UserFacingError } from '../errors/UserFacingError';
 import { MAX_SVD_SIZE_BYTES, MAX_TEXT_SIZE_BYTES } from '../model/limits';
 import type { Task } from '../tasks/runTask';
@@ -15,6 +16,15 @@ export type SourceOptions = { answers?: TableAnswers; defaultRegisterName?: stri
 export type ParsedSource = { catalog: RegisterCatalog; questions: TableQuestion[]; isNameNeeded: boolean };
 
 const PREFIX_LENGTH = 1024;
+
+export class BackupSourceError extends UserFacingError {
+  constructor() {
+    super(
+      'text is a backup, not a register source',
+      'This is a Maskwork backup. Import it as a backup file to get its projects back.',
+    );
+  }
+}
 
 /** The content is unknown until the file is read, so its extension selects the limit. */
 export function assertSourceFileSize(fileName: string, sizeBytes: number): void {
@@ -44,6 +54,7 @@ export function* parseRegisterSource(text: string, options: SourceOptions): Task
       'This file isn’t UTF-8 text. Unpack an archive, save a spreadsheet as CSV, or copy the rows from a PDF.',
     );
   }
+  if (prefix.startsWith('{') && prefix.includes(`"${BACKUP_FORMAT_NAME}"`)) throw new BackupSourceError();
   if (isXml(text, prefix)) {
     return { catalog: createSvdCatalog(yield* createSvdIndexTask(text)), questions: [], isNameNeeded: false };
   }

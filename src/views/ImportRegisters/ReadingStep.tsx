@@ -1,11 +1,13 @@
-import { useCallback, type ReactNode } from 'react';
+import { StackActions } from '@react-navigation/native';
+import { useCallback, useEffect, type ReactNode } from 'react';
 
 import { EmptyState } from '../../component/EmptyState';
 import { useAppDispatch } from '../../redux/hooks';
 import { readRegisterSource, type RegisterSource } from '../../redux/imports/readRegisterSource';
 import { getUserMessage } from '../../utils/errors/UserFacingError';
-import type { SourceOptions } from '../../utils/importers/parseRegisterSource';
+import { BackupSourceError, type SourceOptions } from '../../utils/importers/parseRegisterSource';
 import type { TaskOptions } from '../../utils/tasks/runTask';
+import { useAppNavigation } from '../navigation/routes';
 import { READ_FAILURE_MESSAGE } from '../shared/usePickFile';
 import { useTaskState } from '../shared/useTaskState';
 import { ProgressScreen } from '../shared/ProgressScreen';
@@ -34,6 +36,7 @@ export function ReadingStep({
   onBack,
 }: ReadingStepProps): ReactNode {
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const reading = useTaskState(
     useCallback(
       (taskOptions: TaskOptions) => dispatch(readRegisterSource(source, options, taskOptions)),
@@ -41,6 +44,13 @@ export function ReadingStep({
     ),
   );
 
+  const isBackupFile =
+    reading.status === 'failed' && reading.error instanceof BackupSourceError && 'uri' in source;
+  useEffect(() => {
+    if (isBackupFile) navigation.dispatch(StackActions.replace('ImportBackup', { pickedFile: source }));
+  }, [isBackupFile, navigation, source]);
+
+  if (isBackupFile) return null;
   if (reading.status === 'running') {
     return (
       <ProgressScreen

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import BACKUP from '../../../test/fixtures/backup-v1.json';
 import { EXAMPLE_SVD_FILE } from '../../../test/support/exampleSvdFile';
 import { chooseFile, openImportRegisters, pasteText } from '../../../test/support/importRegistersActions';
 import { advanceTime, pressButton } from '../../../test/support/renderApp';
@@ -40,6 +41,16 @@ describe('choosing a source', () => {
     expect(screen.getByText(/^This file isn’t UTF-8 text/)).toBeOnTheScreen();
     await chooseFile(services);
     expect(screen.getByRole('button', { name: 'DMA1' })).toBeOnTheScreen();
+  });
+
+  test('opens a backup file in Import backup', async () => {
+    await chooseFile(services, { name: 'bench.json', text: JSON.stringify(BACKUP) });
+    expect(screen.getByRole('heading', { name: 'Import backup' })).toBeOnTheScreen();
+  });
+
+  test('names a pasted backup', async () => {
+    await pasteText(services, JSON.stringify(BACKUP));
+    expect(screen.getByText(/^This is a Maskwork backup/)).toBeOnTheScreen();
   });
 
   test('reports an empty file', async () => {
