@@ -1,5 +1,5 @@
 import { parseTraceText } from '../../../test/support/traceFactories';
-import { listSkippedLines } from './skippedLines';
+import { hasLostValues, listSkippedLines } from './skippedLines';
 
 test.each([
   [0, 1, ['too_wide null', 'too_wide 0']],
@@ -9,4 +9,11 @@ test.each([
   const trace = parseTraceText('boot\n0x1\n0x10000\nready\n0x20000');
   const rows = listSkippedLines(trace, startIndex, endIndex);
   expect(rows.map(({ reason, index }) => `${reason} ${index}`)).toEqual(expected);
+});
+
+test.each([
+  ['boot\n0x1', false],
+  ['0x1\n0x10000', true],
+])('hasLostValues of %j is %s', (text, expected) => {
+  expect(hasLostValues(parseTraceText(text))).toBe(expected);
 });

@@ -9,6 +9,17 @@ export function countSkippedLines({ skippedLines }: Trace): number {
   return SKIP_REASONS.reduce((lineCount, reason) => lineCount + skippedLines[reason].lineNumbers.length, 0);
 }
 
+/** A header, a boot message or a filtered line loses no value, so it raises no warning. */
+export function isExpectedSkip(reason: SkipReason): boolean {
+  return reason === 'no_value' || reason === 'filtered';
+}
+
+export function hasLostValues({ skippedLines }: Trace): boolean {
+  return SKIP_REASONS.some(
+    (reason) => !isExpectedSkip(reason) && skippedLines[reason].lineNumbers.length > 0,
+  );
+}
+
 export function describeSkipReason(reason: SkipReason, width: number): string {
   const descriptions: Record<SkipReason, string> = {
     no_value: 'No value',

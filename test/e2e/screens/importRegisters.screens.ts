@@ -72,6 +72,14 @@ test('import registers: pasted text', { tag: '@main' }, async ({ app, page, capt
   await captureScreen('registers-imported');
 });
 
+test('import registers: notes only', async ({ app, captureScreen }) => {
+  await openImport(app);
+  await app.setClipboardText('Register,Bits,Name\nCTRL,0,EN\nCTRL,6:4,MODE\nSTATUS,0,BUSY\n');
+  await app.tap('Paste');
+  await app.tap('CTRL', 'checkbox');
+  await captureScreen('registers-notes');
+});
+
 test('import registers: long names', { tag: '@main' }, async ({ app, captureScreen }) => {
   await openImport(app);
   const text = EXAMPLE_SVD_FILE.text.replace(/DMA1|STATUS|busy/g, (name) => Array(12).fill(name).join('_'));

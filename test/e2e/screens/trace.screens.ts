@@ -7,6 +7,10 @@ import {
 import { test } from '../support/fixtures';
 import { openTraceScreen, pickLog } from '../support/openTrace';
 
+const TWO_SENSOR_LOG = ['1880', '0C40', '1884', '0C44', '1D89']
+  .map((digits, index) => `[ 12.${index}0] tmp102 1-004${8 + (index % 2)}: status 0x${digits}`)
+  .join('\n');
+
 test('trace of a sensor', { tag: '@main' }, async ({ app, captureScreen }) => {
   await openTraceScreen(app, 'Thermal status');
   await captureScreen('trace-source');
@@ -63,6 +67,21 @@ test('trace questions and failures', async ({ app, captureScreen }) => {
   await app.tap('Close');
   await pickLog(app, 'No numbers here.');
   await captureScreen('trace-failure');
+});
+
+test('trace of several sources', async ({ app, captureScreen }) => {
+  await openTraceScreen(app, 'Thermal status');
+  await pickLog(app, TWO_SENSOR_LOG);
+  await app.tap('Source, tmp102 1 0048 status');
+  await captureScreen('trace-sources');
+  await app.tap('tmp102 1 0048 status', 'radio');
+  await captureScreen('trace-format-source');
+  await app.tap('Decode');
+  await app.tap('Log options');
+  await captureScreen('trace-options');
+  await app.tap('Close');
+  await app.tap(/lines skipped/);
+  await captureScreen('trace-skipped-source');
 });
 
 test('trace in progress', async ({ app, page, captureScreen }) => {

@@ -21,7 +21,9 @@ export function AdjustmentsCard({
     <RowGroup>
       <ListRow
         title={title}
-        subtitle={hasChanges ? 'See what will be changed or skipped.' : 'See what the source leaves open.'}
+        subtitle={
+          hasChanges ? 'See what will be changed or skipped.' : 'No bits are changed. See the details.'
+        }
         accessibilityLabel={`Review ${title}`}
         leading={<AdjustmentIcon isNote={!hasChanges} />}
         trailing={<Icon name="chevron-right" size={20} />}

@@ -1,5 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card, Divider } from '../../../component/layout/Card';
 import type { Field } from '../../../utils/model/field';
@@ -12,7 +12,11 @@ import { LaneScroller } from './LaneScroller';
 type LaneCardProps = { analysis: TraceAnalysis; rows: Uint32Array | null; filteredField: Field | undefined };
 
 export function LaneCard({ analysis, rows, filteredField }: LaneCardProps): ReactNode {
-  const slots = useMemo(() => layOutLanes(analysis, filteredField), [analysis, filteredField]);
+  const { height } = useWindowDimensions();
+  const slots = useMemo(
+    () => layOutLanes(analysis, filteredField, height),
+    [analysis, filteredField, height],
+  );
   return (
     <Card style={styles.card}>
       <LaneRuler trace={analysis.trace} />

@@ -10,7 +10,7 @@ import { useAppSelector } from '../../../redux/hooks';
 import { selectCursorIndex, selectViewport } from '../../../redux/trace/traceSelectors';
 import type { TraceAnalysis } from '../../../utils/trace/analyzeTrace';
 import { getSampleCenter, getViewportFraction, isSampleVisible } from '../../../utils/trace/lanes/viewport';
-import type { LaneSlot } from './laneLayout';
+import { LANE_TITLE_HEIGHT, type LaneSlot } from './laneLayout';
 import { AnomalyLane, FieldLane } from './LaneViews';
 import { useLaneGestures } from './useLaneGestures';
 
@@ -45,7 +45,7 @@ export function LaneScroller({ analysis, slots }: { analysis: TraceAnalysis; slo
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View collapsable={false} onLayout={handleContentLayout} style={{ height: slots.at(-1)?.bottom }}>
           {isSampleVisible(viewport, cursorIndex) && <View style={[styles.cursor, { left: cursorLeft }]} />}
-          {visibleSlots.map(({ lane, top }) => (
+          {visibleSlots.map(({ lane, top, graphHeight }) => (
             <View key={lane?.field.id ?? 'anomalies'} style={[styles.slot, { top }]}>
               {lane ? (
                 <FieldLane
@@ -53,10 +53,16 @@ export function LaneScroller({ analysis, slots }: { analysis: TraceAnalysis; slo
                   lane={lane}
                   viewport={viewport}
                   width={width}
+                  height={graphHeight}
                   cursorIndex={cursorIndex}
                 />
               ) : (
-                <AnomalyLane anomalyIndexes={analysis.anomalyIndexes} viewport={viewport} width={width} />
+                <AnomalyLane
+                  anomalyIndexes={analysis.anomalyIndexes}
+                  viewport={viewport}
+                  width={width}
+                  height={graphHeight}
+                />
               )}
             </View>
           ))}
@@ -76,7 +82,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // It lies behind the lanes, so that it cannot cover a one-sample pulse.
   cursor: {
     position: 'absolute',
-    top: 0,
+    top: LANE_TITLE_HEIGHT,
     bottom: 0,
     width: CURSOR_WIDTH,
     marginLeft: -CURSOR_WIDTH / 2,

@@ -9,14 +9,12 @@ import { useCharacterWidth } from '../../../component/theme/useCharacterWidth';
 import { formatCount } from '../../../utils/text/formatCount';
 import { describeValueRange, formatDecodedField } from '../../../utils/trace/describeSample';
 import type { Lane } from '../../../utils/trace/lanes/lane';
-import { plotLane, plotMarkers } from '../../../utils/trace/lanes/laneShapes';
-import type { Viewport } from '../../../utils/trace/lanes/viewport';
+import { plotLane, plotMarkers, type LaneFrame } from '../../../utils/trace/lanes/laneShapes';
 import { getSampleValue, type Trace } from '../../../utils/trace/trace';
 import { ChoiceSegments } from './ChoiceSegments';
 import { CompactText } from './CompactText';
-import { GRAPH_HEIGHTS, LANE_TITLE_HEIGHT } from './laneLayout';
+import { LANE_TITLE_HEIGHT } from './laneLayout';
 
-type LaneAreaProps = { viewport: Viewport; width: number };
 type PathGraphProps = { path: string; color: string; width: number; height: number };
 type LaneRowProps = { title: string; value: string; color: string; children?: ReactNode };
 
@@ -52,14 +50,11 @@ function PathGraph({ path, color, width, height }: PathGraphProps): ReactNode {
   );
 }
 
-export function FieldLane(
-  props: LaneAreaProps & { trace: Trace; lane: Lane; cursorIndex: number },
-): ReactNode {
-  const { trace, lane, viewport, width, cursorIndex } = props;
+export function FieldLane(props: LaneFrame & { trace: Trace; lane: Lane; cursorIndex: number }): ReactNode {
+  const { trace, lane, viewport, width, height, cursorIndex } = props;
   const { field, kind } = lane;
   const color = getFieldColor(useTheme(), field);
   const characterWidth = useCharacterWidth('monoTinyStrong', MAX_COMPACT_FONT_SCALE);
-  const height = GRAPH_HEIGHTS[kind];
   const plot = useMemo(
     () =>
       kind === 'number' || kind === 'flag'
@@ -97,9 +92,9 @@ export function AnomalyLane({
   anomalyIndexes,
   viewport,
   width,
-}: LaneAreaProps & { anomalyIndexes: Uint32Array }): ReactNode {
+  height,
+}: LaneFrame & { anomalyIndexes: Uint32Array }): ReactNode {
   const color = useTheme().colors.warning;
-  const height = GRAPH_HEIGHTS.markers;
   const path = useMemo(
     () => plotMarkers(anomalyIndexes, { viewport, width, height }),
     [anomalyIndexes, viewport, width, height],

@@ -11,7 +11,7 @@ import { filterChanged, listModeChanged } from '../../../redux/trace/traceSlice'
 import { formatCount, formatInteger } from '../../../utils/text/formatCount';
 import type { TraceAnalysis } from '../../../utils/trace/analyzeTrace';
 import { describeFilter, type ListMode, type SampleFilter } from '../../../utils/trace/sampleRows';
-import { countSkippedLines } from '../../../utils/trace/skippedLines';
+import { countSkippedLines, hasLostValues } from '../../../utils/trace/skippedLines';
 import { useAppNavigation } from '../../navigation/routes';
 
 type ListControlsProps = {
@@ -71,7 +71,11 @@ export function ListControls({ projectId, analysis, filter, rowCount }: ListCont
               hitSlop={BADGE_HIT_SLOP}
               onPress={() => navigation.navigate('SkippedLines', { projectId })}
             >
-              <Badge tone="warning" icon="alert-outline" label={skippedLabel} />
+              {hasLostValues(analysis.trace) ? (
+                <Badge tone="warning" icon="alert-outline" label={skippedLabel} />
+              ) : (
+                <Badge icon="information-outline" label={skippedLabel} />
+              )}
             </Touchable>
           )}
         </View>
