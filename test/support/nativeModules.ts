@@ -1,5 +1,3 @@
-import { Buffer, isUtf8 } from 'node:buffer';
-
 import { NativeModules } from 'react-native';
 
 // Only the native halves of the libraries are replaced, so the adapter tests run their JavaScript halves.
@@ -35,17 +33,7 @@ beforeEach(() => {
   for (const method of methods.filter(jest.isMockFunction)) method.mockReset();
 });
 
-/** Decodes as iOS does, except that it keeps a byte order mark, as Android does. */
-class FakeFileReader {
-  readAsText(bytes, encoding) {
-    if (encoding === 'iso-8859-1') this.result = bytes.toString('latin1');
-    else this.result = isUtf8(bytes) ? bytes.toString() : undefined;
-    this.onload();
-  }
-}
-
-/** Makes `fetch` resolve with `content`, a string or an array of bytes. Returns the spy. */
-export function mockFetchedContent(content) {
-  globalThis.FileReader = FakeFileReader;
-  return jest.spyOn(globalThis, 'fetch').mockResolvedValue({ blob: async () => Buffer.from(content) });
+/** Makes `fetch` resolve with a body of `text`. Returns the spy. */
+export function mockFetchedText(text) {
+  return jest.spyOn(globalThis, 'fetch').mockResolvedValue({ text: async () => text });
 }

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { mockFetchedContent, nativeModules } from '../../../test/support/nativeModules';
+import { mockFetchedText, nativeModules } from '../../../test/support/nativeModules';
 import { nativeFilePicker } from './nativeFilePicker';
 
 const { RNDocumentPicker } = nativeModules;
@@ -53,7 +53,7 @@ describe('readText', () => {
   test.each(['content://files/primary%3Arev%202.json', 'file:///tmp/Inbox/rev%20%232.json'])(
     'fetches %s unchanged',
     async (uri) => {
-      const fetch = mockFetchedContent('{}');
+      const fetch = mockFetchedText('{}');
 
       await nativeFilePicker.readText({ ...PICKED_FILE, uri });
 
@@ -62,24 +62,23 @@ describe('readText', () => {
   );
 
   test('removes a byte order mark', async () => {
-    mockFetchedContent('\uFEFF{}');
+    mockFetchedText('\uFEFF{}');
 
     expect(await nativeFilePicker.readText(PICKED_FILE)).toBe('{}');
   });
 
   test('returns an empty string for an empty file', async () => {
-    mockFetchedContent('');
+    mockFetchedText('');
 
     expect(await nativeFilePicker.readText(PICKED_FILE)).toBe('');
   });
 
-  test.each([
-    ['a Windows-1252 degree sign', [0x38, 0x35, 0xb0, 0x43], '85\uFFFDC'],
-    ['line noise after a byte order mark', [0xef, 0xbb, 0xbf, 0x31, 0xff, 0x0a], '1\uFFFD\n'],
-  ])('replaces %s, which iOS cannot decode, with U+FFFD', async (_description, bytes, expectedText) => {
-    mockFetchedContent(bytes);
+  test('names the encoding when iOS cannot decode the file', async () => {
+    mockFetchedText(undefined);
 
-    expect(await nativeFilePicker.readText(PICKED_FILE)).toBe(expectedText);
+    await expect(nativeFilePicker.readText(PICKED_FILE)).rejects.toMatchObject({
+      userMessage: 'This file isn’t UTF-8 text. Save it as UTF-8 and try again.',
+    });
   });
 });
 

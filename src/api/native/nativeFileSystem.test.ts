@@ -1,4 +1,4 @@
-import { mockFetchedContent, nativeModules } from '../../../test/support/nativeModules';
+import { mockFetchedText, nativeModules } from '../../../test/support/nativeModules';
 import { nativeFileSystem } from './nativeFileSystem';
 
 const { ReactNativeFs } = nativeModules;
@@ -30,7 +30,7 @@ test('writeText rejects when the native write fails', async () => {
 });
 
 test('readText fetches the file URI', async () => {
-  const fetch = mockFetchedContent('#define EN 1');
+  const fetch = mockFetchedText('#define EN 1');
 
   expect(await nativeFileSystem.readText(SAVED_FILE)).toBe('#define EN 1');
   expect(fetch).toHaveBeenLastCalledWith('file:///app/Documents/saved-files/1.h');

@@ -1,24 +1,19 @@
-function decodeBlob(blob: Blob, encoding: string): Promise<unknown> {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(reader.result);
-    reader.onerror = () =>
-      reject(new Error(`readAsText failed for encoding ${encoding}`, { cause: reader.error }));
-    reader.readAsText(blob, encoding);
-  });
-}
+import { UserFacingError } from '../../utils/errors/UserFacingError';
 
 /**
- * Reads a `file://` or `content://` URI as UTF-8, with U+FFFD for invalid bytes. `fetch` and `FileReader` decode
- * it natively, whereas react-native-fs passes the whole file through Base64 on the JavaScript thread.
+ * Reads a `file://` or `content://` URI as UTF-8. `fetch` decodes it natively, whereas react-native-fs
+ * passes the whole file through Base64 on the JavaScript thread.
  */
 export async function readUriText(uri: string): Promise<string> {
-  const blob = await (await fetch(uri)).blob();
-  const text = await decodeBlob(blob, 'utf-8');
+  const response = await fetch(uri);
+  const text: unknown = await response.text();
+  // For invalid UTF-8, iOS resolves without a string (RCTFileReaderModule.mm). Android substitutes U+FFFD.
+  if (typeof text !== 'string') {
+    throw new UserFacingError(
+      `${uri} is not valid UTF-8`,
+      'This file isn’t UTF-8 text. Save it as UTF-8 and try again.',
+    );
+  }
   // Android keeps a byte order mark.
-  if (typeof text === 'string') return text.replace(/^\uFEFF/, '');
-
-  // After one invalid byte, iOS returns no string (RCTFileReaderModule.mm). Every byte is valid in ISO-8859-1.
-  const byteString = (await decodeBlob(blob, 'iso-8859-1')) as string;
-  return byteString.replace(/^\xEF\xBB\xBF/, '').replace(/[\x80-\xFF]/g, '\uFFFD');
+  return text.replace(/^\uFEFF/, '');
 }
