@@ -45,6 +45,9 @@ const MAX_ACCESS_LENGTH = 40;
 /** Unknown trailing qualifiers, as in "R/W/HS", make the match approximate. */
 export function matchAccess(text: string): AccessMatch | null {
   if (text.length > MAX_ACCESS_LENGTH) return null;
+  const commonMatch = MATCHES_BY_SPELLING.get(text.toLowerCase().replace('/', ''));
+  if (commonMatch) return commonMatch;
+
   const words: string[] = text.toLowerCase().match(/[a-z\d]+/g) ?? [];
   for (let wordCount = words.length; wordCount > 0; wordCount--) {
     const match = MATCHES_BY_SPELLING.get(words.slice(0, wordCount).join(''));

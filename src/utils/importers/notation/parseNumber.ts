@@ -9,12 +9,13 @@ type Notation = { radix: Radix; pattern: RegExp };
 
 const MAX_NUMBER_LENGTH = 100;
 
-/** C, assembler, Verilog and VHDL literals. */
+/** C, assembler, Verilog and VHDL literals, and decimal with commas in groups of three. */
 const EXPLICIT_NOTATIONS: Notation[] = [
   { radix: 16, pattern: /^(?:0?[x×]|\$|\d*['’]h|h['’])"?([\da-f]+)"?(?:ul{0,2}|l{1,2})?$/i },
   { radix: 16, pattern: /^([\da-f]+)h$/i },
   { radix: 2, pattern: /^(?:0b|%|\d*['’][bB]|[bB]['’])([01]+)['’]?$/ },
   { radix: 10, pattern: /^\d*['’]d(\d+)$/i },
+  { radix: 10, pattern: /^([1-9]\d{0,2}(?:,\d{3})+)$/ },
 ];
 
 /** "1b" and "b1" are listed here because they are also hex numbers. */
@@ -27,7 +28,7 @@ const IMPLICIT_NOTATIONS: Notation[] = [
 function readNotations(literal: string, notations: Notation[]): NumberReading[] {
   const readings: NumberReading[] = [];
   for (const { radix, pattern } of notations) {
-    const digits = pattern.exec(literal)?.[1];
+    const digits = pattern.exec(literal)?.[1]?.replaceAll(',', '');
     if (digits !== undefined) readings.push({ radix, value: BigInt(LITERAL_PREFIXES[radix] + digits) });
   }
   return readings;
@@ -36,6 +37,9 @@ function readNotations(literal: string, notations: Notation[]): NumberReading[] 
 /** Parses an unsigned integer as datasheets write it. `readings` is empty if `text` is not one. */
 export function parseNumber(text: string): ParsedNumber {
   if (text.length > MAX_NUMBER_LENGTH) return { readings: [], hasExplicitRadix: false };
+  // Most cells are plain hex, which needs none of the slower steps below.
+  if (/^0x[\da-f]+$/i.test(text))
+    return { readings: [{ radix: 16, value: BigInt(text) }], hasExplicitRadix: true };
   const literal = text.replace(/[\s_]/g, '').replace(/^['‘"“](\w+)['’"”]$/, '$1');
   const readings = readNotations(literal, EXPLICIT_NOTATIONS);
   if (readings.length > 0) return { readings, hasExplicitRadix: true };

@@ -4,7 +4,7 @@ import { REGISTER_WIDTHS } from '../../model/register';
 import { getFittingWidth } from '../normalizeLayout';
 import type { ReportAdjustment } from '../rawRegister';
 import type { FieldRow, TableRegister } from './groupRows';
-import type { RowPosition } from './rowPosition';
+import type { RowPosition } from './cells/rowPosition';
 import type { TableAnswers, TableQuestion } from './tableQuestions';
 
 export type BitOrder = {

@@ -4,9 +4,9 @@ import { parseAccess } from '../notation/parseAccess';
 import type { RawField, ReportAdjustment } from '../rawRegister';
 import { quoteText } from '../shortenText';
 import { applyBitOrder, type BitOrder } from './bitOrder';
-import { readChoices, readNumberFormat } from './fieldCells';
+import { readChoices, readNumberFormat } from './cells/fieldCells';
 import type { FieldRow } from './groupRows';
-import { isUnknownValue, type NumberColumn } from './numberColumns';
+import { isUnknownValue, type NumberColumn } from './cells/numberColumns';
 import type { TableCells } from './tableSections';
 
 /** The field's own bits after its name: `MODE[1:0]` or `MODE<1:0>`. */

@@ -1,12 +1,12 @@
 import { getFieldMask } from '../../bits/fieldMath';
-import { MAX_FIELD_COUNT } from '../../model/limits';
+import { MAX_FIELD_COUNT, MAX_REGISTER_WIDTH } from '../../model/limits';
 import type { Task } from '../../tasks/runTask';
-import { scaleProgress, visitItems } from '../../tasks/taskSteps';
+import { runPhases, scaleProgress, visitItems } from '../../tasks/taskSteps';
 import type { RawAdjustment } from '../rawRegister';
 import { quoteText } from '../shortenText';
-import type { NumberColumn } from './numberColumns';
+import type { NumberColumn } from './cells/numberColumns';
 import { parseCaption, type Caption } from './parseCaption';
-import { readRowPosition, type RowPosition } from './rowPosition';
+import { readRowPosition, type RowPosition } from './cells/rowPosition';
 import { getPositionText, type TableRow, type TableSection } from './tableSections';
 
 export type FieldRow = { row: TableRow; position: RowPosition };
@@ -30,7 +30,17 @@ export function isRegisterRow({ cells }: TableRow): boolean {
 /** A register's cells are often filled in only on its first row, so `null` means the previous register. */
 function getRegisterKey({ cells }: TableRow): string | null {
   const identifier = cells.register ?? cells.address;
-  return identifier === undefined ? null : `${cells.groupName ?? ''}\n${identifier}`;
+  return identifier === undefined ? null : `${cells.groupName ?? ''}\n${identifier}`.toUpperCase();
+}
+
+/** Two registers can share a name, as the bytes of a wider value do. */
+function hasOtherAddress({ cells }: TableRow, { firstRow }: TableRegister): boolean {
+  const [address, firstAddress] = [cells.address, firstRow.cells.address];
+  return (
+    address !== undefined &&
+    firstAddress !== undefined &&
+    address.toUpperCase() !== firstAddress.toUpperCase()
+  );
 }
 
 /** Groups rows by their register column, or else by the captions between tables. */
@@ -44,10 +54,10 @@ export function* groupRows(
   let assignedMask = 0n;
 
   /** A table continues after a page break, unless its caption names another register or its bits repeat. */
-  function continuesRegister(caption: Caption, { rows }: TableSection): boolean {
+  function continuesRegister(caption: Caption, section: TableSection): boolean {
     if (caption.name !== undefined && caption.name !== register?.caption.name) return false;
     if (caption.title !== undefined && register?.caption.title !== undefined) return false;
-    return rows.every((row) => {
+    return section.rows.every((row) => {
       const position = readRowPosition({ ...row, adjustmentMessages: [] }, maskColumn);
       return 'skipReason' in position || (getFieldMask(position) & assignedMask) === 0n;
     });
@@ -57,7 +67,7 @@ export function* groupRows(
     row.cells.groupName ??= register?.firstRow.cells.groupName;
     const key = getRegisterKey(row);
     const existingRegister = key === null ? register : registersByKey.get(key);
-    if (existingRegister) return existingRegister;
+    if (existingRegister && !hasOtherAddress(row, existingRegister)) return existingRegister;
 
     const newRegister = {
       caption: key === null ? caption : {},
@@ -87,17 +97,25 @@ export function* groupRows(
     }
   }
 
-  for (const [index, section] of sections.entries()) {
-    const caption = parseCaption(section.captionLines);
-    if (register && section.rows.length > 0 && !continuesRegister(caption, section)) register = undefined;
+  function* addSections(): Task<void> {
+    for (const [index, section] of sections.entries()) {
+      const caption = parseCaption(section.captionLines);
+      if (register && section.rows.length > 0 && !continuesRegister(caption, section)) register = undefined;
 
-    const task = visitItems(section.rows, (row) => addRow(row, caption));
-    yield* scaleProgress(task, index / sections.length, (index + 1) / sections.length);
-    for (const { rowNumber, text } of section.strayLines) {
-      const message = `Row ${rowNumber} skipped: ${quoteText(text)} isn’t a field.`;
-      register?.adjustments.push({ fieldName: null, message });
+      const task = visitItems(section.rows, (row) => addRow(row, caption));
+      yield* scaleProgress(task, index / sections.length, (index + 1) / sections.length);
+      for (const { rowNumber, text } of section.strayLines) {
+        const message = `Row ${rowNumber} skipped: ${quoteText(text)} isn’t a field.`;
+        register?.adjustments.push({ fieldName: null, message });
+      }
+      yield (index + 1) / sections.length;
     }
-    yield (index + 1) / sections.length;
   }
+
+  const rows = sections.flatMap((section) => section.rows);
+  yield* runPhases(
+    () => visitItems(rows, (row) => maskColumn.surveyCell(row, MAX_REGISTER_WIDTH)),
+    addSections,
+  );
   return registers;
 }

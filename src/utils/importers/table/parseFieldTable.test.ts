@@ -190,6 +190,17 @@ describe('other cells', () => {
     expect(getField(parseCells({ Scale: text }), 'MODE').numberFormat.scale).toBe(expected);
   });
 
+  test('a decimal reset value can have commas', () => {
+    expect(getField(parseCells({ Bits: '15:0', Reset: '1,250' }), 'MODE').resetValue).toBe('0x4E2');
+  });
+
+  test('an Offset column beside a scale is the offset of the value', () => {
+    const { registers } = parseFieldTable('Name,Bits,Factor,Offset\nTEMP,7:0,0.5,-40\nLEVEL,15:8,1,0');
+    expect(registers).toMatchObject([
+      { address: null, fields: [{ numberFormat: { scale: '0.5', valueOffset: '-40' } }, { name: 'LEVEL' }] },
+    ]);
+  });
+
   test('a row of totals is not a field', () => {
     expect(getLayouts(parseFieldTable('Name,LSB,Width\nMODE,4,4\nTotal,4,4'))).toEqual({
       Register: 'MODE[7:4]',
@@ -222,6 +233,19 @@ describe('registers', () => {
       hasUnnamedRegister: false,
       registers: [{ address: '0x10' }, { address: '0x14', groupName: 'FAN' }],
     });
+  });
+
+  test('the case of a register name can differ between rows', () => {
+    const result = parseFieldTable('Register,Field,Bits\nCTRL,EN,0\nCtrl,MODE,2:1');
+    expect(getLayouts(result)).toEqual({ CTRL: 'EN[0] MODE[2:1]' });
+  });
+
+  test('one name at two addresses is two registers', () => {
+    const { registers } = parseFieldTable('Register,Address,Field,Bits\nGAIN,0x0,LOW,7:0\nGAIN,0x1,HIGH,7:0');
+    expect(registers).toMatchObject([
+      { address: '0x0', fields: [{ name: 'LOW' }] },
+      { address: '0x1', fields: [{ name: 'HIGH' }] },
+    ]);
   });
 
   test('a row without bits describes its register', () => {

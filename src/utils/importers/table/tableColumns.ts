@@ -17,7 +17,7 @@ const COLUMN_TITLES = {
     'description descriptions fielddescription bitdescription desc function meaning definition details purpose comment comments notes note remarks',
   choices: 'choices values enum enums enumeration enumeratedvalues settings setting options decode value',
   encoding: 'encoding',
-  scale: 'scale',
+  scale: 'scale scalefactor factor',
   valueOffset: 'valueoffset',
   unit: 'unit units',
   color: 'color colour',
@@ -75,6 +75,8 @@ function disambiguateTitles(titles: string[]): string[] {
   const hasTwoNames = countColumns('name') > 1;
   return titles.map((title, index) => {
     if (title === 'offset' && !hasRange && countColumns('fieldWidth') > 0) return 'bitoffset';
+    if (title === 'offset' && hasRange && countColumns('scale') > 0 && countColumns('register') === 0)
+      return 'valueoffset';
     if (title === 'bits' && countColumns('lsb') > 0 && countColumns('msb') + countColumns('fieldWidth') === 0)
       return 'bitcount';
     if (/^(?:bit)?field$/.test(title) && hasTwoNames && !hasRange) return 'bits';

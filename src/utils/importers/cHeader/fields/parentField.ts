@@ -1,7 +1,13 @@
 import { MAX_CHOICE_COUNT } from '../../../model/limits';
 import { isExplicitAddress } from '../constants/addressMacros';
 import { isAlias, takeNeighbors, type Constant } from '../constants/constant';
-import { findLongestPrefix, hasNumberSuffix, hasPrefix, removeLastWord } from '../constants/macroNames';
+import {
+  findLongestPrefix,
+  getLastWord,
+  hasNumberSuffix,
+  hasPrefix,
+  removeLastWord,
+} from '../constants/macroNames';
 import { containsMask, getLowestBit, isSingleBit } from '../masks';
 import { getSourceIndex, isDirectlyBefore, type HeaderField } from './headerField';
 
@@ -53,8 +59,8 @@ function hasMemberPosition(constant: Constant, field: HeaderField): boolean {
 /** ST appends some choices to the stem: `PLLMUL6` is a value of PLLMUL, whereas `EN1` is bit 0 or 1 of EN. */
 function findNumberedChoiceField(constant: Constant, fieldsByStem: FieldsByStem): HeaderField | undefined {
   const { name, value } = constant;
-  const [, stem = '', digits] = /^(.*\D)(\d+)$/.exec(name) ?? [];
-  const field = fieldsByStem.get(stem);
+  const digits = /\d+$/.exec(getLastWord(name))?.[0];
+  const field = digits ? fieldsByStem.get(name.slice(0, -digits.length)) : undefined;
   if (!field || value === null || (value !== 0n && !isAlias(constant))) return undefined;
   const bitNumber = (value / (getLowestBit(field.mask) || 1n)).toString(2).length;
   const isNumberedBit = isSingleBit(value) && [bitNumber - 1, bitNumber].includes(Number(digits));

@@ -1,10 +1,10 @@
-import { parseChoicesCell } from '../../exporters/csv/fieldCsvFormat';
-import type { NumberFormat } from '../../model/field';
-import { parseDecimal } from '../../numberFormat/parseDecimal';
-import { extractChoices } from '../notation/extractChoices';
-import type { RawChoice, ReportAdjustment } from '../rawRegister';
-import { quoteText } from '../shortenText';
-import type { TableRow } from './tableSections';
+import { parseChoicesCell } from '../../../exporters/csv/fieldCsvFormat';
+import type { NumberFormat } from '../../../model/field';
+import { parseDecimal } from '../../../numberFormat/parseDecimal';
+import { extractChoices } from '../../notation/extractChoices';
+import type { RawChoice, ReportAdjustment } from '../../rawRegister';
+import { quoteText } from '../../shortenText';
+import type { TableRow } from '../tableSections';
 
 const ENCODINGS: readonly NumberFormat['encoding'][] = ['unsigned', 'signed', 'float'];
 
@@ -14,7 +14,7 @@ const DECIMAL_COMMA_PATTERN = /^\D?\d+(?:[. ]\d{3})*,[^.,]+$/;
 const AMBIGUOUS_COMMA_PATTERN = /^\D?[1-9]\d{0,2},\d{3}$/;
 
 function findEncoding(text: string | undefined): NumberFormat['encoding'] | undefined {
-  return ENCODINGS.find((encoding) => encoding === text?.toLowerCase());
+  return text === undefined ? undefined : ENCODINGS.find((encoding) => encoding === text.toLowerCase());
 }
 
 /** Without a choices column, the choices come from a list in the description. */

@@ -1,13 +1,13 @@
 import memoize from 'lodash/memoize';
 
-import { getMaxValue } from '../../bits/fieldMath';
-import { formatHex, RADIX_NAMES, type Radix } from '../../bits/formatValue';
-import { formatCount } from '../../text/formatCount';
-import { parseNumber, type NumberReading } from '../notation/parseNumber';
-import type { ReportAdjustment } from '../rawRegister';
-import { quoteText } from '../shortenText';
-import type { TableAnswers, TableQuestion } from './tableQuestions';
-import type { TableRow } from './tableSections';
+import { getMaxValue } from '../../../bits/fieldMath';
+import { formatHex, RADIX_NAMES, type Radix } from '../../../bits/formatValue';
+import { formatCount } from '../../../text/formatCount';
+import { parseNumber, type NumberReading } from '../../notation/parseNumber';
+import type { ReportAdjustment } from '../../rawRegister';
+import { quoteText } from '../../shortenText';
+import type { TableAnswers, TableQuestion } from '../tableQuestions';
+import type { TableRow } from '../tableSections';
 
 const COLUMN_LABELS = { resetValue: 'Reset value', address: 'Address', mask: 'Mask' };
 const OPTION_LABELS: Record<Radix, string> = { 16: 'Hex', 10: 'Decimal', 2: 'Binary' };
@@ -21,6 +21,8 @@ export type NumberColumn = {
   getQuestion: () => TableQuestion | null;
 };
 
+export type NumberColumns = Record<keyof typeof COLUMN_LABELS, NumberColumn>;
+
 const UNKNOWN_VALUE_PATTERN =
   /^(?:[-‐‑‒–—−?]+|(?:0[xb]|\d+'[bh])?[xu][xu_ ]*[bh]?|n\/?a|none|null|undef(?:ined|\.)?|unknown)$/i;
 
@@ -32,7 +34,7 @@ function hasOneValue(readings: readonly NumberReading[]): boolean {
   return readings.every(({ value }) => value === readings[0]?.value);
 }
 
-export function createNumberColumn(column: keyof typeof COLUMN_LABELS, answers: TableAnswers): NumberColumn {
+function createNumberColumn(column: keyof typeof COLUMN_LABELS, answers: TableAnswers): NumberColumn {
   const id = `${column}Radix` as const;
   const label = COLUMN_LABELS[column];
   // A note can follow the number: "0x3 (fast)".
@@ -105,4 +107,12 @@ export function createNumberColumn(column: keyof typeof COLUMN_LABELS, answers: 
   }
 
   return { surveyCell, readCell, getQuestion: () => question };
+}
+
+export function createNumberColumns(answers: TableAnswers): NumberColumns {
+  return {
+    mask: createNumberColumn('mask', answers),
+    resetValue: createNumberColumn('resetValue', answers),
+    address: createNumberColumn('address', answers),
+  };
 }

@@ -4,12 +4,12 @@ import {
   getFieldWidth,
   getMaskRanges,
   type BitRange,
-} from '../../bits/bitRange';
-import { MAX_REGISTER_WIDTH } from '../../model/limits';
-import { quoteText } from '../shortenText';
+} from '../../../bits/bitRange';
+import { MAX_REGISTER_WIDTH } from '../../../model/limits';
+import { quoteText } from '../../shortenText';
 import type { NumberColumn } from './numberColumns';
 import { parseBitsCell, type WrittenRange } from './parseBitsCell';
-import type { TableCells, TableRow } from './tableSections';
+import type { TableCells, TableRow } from '../tableSections';
 
 /** `direction` is the written order of the two ends. It is `null` where the table has no such order. */
 export type RowPosition = BitRange & { direction: 'ascending' | 'descending' | null };
@@ -68,10 +68,10 @@ function readMaskColumn(row: TableRow, maskColumn: NumberColumn): PositionResult
     row.adjustmentMessages.push(message),
   );
   const [bitRange, otherRange] = getMaskRanges(mask ?? 0n);
-  if (!bitRange || otherRange) {
-    const problem = mask === null ? 'isn’t a number with a clear radix' : 'is not contiguous';
-    return { skipReason: `its mask ${quoteText(row.cells.mask ?? '')} ${problem}` };
-  }
+  const subject = `its mask ${quoteText(row.cells.mask ?? '')}`;
+  if (mask === null) return { skipReason: `${subject} isn’t a number with a clear radix` };
+  if (!bitRange) return { skipReason: `${subject} has no bits` };
+  if (otherRange) return { skipReason: `${subject} is not contiguous` };
   // Beside a shift column, a mask that includes bit 0 has not been shifted yet.
   const shift = bitRange.lsb === 0 ? (parseBitIndex(row.cells.lsb) ?? 0) : 0;
   return { lsb: bitRange.lsb + shift, msb: bitRange.msb + shift, direction: null };

@@ -1,9 +1,9 @@
 import { matchAccess } from '../../notation/parseAccess';
 import { parseNumber } from '../../notation/parseNumber';
-import { isUnknownValue } from '../numberColumns';
-import { BIT_RANGE_SOURCE } from '../parseBitsCell';
+import { isUnknownValue } from '../cells/numberColumns';
+import { BIT_RANGE_SOURCE } from '../cells/parseBitsCell';
 import type { Column } from '../tableColumns';
-import { splitAccessAndReset } from './combinedCells';
+import { splitAccessAndReset } from '../cells/combinedCells';
 
 // Text copied from a PDF file has single spaces between cells, so each cell is recognized by its content.
 

@@ -1,9 +1,9 @@
 import { createBitRange, type BitRange } from '../../../bits/bitRange';
 import { MAX_REGISTER_WIDTH } from '../../../model/limits';
-import { parseBitsCell } from '../parseBitsCell';
+import { parseBitsCell } from '../cells/parseBitsCell';
 import { isColumnTitle, parseTableHeader, type Column, type TableHeader } from '../tableColumns';
 import type { TableCells } from '../tableSections';
-import { splitNameAndDescription } from './combinedCells';
+import { splitNameAndDescription } from '../cells/combinedCells';
 import { matchCell } from './matchCell';
 
 /**
@@ -77,11 +77,11 @@ export function parseRowStart(line: string, header: TableHeader): RowStart | nul
       if (column === 'bits' || column === 'lsb') return null;
       continue;
     }
-    cells[column] = cell.replace(/^• ?/, '');
+    cells[column] = cell.startsWith('•') ? cell.slice(1).trimStart() : cell;
     // "Bit 7 – EN: Enable" has punctuation between its cells.
-    rest = rest
-      .slice(cell.length)
-      .replace(/bit/i.test(cell) && column === 'bits' ? /^(?: [-–—]|:)? ?/ : /^(?: ?:|[,.])? ?/, '');
+    const separatorPattern = column === 'bits' && /bit/i.test(cell) ? /^(?: [-–—]|:)? ?/ : /^(?: ?:|[,.])? ?/;
+    rest = rest.slice(cell.length);
+    rest = rest.slice(separatorPattern.exec(rest)?.[0].length);
   }
 
   const bitsText = cells.bits ?? `${cells.msb ?? cells.lsb}:${cells.lsb}`;

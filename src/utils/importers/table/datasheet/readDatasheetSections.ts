@@ -13,7 +13,7 @@ import {
   type TableSection,
   type TextLine,
 } from '../tableSections';
-import { splitCombinedCells } from './combinedCells';
+import { splitCombinedCells } from '../cells/combinedCells';
 import { appendDatasheetLine } from './datasheetLines';
 import {
   DEFAULT_HEADER,

@@ -1,6 +1,6 @@
 import { removeFormulaGuard } from '../../../exporters/csv/csvText';
 import { quoteText } from '../../shortenText';
-import { parseBitsCell } from '../parseBitsCell';
+import { parseBitsCell } from '../cells/parseBitsCell';
 import { parseTableHeader, type Column, type TableHeader } from '../tableColumns';
 import {
   appendCellLine,
@@ -11,7 +11,7 @@ import {
   type TableRow,
   type TableSection,
 } from '../tableSections';
-import { splitCombinedCells } from './combinedCells';
+import { splitCombinedCells } from '../cells/combinedCells';
 import type { VisitCells } from './readCsvRows';
 
 const TEXT_COLUMNS: readonly Column[] = ['description', 'choices', 'unit'];
@@ -24,25 +24,24 @@ function hasText(cell: string): boolean {
 }
 
 function cleanCell(rawCell: string, column: Column, { isFieldCsv }: TableHeader): string {
-  const isText = TEXT_COLUMNS.includes(column);
   // In the app's own export, spaces at the ends of a text are the user's.
-  if (isText && isFieldCsv) return rawCell;
+  if (isFieldCsv && TEXT_COLUMNS.includes(column)) return rawCell;
   const cell = rawCell.trim();
   if (!/[^ -~]/.test(cell)) return cell;
+  if (TEXT_COLUMNS.includes(column)) return cell.replace(/\u00A0/g, ' ').replace(/\r\n?/g, '\n');
   // Compatibility normalization converts full-width digits and letters, and non-breaking spaces.
-  return isText ? cell.replace(/\u00A0/g, ' ').replace(/\r\n?/g, '\n') : cell.normalize('NFKC');
+  return cell.normalize('NFKC');
 }
 
 function createRow(rawCells: string[], rowNumber: number, header: TableHeader, delimiter: string): TableRow {
   const { columns } = header;
   const row: TableRow = { rowNumber, cells: {}, header, adjustmentMessages: [] };
-
-  columns.forEach((column, index) => {
-    if (column === null) return;
-    const rawCell = rawCells[index] ?? '';
-    const text = cleanCell(rawCell, column, header);
-    if (text !== '') row.cells[column] = removeFormulaGuard(text);
-  });
+  for (let index = 0; index < columns.length; index++) {
+    const column = columns[index];
+    const text = column ? cleanCell(rawCells[index] ?? '', column, header) : '';
+    if (column && text !== '') row.cells[column] = removeFormulaGuard(text);
+  }
+  if (rawCells.length <= columns.length) return row;
 
   const extraText = rawCells.slice(columns.length).filter(hasText).join(delimiter).trimEnd();
   if (extraText !== '' && columns.at(-1) === 'description') {

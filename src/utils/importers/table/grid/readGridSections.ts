@@ -7,7 +7,6 @@ import { parseTableHeader } from '../tableColumns';
 import type { TableSection } from '../tableSections';
 import { createGridReader } from './gridReader';
 import { readCsvRows } from './readCsvRows';
-import { readDatasheetSections } from './readDatasheetSections';
 import { readMarkdownRows } from './readMarkdownRows';
 import { reinterpretBits } from './reinterpretBits';
 
@@ -20,7 +19,7 @@ const MAX_PREAMBLE_ROW_COUNT = 200;
 type Dialect = { delimiter: string; headerIndex: number; isPadded: boolean };
 
 /** The delimiter is the one that splits a row into column titles. Prose would mislead a count of characters. */
-function detectDialect(text: string): Dialect | undefined {
+export function detectDialect(text: string): Dialect | undefined {
   const sample = text.slice(0, MAX_PREAMBLE_LENGTH);
   const newline = detectNewline(sample);
   const dialects = DELIMITERS.filter((delimiter) => sample.includes(delimiter)).flatMap((delimiter) => {
@@ -41,11 +40,8 @@ function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
   return text.replace(new RegExp(`${delimiter} +"(?!"[^${delimiter}\\s])`, 'g'), `${delimiter}"`);
 }
 
-export function* readTableSections(text: string): Task<TableSection[]> {
-  const dialect = detectDialect(text);
-  if (!dialect) return yield* readDatasheetSections(text);
-
-  const { delimiter, isPadded } = dialect;
+/** Reads a CSV, TSV or Markdown table. */
+export function* readGridSections(text: string, { delimiter, isPadded }: Dialect): Task<TableSection[]> {
   const sections: TableSection[] = [];
   if (delimiter === '|' || delimiter === '│') {
     yield* readMarkdownRows(text, createGridReader(sections, '|'));
