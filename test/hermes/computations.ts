@@ -27,6 +27,7 @@ import { runTaskSync } from '../../src/utils/tasks/runTask';
 import { analyzeTrace } from '../../src/utils/trace/analyzeTrace';
 import { generateTraceCsv } from '../../src/utils/trace/generateTraceCsv';
 import { parseTrace } from '../../src/utils/trace/reader/parseTrace';
+import { resolveFormat } from '../../src/utils/trace/reader/formatOptions';
 import { surveyTrace } from '../../src/utils/trace/reader/surveyTrace';
 
 const EDITED_AT = new Date('2027-01-09T12:00:00Z');
@@ -93,8 +94,8 @@ function roundTripBackup() {
 }
 
 function* convertTraceToCsv(text) {
-  const [{ column }] = yield* surveyTrace(text);
-  const trace = yield* parseTrace(text, { column, radix: 'prefixed', packing: null, lineFilter: '' }, 64);
+  const { format } = resolveFormat(yield* surveyTrace(text), { lineFilter: '' }, 64);
+  const trace = yield* parseTrace(text, format, 64);
   const analysis = yield* analyzeTrace(trace, generateRegister({ width: 64, fieldCount: 5 }));
   return yield* generateTraceCsv(analysis, Uint32Array.from(times(trace.sampleCount)));
 }
