@@ -5,6 +5,7 @@ import {
   MIXED_SERIAL_LOG,
 } from '../../../dev/samples/sampleTraces';
 import { test } from '../support/fixtures';
+import { createBlankProject, openTool } from '../support/openProjectTool';
 import { openTraceScreen, pickLog } from '../support/openTrace';
 
 const TWO_SENSOR_LOG = ['1880', '0C40', '1884', '0C44', '1D89']
@@ -82,6 +83,19 @@ test('trace of several sources', async ({ app, captureScreen }) => {
   await app.tap('Close');
   await app.tap(/lines skipped/);
   await captureScreen('trace-skipped-source');
+});
+
+test('trace of a register without fields, then of another width', async ({ app, page, captureScreen }) => {
+  await createBlankProject(app, page);
+  await openTool(app, 'Trace');
+  await pickLog(app, '0x0\n0x4\n0x4\nready');
+  await captureScreen('trace-no-fields');
+  await app.tap('Back');
+  await openTool(app, 'Project settings');
+  await app.tap('16 bits', 'radio');
+  await app.tap('Save');
+  await openTool(app, 'Trace');
+  await captureScreen('trace-width-changed');
 });
 
 test('trace in progress', async ({ app, page, captureScreen }) => {

@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BottomBar } from '../../../component/layout/BottomBar';
 import { SCREEN_MARGIN, SPACING } from '../../../component/theme/tokens';
-import { useFontScale } from '../../../component/theme/useFontScale';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectOwnerName } from '../../../redux/layout/layoutSelectors';
 import { selectListMode, selectSampleFilter } from '../../../redux/trace/traceSelectors';
@@ -34,7 +33,6 @@ export function DecodedTraceView({
   const { projectId } = loadedTrace;
   const { trace, anomalyIndexes } = analysis;
   const { width: windowWidth, height: windowHeight } = useWindowDimensions();
-  const fontScale = useFontScale();
   const insets = useSafeAreaInsets();
   const projectName = useAppSelector((state) => selectOwnerName(state, projectId));
   const filter = useAppSelector((state) => selectSampleFilter(state, projectId));
@@ -49,7 +47,7 @@ export function DecodedTraceView({
   );
 
   const isSideBySide = windowWidth > windowHeight;
-  const isCompact = isSideBySide || windowWidth / fontScale < MIN_REGULAR_WIDTH;
+  const isCompact = isSideBySide || windowWidth < MIN_REGULAR_WIDTH;
   const sampleActions = <SampleActions projectId={projectId} analysis={analysis} isCompact={isCompact} />;
   return (
     <AppScreen
