@@ -1,5 +1,6 @@
 import { openExport, selectFormat } from '../support/exportSteps';
 import { expect, test } from '../support/fixtures';
+import { openProjectTool } from '../support/openProjectTool';
 
 const OTHER_FORMAT_LABELS = [
   'C test',
@@ -24,16 +25,19 @@ async function saveFormats(app, page, labels) {
   await app.tap('View');
 }
 
-/** Empties the preview's file system from outside the app, so that only the records remain. */
-async function deleteStoredFiles(page) {
-  await page.evaluate(async () => {
+/** Changes the preview's file system from outside the app. `damage` is `missing` or `unreadable`. */
+async function damageStoredFiles(page, damage) {
+  await page.evaluate(async (isMissing) => {
     const awaitResult = (request) =>
       new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
     const { name } = (await indexedDB.databases()).find((database) => database.name.endsWith('files'));
     const database = await awaitResult(indexedDB.open(name));
     const [storeName] = database.objectStoreNames;
-    await awaitResult(database.transaction(storeName, 'readwrite').objectStore(storeName).clear());
-  });
+    const store = database.transaction(storeName, 'readwrite').objectStore(storeName);
+    for (const key of await awaitResult(store.getAllKeys())) {
+      await awaitResult(isMissing ? store.delete(key) : store.put(null, key));
+    }
+  }, damage === 'missing');
 }
 
 test('export', { tag: '@main' }, async ({ app, captureScreen }) => {
@@ -64,6 +68,18 @@ test('export with errors', { tag: '@main' }, async ({ app, captureScreen }) => {
   await app.setFaults({ diskFull: true });
   await app.tap('Save to Saved Files');
   await captureScreen('export-disk-full');
+});
+
+test('export of a version with errors', async ({ app, captureScreen }) => {
+  await app.open('sample');
+  await openProjectTool(app, 'Timer control', 'Versions');
+  await app.tap('Save version');
+  await app.tap('Save');
+  await app.tap('Back');
+  await app.tap('Export');
+  await app.tap('Target, Current');
+  await app.tap(/^v1/, 'radio');
+  await captureScreen('export-refused-version');
 });
 
 test('export with the longest names', async ({ app, page, captureScreen }) => {
@@ -111,7 +127,12 @@ test('saved backup', async ({ app, page, captureScreen }) => {
   await captureScreen('saved-file-backup');
 
   await app.tap('Back');
-  await deleteStoredFiles(page);
+  await damageStoredFiles(page, 'unreadable');
+  await app.tap(/^maskwork.*\.json/);
+  await captureScreen('saved-file-unreadable');
+
+  await app.tap('Back');
+  await damageStoredFiles(page, 'missing');
   await app.tap(/^maskwork.*\.json/);
   await captureScreen('saved-file-missing');
 

@@ -38,6 +38,14 @@ test('first reference', async ({ app, page, captureScreen }) => {
   await captureScreen('references-mappings-unchanged');
 });
 
+test('reference deletion', async ({ app, captureScreen }) => {
+  await app.open('sample');
+  await openProjectTool(app, 'DMA control', 'References');
+  await app.tap('Transfer complete, Fail');
+  await app.tap(/^Delete/);
+  await captureScreen('references-delete');
+});
+
 test('references with the longest names', { tag: '@main' }, async ({ app, captureScreen }) => {
   await app.open('sample=large');
   await openProjectTool(app, /^Longest names/, 'References');

@@ -27,6 +27,14 @@ test('first review', async ({ app, captureScreen }) => {
   await captureScreen('reviews-links-empty');
 });
 
+test('review deletion', async ({ app, captureScreen }) => {
+  await app.open('sample');
+  await openProjectTool(app, 'DMA control', 'Reviews');
+  await app.tap(/^Rev B sign-off/);
+  await app.tap('Delete review');
+  await captureScreen('reviews-delete');
+});
+
 test('reviews with the longest names', async ({ app, captureScreen }) => {
   await app.open('sample=large');
   await openProjectTool(app, /^Longest names/, 'Reviews');

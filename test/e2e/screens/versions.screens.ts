@@ -38,6 +38,14 @@ test('first version', async ({ app, captureScreen }) => {
   await captureScreen('versions-comparison-width');
 });
 
+test('version deletion', async ({ app, captureScreen }) => {
+  await app.open('sample');
+  await openProjectTool(app, 'DMA control', 'Versions');
+  await app.tap('Actions for Rev A');
+  await app.tap('Delete');
+  await captureScreen('versions-delete');
+});
+
 test('versions with the longest names', async ({ app, captureScreen }) => {
   await app.open('sample=large');
   await openProjectTool(app, /^Longest names/, 'Versions');
