@@ -33,7 +33,7 @@ const EXPLANATIONS: Record<SkipReason, string> = {
   incomplete_value: 'The last bytes of these lines don’t fill a whole value.',
   line_too_long: `A line holds at most ${formatCount(MAX_LINE_LENGTH, 'character')}. Add line breaks.`,
   other_origin:
-    'These lines name another peripheral, address or message. To read them, change the source in Log options > Change format.',
+    'These lines name another peripheral, address or message. To read them, use Change format and choose another source.',
   no_value: 'These lines don’t have the number that you chose.',
   filtered: 'These lines don’t contain the text that you asked for.',
 };

@@ -1,12 +1,12 @@
 import { GDB_LABEL, getLabelName, type TokenGroup } from './logTokens';
-import { getSlot } from './origins';
+import { getSlot, getValueSlot } from './origins';
 import type { OriginTerm } from './traceFormat';
 
 const LOG_LEVELS = 'trace debug dbg verbose info inf notice warn warning wrn error err fatal crit critical';
 const KERNEL_LEVELS = '<0> <1> <2> <3> <4> <5> <6> <7>';
 const DATE_WORDS = 'jan feb mar apr may jun jul aug sep oct nov dec mon tue wed thu fri sat sun am pm utc';
 const TIME_UNITS = 'ms us µs ns sec';
-const COUNTER_NAMES = 'time timestamp ts tick ticks uptime sample seq count cnt iter loop step frame';
+const COUNTER_NAMES = 't time timestamp ts tick ticks uptime sample seq count cnt iter loop step frame';
 
 function createWordSet(...wordLists: string[]): Set<string> {
   return new Set(wordLists.join(' ').split(' '));
@@ -21,7 +21,7 @@ const BUS_NAMES =
   'ch|chan|channel|port|bus|dev|device|unit|slave|node|cpu|core|phy|ep|uart|usart|spi|i2c|can';
 /** What follows such a word selects the register, wherever it is on the line: "addr=0x40", "ch 2". */
 const SELECTOR_PATTERN = new RegExp(
-  String.raw`^(?:\w*addr(?:ess)?|(?:\w+_)?id|reg|register|offset|bank|${BUS_NAMES})$`,
+  String.raw`^(?:\w*addr(?:ess)?|(?:\w+_)?id|reg|register|offset|bank|name|src|source|${BUS_NAMES})$`,
 );
 const INSTANCE_PATTERN = new RegExp(String.raw`^(?:${BUS_NAMES})_?\d+$`);
 const ADDRESS_PREPOSITIONS = createWordSet('at from');
@@ -52,7 +52,7 @@ function isOpenKey(group: TokenGroup | undefined): group is TokenGroup {
   return group?.tokens.length === 0 && getLabelName(group.label) !== group.label;
 }
 
-/** Whether the first number of `group` is a counter or another register's value, as in "CTRL=0x01". */
+/** Whether the first number of `group` is the value of its label, as in "CTRL=0x01" or "tick 12". */
 function hasOwnValue({ label, tokens }: TokenGroup, valueLabel: string): boolean {
   if (label === '') return false;
   if (label.endsWith('=') || COUNTER_WORDS.has(getLabelName(label).toLowerCase())) return true;
@@ -85,7 +85,7 @@ class TermList {
 
 /**
  * Returns the terms that say whose value follows the label of `groups[groupIndex]`, after `tokenIndex` other
- * numbers. Timestamps, log levels and other registers' values are left out.
+ * numbers. Timestamps and log levels are left out.
  */
 export function getOriginTerms(
   groups: readonly TokenGroup[],
@@ -112,7 +112,8 @@ export function getOriginTerms(
       const isState =
         isOpenKey(previousGroup) && previousGroup.label.endsWith('=') && !isSelected && !/\d/.test(label);
       if (!isState && !isIgnoredLabel(label)) list.addWord(label);
-      if (hasOwnValue(group, valueLabel)) tokens.shift();
+      const ownValue = hasOwnValue(group, valueLabel) ? tokens.shift() : undefined;
+      if (ownValue && !isIgnoredLabel(label)) list.terms.push({ text: ownValue, slot: getValueSlot(label) });
     }
 
     if (index > groupIndex) return;

@@ -18,9 +18,15 @@ export function getSlot(word: string, numberIndex: number): string {
   return `${word}#${numberIndex}`;
 }
 
+export function getValueSlot(label: string): string {
+  return `=${label}`;
+}
+
 /** The number of an instance recurs. So does a coarse timestamp, but it starts the line and never falls. */
 function isCounterSlot(slot: string, terms: OriginTerm[]): boolean {
   const texts = terms.map(({ text }) => text);
+  // "pump=2" can number an instance, whereas "CTRL=0x01" is another register.
+  if (slot.startsWith('=') && texts.some(({ length }) => length > 1)) return true;
   const distinctCount = new Set(texts).size;
   if (distinctCount === texts.length || distinctCount > MAX_INSTANCE_COUNT) return true;
   const isRising = texts.every(
