@@ -74,6 +74,20 @@ test.each([
   expect(screen.getByText(expectedRange)).toBeOnTheScreen();
 });
 
+test('an overlap message follows the typed name', async () => {
+  await editMode();
+  await enterText('LSB', '0');
+  await enterText('Name', 'PACE');
+  expect(screen.getByRole('alert')).toHaveTextContent(/PACE \[6:0\] and EN/);
+});
+
+test('a range step keeps a name that was typed before it', async () => {
+  await editMode();
+  await enterText('Name', 'PACE');
+  await pressButton('Increase MSB');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('PACE');
+});
+
 test('a reset value of 0 is shown, not treated as absent', async () => {
   await editMode({ resetValue: '0x0' });
   expect(screen.getByLabelText('Reset value')).toHaveDisplayValue('0x0');

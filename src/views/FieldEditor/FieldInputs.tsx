@@ -1,4 +1,5 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import isEqualWith from 'lodash/isEqualWith';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 
 import { BitRangeField } from '../../component/inputs/BitRangeField';
@@ -35,39 +36,33 @@ function summarizeDiagnostics(
   return others.length > 0 ? `${summary} Plus ${formatCount(others.length, 'similar error')}.` : summary;
 }
 
-export function FieldInputs({ editor }: { editor: FieldEditor }): ReactNode {
-  const { initialField, isNew, form, field, errors, diagnostics, hasSubmitted, layout, changeForm } = editor;
+type DetailInputsProps = Pick<
+  FieldEditor,
+  'form' | 'field' | 'errors' | 'diagnostics' | 'hasSubmitted' | 'layout' | 'changeForm'
+>;
+
+function isEqualExceptName(previous: DetailInputsProps, next: DetailInputsProps): boolean {
+  return isEqualWith(previous, next, (_previousValue, _nextValue, key) => key === 'name' || undefined);
+}
+
+/** The inputs below Name. They are most of the screen, and a key in Name does not render them again. */
+const DetailInputs = memo(function DetailInputs({
+  form,
+  field,
+  errors,
+  diagnostics,
+  hasSubmitted,
+  layout,
+  changeForm,
+}: DetailInputsProps): ReactNode {
   const fontScale = useFontScale(MAX_COMPACT_FONT_SCALE);
   const resetError =
     errors.resetValue ??
     (field && describeResetOverflow(field)) ??
     summarizeDiagnostics(diagnostics, 'resetValue');
 
-  // "Save & add next" replaces `initialField` without remounting the input, so the keyboard stays open.
-  const nameInputRef = useRef<TextInput>(null);
-  useEffect(() => {
-    if (isNew) nameInputRef.current?.focus();
-  }, [isNew, initialField]);
-
   return (
     <>
-      <TextField
-        ref={nameInputRef}
-        label="Name"
-        isCode
-        autoFocus={isNew}
-        autoCapitalize="characters"
-        keyboardType="ascii-capable"
-        maxLength={MAX_FIELD_NAME_LENGTH}
-        value={form.name}
-        error={hasSubmitted || form.name !== '' ? errors.name : null}
-        onChangeText={(name) => changeForm({ name })}
-        {...(editor.isAddingNext && {
-          enterKeyHint: 'next',
-          submitBehavior: 'submit',
-          onSubmitEditing: editor.saveAndAddNext,
-        })}
-      />
       <BitRangeField
         value={form}
         width={layout.width}
@@ -110,6 +105,39 @@ export function FieldInputs({ editor }: { editor: FieldEditor }): ReactNode {
       />
       <InlineError message={summarizeDiagnostics(diagnostics, 'choices')} />
       <NumberFormatSection form={form} errors={errors.numberFormat} field={field} onChange={changeForm} />
+    </>
+  );
+}, isEqualExceptName);
+
+export function FieldInputs({ editor }: { editor: FieldEditor }): ReactNode {
+  const { initialField, isNew, form, field, errors, diagnostics, hasSubmitted, layout, changeForm } = editor;
+
+  // "Save & add next" replaces `initialField` without remounting the input, so the keyboard stays open.
+  const nameInputRef = useRef<TextInput>(null);
+  useEffect(() => {
+    if (isNew) nameInputRef.current?.focus();
+  }, [isNew, initialField]);
+
+  return (
+    <>
+      <TextField
+        ref={nameInputRef}
+        label="Name"
+        isCode
+        autoFocus={isNew}
+        autoCapitalize="characters"
+        keyboardType="ascii-capable"
+        maxLength={MAX_FIELD_NAME_LENGTH}
+        value={form.name}
+        error={hasSubmitted || form.name !== '' ? errors.name : null}
+        onChangeText={(name) => changeForm({ name })}
+        {...(editor.isAddingNext && {
+          enterKeyHint: 'next',
+          submitBehavior: 'submit',
+          onSubmitEditing: editor.saveAndAddNext,
+        })}
+      />
+      <DetailInputs {...{ form, field, errors, diagnostics, hasSubmitted, layout, changeForm }} />
     </>
   );
 }
