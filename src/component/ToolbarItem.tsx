@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -20,8 +20,12 @@ type ToolbarItemProps = {
 
 const MAX_BADGE_COUNT = 99;
 
+/** In a narrower window, long labels in five equal columns would touch. */
+const MIN_EQUAL_COLUMNS_WIDTH = 360;
+
 export function ToolbarItem({ icon, label, onPress, isSelected, badge }: ToolbarItemProps): ReactNode {
   const { colors } = useTheme();
+  const hasEqualWidth = useWindowDimensions().width >= MIN_EQUAL_COLUMNS_WIDTH;
   const color = isSelected ? 'text' : 'textMuted';
   return (
     <Touchable
@@ -29,16 +33,10 @@ export function ToolbarItem({ icon, label, onPress, isSelected, badge }: Toolbar
       aria-selected={isSelected}
       aria-label={badge ? `${label}, ${badge.description}` : label}
       onPress={() => onPress()}
-      style={styles.item}
+      style={[styles.item, hasEqualWidth ? styles.equalItem : styles.fittedItem]}
     >
       <Icon name={icon} size={24} color={color} />
-      <AppText
-        variant="tabLabel"
-        color={color}
-        numberOfLines={1}
-        allowFontScaling={false}
-        style={styles.label}
-      >
+      <AppText variant="tabLabel" color={color} numberOfLines={1} allowFontScaling={false}>
         {label}
       </AppText>
       {badge && (
@@ -54,14 +52,13 @@ export function ToolbarItem({ icon, label, onPress, isSelected, badge }: Toolbar
 
 const styles = StyleSheet.create({
   item: {
-    flex: 1,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
   },
-  // At 320 points, the longest label is as wide as its column.
-  label: { maxWidth: '120%', marginHorizontal: -SPACING.xs },
+  equalItem: { flex: 1 },
+  fittedItem: { flexGrow: 1, minWidth: 52 },
   badge: {
     position: 'absolute',
     top: -2,

@@ -8,6 +8,7 @@ import { TextField } from '../../component/inputs/TextField';
 import { WidthField } from '../../component/inputs/WidthField';
 import { useKeyboardHeight } from '../../component/keyboard/KeyboardProvider';
 import { BottomBar } from '../../component/layout/BottomBar';
+import { Columns } from '../../component/layout/Columns';
 import { ScrollContent } from '../../component/layout/ScrollContent';
 import { Section } from '../../component/layout/Section';
 import { Notice } from '../../component/Notice';
@@ -36,6 +37,7 @@ const SOURCES = [
 type Source = (typeof SOURCES)[number]['value'];
 
 const DEFAULT_WIDTH = 32;
+const MIN_INPUT_WIDTH = 280;
 const MAX_DESCRIPTION_LINE_COUNT = 3;
 
 function getSource(template: Template | undefined): Source {
@@ -104,23 +106,25 @@ export function NewProjectScreen({ navigation, route }: RouteProps<'NewProject'>
       }
     >
       <ScrollContent>
-        <TextField
-          ref={nameInputRef}
-          label="Name"
-          value={nameText}
-          onChangeText={setTypedName}
-          error={hasSubmitted || typedName !== null ? getParseError(nameResult) : null}
-          maxLength={MAX_NAME_LENGTH}
-          hasCounter
-          autoFocus={!initialTemplate}
-          selectTextOnFocus={typedName === null}
-          enterKeyHint="done"
-        />
-        <WidthField
-          value={width}
-          onChange={setWidth}
-          isWidthDisabled={(option) => findFieldsBeyondWidth(template?.fields ?? [], option).length > 0}
-        />
+        <Columns minColumnWidth={MIN_INPUT_WIDTH}>
+          <TextField
+            ref={nameInputRef}
+            label="Name"
+            value={nameText}
+            onChangeText={setTypedName}
+            error={hasSubmitted || typedName !== null ? getParseError(nameResult) : null}
+            maxLength={MAX_NAME_LENGTH}
+            hasCounter
+            autoFocus={!initialTemplate}
+            selectTextOnFocus={typedName === null}
+            enterKeyHint="done"
+          />
+          <WidthField
+            value={width}
+            onChange={setWidth}
+            isWidthDisabled={(option) => findFieldsBeyondWidth(template?.fields ?? [], option).length > 0}
+          />
+        </Columns>
         <Section title="Start from">
           <SegmentedControl
             accessibilityLabel="Start from"
