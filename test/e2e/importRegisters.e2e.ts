@@ -5,7 +5,7 @@ test('a register is found in an SVD file, reviewed, imported and decoded', async
   await app.open();
   await app.tap('Import registers');
   await app.pickFile(EXAMPLE_SVD_FILE, () => app.tap('Choose file'));
-  await page.getByRole('searchbox', { name: 'Search peripherals and registers' }).fill('dma2 ctrl');
+  await page.getByRole('searchbox', { name: 'Search this device' }).fill('dma2 ctrl');
   await app.tap('DMA2_CTRL', 'checkbox');
   await app.tap('Review');
   await expect(page.getByText('No adjustments')).toBeVisible();

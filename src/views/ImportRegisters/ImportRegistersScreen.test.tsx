@@ -9,7 +9,7 @@ import {
 } from '../../../test/support/importRegistersActions';
 import { enterText, pressButton, pressControl } from '../../../test/support/renderApp';
 
-const SEARCH_LABEL = 'Search peripherals and registers';
+const SEARCH_LABEL = 'Search this device';
 
 let services;
 

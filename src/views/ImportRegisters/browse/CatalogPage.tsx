@@ -66,7 +66,7 @@ export function CatalogPage({ groups, openGroup, onBack, ...pageProps }: Catalog
     <SelectionPage onBack={isSearching ? () => setQuery('') : onBack} onReview={startReview} {...pageProps}>
       <FixedContent>
         <SearchField
-          label={groups.length > 1 ? 'Search peripherals and registers' : 'Search registers'}
+          label={groups.length > 1 ? 'Search this device' : 'Search registers'}
           value={query}
           onChangeText={setQuery}
         />
