@@ -17,6 +17,7 @@ const RANGE_PATTERN = /^(\d+)[-–](\d+)$/;
 /** A wildcard or a range that covers more values gives no choices. */
 const MAX_EXPANDED_VALUE_COUNT = 16;
 
+const SEPARATOR_PATTERN = /[=:→–—-]|\.\./;
 const LABEL_END_PATTERN = /\.\s+[A-Z]|\bNotes?:/;
 
 /** Returns `null` for a list such as 0, 1, 10 in a wide field, which is valid in binary and in decimal. */
@@ -70,7 +71,7 @@ function extractLabel(text: string): string {
  * distinct values that all fit in `fieldWidth` bits.
  */
 export function extractChoices(text: string, fieldWidth: number, minCount = 2): RawChoice[] {
-  if (!/[=:→>–—-]|\.\./.test(text)) return [];
+  if (!SEPARATOR_PATTERN.test(text)) return [];
   const markers = [...text.matchAll(MARKER_PATTERN)];
   if (markers.length < minCount) return [];
 

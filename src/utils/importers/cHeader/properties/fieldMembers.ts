@@ -14,11 +14,12 @@ type Member = { constant: Constant; label: string; value: bigint };
 
 /** Microchip's `_Val`, the Pico SDK's `VALUE_` and AVR's `_gc`. */
 const CHOICE_MARKER_PATTERN = /^VALUE_|_Val$|_gc$/;
+const BIT_NUMBER_PATTERN = /^\d\d?$/;
 const LIMIT_COMMENT_PATTERN = /\bM(?:in|ax) (?:enumerator )?(?:value|size) of/;
 
 /** ST's `MODE_0` and `MODE_1` are the bits of MODE. TI's `ID_0` to `ID_3` are choices. */
 function removePerBitMembers(members: Member[], { lsb }: BitRange): Member[] {
-  const isNumbered = ({ label }: Member): boolean => /^\d\d?$/.test(label);
+  const isNumbered = ({ label }: Member): boolean => BIT_NUMBER_PATTERN.test(label);
   const isPerBit = ({ label, value }: Member): boolean => value === 1n << BigInt(lsb + Number(label));
   return members.filter(isNumbered).every(isPerBit)
     ? members.filter((member) => !isNumbered(member))

@@ -26,10 +26,13 @@ function splitIntoBlocks(fields: readonly HeaderField[]): HeaderField[][] {
 /** Starts a new part at each block whose bits repeat those of the part so far. */
 function splitAtOverlaps(fields: readonly HeaderField[]): HeaderField[][] {
   const parts: HeaderField[][] = [];
+  let partMask = 0n;
   for (const block of splitIntoBlocks(fields)) {
-    const part = parts.at(-1);
-    if (part && (mergeMasks(part) & mergeMasks(block)) === 0n) block.forEach((field) => part.push(field));
+    const blockMask = mergeMasks(block);
+    const part = (partMask & blockMask) === 0n ? parts.at(-1) : undefined;
+    if (part) block.forEach((field) => part.push(field));
     else parts.push(block);
+    partMask = part ? partMask | blockMask : blockMask;
   }
   return parts;
 }

@@ -19,6 +19,8 @@ const TEXT_COLUMNS: readonly Column[] = ['description', 'choices', 'unit'];
 /** A table copied from a web page has each line of a description, such as "1h = On", as a row of its own. */
 const CHOICE_LINE_PATTERN = /^\d\w* ?[=:] /;
 
+const NON_ASCII_PATTERN = /[^ -~]/;
+
 function hasText(cell: string): boolean {
   return cell.trim() !== '';
 }
@@ -27,7 +29,7 @@ function cleanCell(rawCell: string, column: Column, { isFieldCsv }: TableHeader)
   // In the app's own export, spaces at the ends of a text are the user's.
   if (isFieldCsv && TEXT_COLUMNS.includes(column)) return rawCell;
   const cell = rawCell.trim();
-  if (!/[^ -~]/.test(cell)) return cell;
+  if (!NON_ASCII_PATTERN.test(cell)) return cell;
   if (TEXT_COLUMNS.includes(column)) return cell.replace(/\u00A0/g, ' ').replace(/\r\n?/g, '\n');
   // Compatibility normalization converts full-width digits and letters, and non-breaking spaces.
   return cell.normalize('NFKC');
