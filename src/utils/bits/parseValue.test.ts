@@ -23,6 +23,10 @@ test.each([
   ['$1 = 0xc0', 10, 0xc0n],
   ['USART1->SR = 0x000000C0;', 16, 0xc0n],
   ['0x40021000:\t0x00000083', 16, 0x83n],
+  ['0xc0                192', 16, 0xc0n],
+  ['r0             0xc0                192', 10, 0xc0n],
+  ['r0             0xc0\t192', 16, 0xc0n],
+  ['0x12 18', 16, 0x1218n],
 ])('parseValue reads %j in radix %d', (text, radix, value) => {
   expect(parseValue(text, radix, 64)).toEqual({ status: 'valid', value });
 });
@@ -36,6 +40,7 @@ test.each([
   ['12,34', 10, 16, 'Commas must separate groups of three digits.'],
   ['-1', 10, 8, 'Enter an unsigned value, without a minus sign.'],
   ['12\n34', 16, 16, 'Enter one value at a time.'],
+  ['0xc0      191', 16, 32, 'Enter one value at a time.'],
   ['CR=0x1 SR=0x2', 16, 16, 'Enter one value at a time.'],
   ['$1 = 192', 16, 16, '“$” isn’t a hex digit.'],
   ['CR |= 0x10', 16, 16, '“R” isn’t a hex digit.'],

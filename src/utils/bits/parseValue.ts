@@ -18,6 +18,10 @@ const COMMA_GROUPS_PATTERN = /^[1-9]\d{0,2}(?:,\d{3})+$/;
 const INVISIBLE_CHARACTER_PATTERN = /[\u200B-\u200F\u202A-\u202E\u2060]/g;
 /** "$1 = " or "SR: ". Only before `0x`, because a debugger's unprefixed digits could be decimal or hex. */
 const LABEL_PATTERN = /^[^=:\r\n]*[\w)\]][ \t]*[=:][ \t]*(?=\(?0x)/i;
+/** A row of GDB's `info registers`, with or without the name: "r0    0xc0    192". */
+const REGISTER_ROW_PATTERN = /^(?:[a-z]\w*[ \t]+)?(0x[0-9a-f]+)(?: {2,}|\t)(\d+)$/i;
+/** One space groups digits. A wider gap after a hex literal starts another column. */
+const MULTIPLE_VALUES_PATTERN = /[\t\r\n]|0x.*0x|0x[0-9a-f]+ {2}/i;
 
 function createFailure(message: string): ValueParseResult {
   return { status: 'invalid', message };
@@ -25,6 +29,8 @@ function createFailure(message: string): ValueParseResult {
 
 /** Removes what is copied along with a value from a debugger or source code: `UART->SR = (0xC0);`. */
 function stripSurroundingText(text: string): string {
+  const [, hexColumn, decimalColumn] = REGISTER_ROW_PATTERN.exec(text) ?? [];
+  if (hexColumn && BigInt(hexColumn).toString() === decimalColumn) return hexColumn;
   return text
     .replace(LABEL_PATTERN, '')
     .replace(/[;,]$/, '')
@@ -64,7 +70,7 @@ export function parseValue(text: string, inputRadix: Radix, bitCount: number): V
     return createFailure(`A value has at most ${MAX_VALUE_TEXT_LENGTH} characters.`);
   }
   const valueText = stripSurroundingText(trimmedText);
-  if (/[\t\r\n]|0x.*0x/i.test(valueText)) return createFailure('Enter one value at a time.');
+  if (MULTIPLE_VALUES_PATTERN.test(valueText)) return createFailure('Enter one value at a time.');
 
   const literal = valueText.replace(/[\s_]/g, '').replace(C_SUFFIX_PATTERN, '');
   if (inputRadix === 16 && /^0b[01]+$/i.test(literal)) {
