@@ -9,6 +9,7 @@ import { getField, getLayouts } from '../../../test/support/importSummaries';
 import { buildField, buildRegister } from '../../../test/support/layoutFactories';
 import { generateCHeader } from '../exporters/code/generateCHeader';
 import { generateFieldCsv } from '../exporters/csv/generateFieldCsv';
+import { generateAnnotationList } from '../exporters/documents/generateAnnotationList';
 import { generateMarkdownSpecification } from '../exporters/documents/generateMarkdownSpecification';
 import { sortFields } from '../layout/sortFields';
 import { FieldSchema, isReserved } from '../model/field';
@@ -38,6 +39,10 @@ const prefixedRegisterArbitrary = fc
 
 function getAllProperties({ fields }) {
   return sortFields(fields).map((field) => omit(field, 'id'));
+}
+
+function pickFieldProperties({ fields }, propertyNames) {
+  return sortFields(fields).map((field) => pick(field, propertyNames));
 }
 
 function getCodeProperties({ fields }) {
@@ -84,12 +89,16 @@ describe.each(RECIPE_REGISTERS)('the $name recipe', (register) => {
     );
   });
 
-  test('keeps its bits, access and resets through the Markdown specification', () => {
+  test('keeps its bits, access, resets and choices through the Markdown specification', () => {
     const { registers } = parseFieldTable(generateMarkdownSpecification(buildExportSource(register)));
-    const expectedFields = sortFields(register.fields).map((field) =>
-      pick(field, 'name', 'lsb', 'msb', 'access', 'resetValue'),
-    );
-    expect(registers).toMatchObject([{ width: register.width, fields: expectedFields }]);
+    const fields = pickFieldProperties(register, ['name', 'lsb', 'msb', 'access', 'resetValue', 'choices']);
+    expect(registers).toMatchObject([{ width: register.width, fields }]);
+  });
+
+  test('keeps its bits, access and resets through the annotation list', () => {
+    const { registers } = parseFieldTable(generateAnnotationList(register));
+    const fields = pickFieldProperties(register, ['name', 'lsb', 'msb', 'access', 'resetValue']);
+    expect(registers).toMatchObject([{ width: register.width, fields }]);
   });
 });
 

@@ -27,7 +27,7 @@ const NUMBER = String.raw`(0x[\da-f_]+(?: [\da-fx]{4}\b)*|[\da-f][\da-f_]*h)\b(?
 const ADDRESS_PATTERN = new RegExp(String.raw`\b(?:address|offset|at)[ :=]+${NUMBER}`, 'i');
 const RESET_PATTERN = new RegExp(String.raw`\breset(?: value)?[ :=]+${NUMBER}(?! for)`, 'i');
 const WIDTH_PATTERN = /\b(8|16|32|64)[- ]bit register\b/i;
-const TITLE_PATTERN = /^#+ (?!Fields$)(.+)|^([A-Z][A-Z\d_]+)$/;
+const TITLE_PATTERN = /^#+ (?!Fields$|Layout$)(.+)|^([A-Z][A-Z\d_]+)$/;
 
 function findNumber(text: string, pattern: RegExp): bigint | undefined {
   const literal = pattern.exec(text)?.[1];

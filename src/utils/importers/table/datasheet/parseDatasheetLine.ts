@@ -31,6 +31,9 @@ const RESERVED_PATTERN = /^(?:res|reserved|unused|unimplemented|not used)\b/i;
 /** "0: Off" or "1 = On". */
 const CHOICE_PATTERN = /^\d+ ?(?:=|:(?!\d| \d+ [A-Z]{2}))/;
 
+/** The app's annotation list has a mask where other rows have their reset value: "[0] EN 0x01 RW reset 0x0". */
+const ANNOTATION_ROW_PATTERN = /^(\[[\d:]+\] \w+) 0x[\dA-F]+ (\w+) reset (\w+)/;
+
 /** `line` has single spaces. Takes the longest known title at each position. */
 export function parseDatasheetHeader(line: string): TableHeader | null {
   if (line.length > MAX_HEADER_LENGTH) return null;
@@ -66,7 +69,7 @@ function matchSpacedName(text: string, column: Column, header: TableHeader): str
 export function parseRowStart(line: string, header: TableHeader): RowStart | null {
   if (CHOICE_PATTERN.test(line)) return null;
   const cells: TableCells = {};
-  let rest = line;
+  let rest = line.replace(ANNOTATION_ROW_PATTERN, '$1 $2 $3');
   for (const column of header.columns) {
     if (column === 'description') break;
     if (column === null || cells[column] !== undefined) continue;

@@ -5,6 +5,7 @@ import type { Task } from '../../../tasks/runTask';
 import { detectNewline } from '../../../text/readLines';
 import { parseTableHeader } from '../tableColumns';
 import type { TableSection } from '../tableSections';
+import { attachChoiceTables } from './attachChoiceTables';
 import { createGridReader } from './gridReader';
 import { readCsvRows } from './readCsvRows';
 import { readMarkdownRows } from './readMarkdownRows';
@@ -45,6 +46,7 @@ export function* readGridSections(text: string, { delimiter, isPadded }: Dialect
   const sections: TableSection[] = [];
   if (delimiter === '|' || delimiter === '│') {
     yield* readMarkdownRows(text, createGridReader(sections, '|'));
+    attachChoiceTables(sections);
   } else {
     const csvText = isPadded ? removeSpacesBeforeQuotes(text, delimiter) : text;
     yield* readCsvRows(csvText, delimiter, createGridReader(sections, delimiter));
