@@ -4,7 +4,7 @@ import { getMaxValue, truncateValue } from '../bits/fieldMath';
 const FRACTION_WIDTHS = { 16: 10, 32: 23, 64: 52 } as const;
 const MAX_SIGNIFICANT_DIGIT_COUNT = 17;
 
-type FloatWidth = keyof typeof FRACTION_WIDTHS;
+export type FloatWidth = keyof typeof FRACTION_WIDTHS;
 
 export function isFloatWidth(fieldWidth: number): fieldWidth is FloatWidth {
   return fieldWidth in FRACTION_WIDTHS;
@@ -43,21 +43,25 @@ function getBinaryExponent(magnitude: number): number {
   return 2 ** exponent > magnitude ? exponent - 1 : exponent;
 }
 
-function roundHalfToEven(number: number): number {
-  return number % 1 === 0.5 ? 2 * Math.round(number / 2) : Math.round(number);
+function roundToNearest(number: number, tieDirection: number): number {
+  if (number % 1 !== 0.5) return Math.round(number);
+  return tieDirection === 0 ? 2 * Math.round(number / 2) : number + tieDirection / 2;
 }
 
-/** Rounds to nearest, ties to even. Returns `null` if the result is not finite. */
-export function encodeFloat(number: number, floatWidth: FloatWidth): bigint | null {
+/**
+ * Rounds to nearest, ties to even. Returns `null` if the result is not finite.
+ * If `number` is itself rounded, `tieDirection` is 1 where the exact magnitude is larger, and -1 where it is smaller.
+ */
+export function encodeFloat(number: number, floatWidth: FloatWidth, tieDirection = 0): bigint | null {
   if (!Number.isFinite(number)) return null;
   const { fractionWidth, exponentBias, infinityBits, signBit } = getFloatLayout(floatWidth);
   const magnitude = Math.abs(number);
   const exponent = Math.max(getBinaryExponent(magnitude), 1 - exponentBias);
-  const significand = roundHalfToEven(magnitude / 2 ** (exponent - fractionWidth));
+  const significand = roundToNearest(magnitude / 2 ** (exponent - fractionWidth), tieDirection);
   // The significand's leading 1, and any carry from rounding, add into the exponent bits.
   const magnitudeBits = (BigInt(exponent + exponentBias - 1) << BigInt(fractionWidth)) + BigInt(significand);
   if (magnitudeBits >= infinityBits) return null;
-  return number < 0 ? magnitudeBits | signBit : magnitudeBits;
+  return number < 0 || Object.is(number, -0) ? magnitudeBits | signBit : magnitudeBits;
 }
 
 /** Returns the number with the fewest digits that encodes to `fieldValue`: 0.1, not 0.10000000149011612. */

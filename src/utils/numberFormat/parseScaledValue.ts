@@ -3,9 +3,9 @@ import Big from 'big.js';
 import { getMaxValue, truncateValue } from '../bits/fieldMath';
 import type { ParseResult } from '../errors/parseResult';
 import type { NumberFormat } from '../model/field';
-import { decodeFloat, encodeFloat, isFloatWidth } from './float';
+import { decodeFloat, encodeFloat, isFloatWidth, type FloatWidth } from './float';
 import { parseDecimal } from './parseDecimal';
-import { applyScale, formatQuantity } from './scaledValue';
+import { applyScale, formatQuantity, isUnscaled } from './scaledValue';
 
 type EncodedValue = { fieldValue: bigint; storedValue: Big };
 
@@ -19,6 +19,8 @@ IntegerBig.DP = 0;
 /** Its division keeps enough decimal places for the smallest binary64 number. */
 const PreciseBig = Big();
 PreciseBig.DP = 350;
+
+const MAX_PRECISION_DIGIT_COUNT = 100;
 
 function getIntegerBounds(fieldWidth: number, { encoding }: NumberFormat): [bigint, bigint] {
   const minInteger = encoding === 'signed' ? -(1n << BigInt(fieldWidth - 1)) : 0n;
@@ -52,14 +54,25 @@ function encodeAsInteger(
   return { status: 'valid', value: { fieldValue, storedValue: applyScale(integer, numberFormat) } };
 }
 
+/** The conversion to binary64 can round onto a tie of a narrower format, which the exact number then decides. */
+function encodeExactFloat(number: Big, floatWidth: FloatWidth): bigint | null {
+  const nearestNumber = number.toNumber();
+  if (!Number.isFinite(nearestNumber)) return null;
+  const tieDirection = number.abs().cmp(Math.abs(nearestNumber).toPrecision(MAX_PRECISION_DIGIT_COUNT));
+  return encodeFloat(nearestNumber, floatWidth, tieDirection);
+}
+
 function encodeAsFloat(
   number: Big,
   fieldWidth: number,
   numberFormat: NumberFormat,
 ): ParseResult<EncodedValue> {
   if (!isFloatWidth(fieldWidth)) return { status: 'invalid', message: 'A float needs 16, 32 or 64 bits.' };
-  const quotient = new PreciseBig(number).minus(numberFormat.valueOffset).div(numberFormat.scale);
-  const fieldValue = encodeFloat(quotient.toNumber(), fieldWidth);
+  // Arithmetic would drop the sign of a negative zero.
+  const quotient = isUnscaled(numberFormat)
+    ? number
+    : new PreciseBig(number).minus(numberFormat.valueOffset).div(numberFormat.scale);
+  const fieldValue = encodeExactFloat(quotient, fieldWidth);
   if (fieldValue === null)
     return { status: 'invalid', message: `That’s too large for a ${fieldWidth}-bit float.` };
   const storedValue = applyScale(decodeFloat(fieldValue, fieldWidth), numberFormat);

@@ -23,6 +23,7 @@ test.each([
   ['65504', 0x7bffn, 16, FLOAT],
   ['0.1', 0x3dcccccdn, 32, FLOAT],
   ['5e-324', 1n, 64, FLOAT],
+  ['−0', 0x8000n, 16, FLOAT],
   ['−Infinity', 0xfc00n, 16, FLOAT],
   ['NaN', 0x7fc00000n, 32, FLOAT],
 ])(
@@ -42,6 +43,10 @@ test.each([
   ['-0.01', 8, CELSIUS, 0n, '0 °C'],
   ['21.7', 12, CELSIUS, 347n, '21.6875 °C'],
   ['1.5', 16, FLOAT, 0x3e00n, null],
+  ['-0.0', 32, FLOAT, 0x80000000n, null],
+  ['1.00000005960464478', 32, FLOAT, 0x3f800001n, '1.0000001192092896'],
+  ['1.00000017881393432', 32, FLOAT, 0x3f800001n, '1.0000001192092896'],
+  ['2049', 16, FLOAT, 0x6800n, '2048'],
   ['0.1', 32, FLOAT, 0x3dcccccdn, '0.10000000149011612'],
 ])('parseScaledValue encodes %s in %d bits', (text, fieldWidth, numberFormat, fieldValue, roundedText) => {
   expect(parseScaledValue(text, fieldWidth, numberFormat)).toEqual({

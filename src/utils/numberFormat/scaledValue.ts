@@ -12,6 +12,10 @@ export function signExtend(fieldValue: bigint, fieldWidth: number): bigint {
   return (fieldValue ^ signBit) - signBit;
 }
 
+export function isUnscaled({ scale, valueOffset }: NumberFormat): boolean {
+  return scale === '1' && valueOffset === '0';
+}
+
 export function applyScale(number: bigint | number, { scale, valueOffset }: NumberFormat): Big {
   return new Big(number.toString()).times(scale).plus(valueOffset);
 }
@@ -34,6 +38,7 @@ export function getScaledValue(field: FormattedField, fieldValue: bigint): strin
       if (!isFloatWidth(fieldWidth)) return null;
       const number = decodeShortestFloat(fieldValue, fieldWidth);
       if (!Number.isFinite(number)) return String(number * Number(numberFormat.scale));
+      if (Object.is(number, -0) && isUnscaled(numberFormat)) return '-0';
       return applyScale(number, numberFormat).toString();
     }
   }
