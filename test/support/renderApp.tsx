@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { createApp } from '../../src/App';
-import { createFakeServices } from './fakeServices';
+import { createFakeServices, restartServices } from './fakeServices';
 import { seedStorage } from './testStore';
 
 const ANIMATION_TIMEOUT_MS = 400;
@@ -46,4 +46,12 @@ export async function pressButtonsInOneBatch(names) {
 export async function enterText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime(0);
+}
+
+/** Ends the app in the background, as the system does, and launches it on the same storage. */
+export async function restartApp(services) {
+  act(() => services.appState.emitStatus('background'));
+  await advanceTime(0);
+  screen.unmount();
+  await renderApp({ services: restartServices(services) });
 }

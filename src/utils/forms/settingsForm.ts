@@ -4,14 +4,13 @@ import { getParseError, type ParseResult } from '../errors/parseResult';
 import { describeWidthConflict } from '../layout/widthChange';
 import { isTemplate, type LayoutOwner } from '../model/layoutOwner';
 import { MAX_REGISTER_WIDTH } from '../model/limits';
-import { SYMBOL_PREFIX_PATTERN, type Layout, type Register, type RegisterWidth } from '../model/register';
+import { SYMBOL_PREFIX_PATTERN, type Layout, type Register } from '../model/register';
+import type { SettingsForm } from '../model/settingsForm';
 import { deriveSymbolPrefix } from '../model/symbolPrefix';
 import { parseName } from '../text/names';
 import { parseOptional } from './parseOptional';
 
 export type Settings = Omit<Register, 'fields'>;
-
-export type SettingsForm = Record<Exclude<keyof Settings, 'width'>, string> & { width: RegisterWidth };
 
 type EvaluatedSettingsForm = {
   /** `null` while there is an error. */

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { FieldFormSchema } from './fieldForm';
 import { IdSchema } from './primitives';
 import { ReferenceFormSchema } from './referenceForm';
+import { SettingsFormSchema } from './settingsForm';
 
 /** An open form, stored so that it survives the system ending the app. A `null` id means a new record. */
 export const DraftSchema = v.variant('kind', [
@@ -18,5 +19,6 @@ export const DraftSchema = v.variant('kind', [
     referenceId: v.nullable(IdSchema),
     form: ReferenceFormSchema,
   }),
+  v.object({ kind: v.literal('settings'), ownerId: IdSchema, form: SettingsFormSchema }),
 ]);
 export type Draft = v.InferOutput<typeof DraftSchema>;

@@ -1,15 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import range from 'lodash/range';
 
-import { restartServices } from '../../../test/support/fakeServices';
 import { buildField } from '../../../test/support/layoutFactories';
-import {
-  advanceTime,
-  enterText,
-  pressButton,
-  pressControl,
-  renderApp,
-} from '../../../test/support/renderApp';
+import { enterText, pressButton, pressControl, restartApp } from '../../../test/support/renderApp';
 import { enterNewField, openWorkbench } from '../../../test/support/workbenchActions';
 
 async function editMode(overrides = {}) {
@@ -157,13 +150,6 @@ test('leaving a changed form asks first', async () => {
 });
 
 describe('after the system ends the app in the background', () => {
-  async function restartApp(services) {
-    act(() => services.appState.emitStatus('background'));
-    await advanceTime(0);
-    screen.unmount();
-    await renderApp({ services: restartServices(services) });
-  }
-
   test('an open form is offered again and edits the same field', async () => {
     const { services } = await editMode();
     await enterText('Name', 'PACE');

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, enterText, pressButton, pressControl } from '../../../test/support/renderApp';
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  pressControl,
+  restartApp,
+} from '../../../test/support/renderApp';
 import { getShownValue, openWorkbench } from '../../../test/support/workbenchActions';
 
 async function openSettings(project) {
@@ -64,4 +70,20 @@ test('Undo restores the width together with the lost bits', async () => {
   await pressButton('Change width');
   await pressButton('Undo');
   expect(getShownValue()).toBe('0x8001');
+});
+
+test('unsaved settings are offered again after the system ends the app', async () => {
+  const { services } = await openSettings();
+  await enterText('Description', 'Clock tree');
+  await restartApp(services);
+  await pressButton('Continue editing');
+  expect(screen.getByLabelText('Description')).toHaveDisplayValue('Clock tree');
+});
+
+test('saved settings leave no draft', async () => {
+  const { services } = await openSettings();
+  await enterText('Description', 'Clock tree');
+  await pressButton('Save');
+  await restartApp(services);
+  expect(screen.queryByText('Unsaved settings')).toBeNull();
 });

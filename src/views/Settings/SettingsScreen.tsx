@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
 import { Button } from '../../component/Button';
 import { NumberField } from '../../component/inputs/NumberField';
@@ -8,34 +8,43 @@ import { WidthField } from '../../component/inputs/WidthField';
 import { BottomBar } from '../../component/layout/BottomBar';
 import { ScrollContent } from '../../component/layout/ScrollContent';
 import { useOverlay } from '../../component/overlay/OverlayProvider';
+import { selectDraft } from '../../redux/draft/draftSelectors';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectLayout, selectLayoutOwner } from '../../redux/layout/layoutSelectors';
 import { saveSettings } from '../../redux/layout/saveSettings';
 import { truncateValue } from '../../utils/bits/fieldMath';
 import { formatHex } from '../../utils/bits/formatValue';
-import { createSettingsForm, evaluateSettingsForm, type SettingsForm } from '../../utils/forms/settingsForm';
+import { createSettingsForm, evaluateSettingsForm } from '../../utils/forms/settingsForm';
+import type { Draft } from '../../utils/model/draft';
 import { isTemplate, type LayoutOwner } from '../../utils/model/layoutOwner';
 import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH, MAX_SYMBOL_PREFIX_LENGTH } from '../../utils/model/limits';
+import type { SettingsForm } from '../../utils/model/settingsForm';
 import type { RouteProps } from '../navigation/routes';
 import { AppScreen } from '../shared/AppScreen';
-import { useFormGuard } from '../shared/useFormGuard';
-import { useGoBack } from '../shared/useGoBack';
+import { useFormDraft } from '../shared/useFormDraft';
+
+type SettingsEditorProps = { owner: LayoutOwner; isDraftResumed: boolean };
 
 type InputProps = { value: string; error: string | undefined; onChangeText: (text: string) => void };
 
 export function SettingsScreen({ route }: RouteProps<'Settings'>): ReactNode {
-  const owner = useAppSelector((state) => selectLayoutOwner(state, route.params.ownerId));
-  return owner && <SettingsEditor owner={owner} />;
+  const { ownerId, isDraftResumed = false } = route.params;
+  const owner = useAppSelector((state) => selectLayoutOwner(state, ownerId));
+  return owner && <SettingsEditor owner={owner} isDraftResumed={isDraftResumed} />;
 }
 
-function SettingsEditor({ owner }: { owner: LayoutOwner }): ReactNode {
+function SettingsEditor({ owner, isDraftResumed }: SettingsEditorProps): ReactNode {
   const dispatch = useAppDispatch();
-  const goBack = useGoBack();
   const overlay = useOverlay();
   const layout = useAppSelector((state) => selectLayout(state, owner.id));
-  const storedForm = createSettingsForm(owner);
-  const [form, setForm] = useState(storedForm);
-  const allowExit = useFormGuard(!isEqual(form, storedForm));
+  const resumedDraft = useAppSelector((state) => (isDraftResumed ? selectDraft(state) : null));
+  const [initialForm] = useState(() => createSettingsForm(owner));
+  const [form, setForm] = useState(resumedDraft?.kind === 'settings' ? resumedDraft.form : initialForm);
+  const draft = useMemo(
+    (): Draft | null => (isEqual(form, initialForm) ? null : { kind: 'settings', ownerId: owner.id, form }),
+    [form, initialForm, owner.id],
+  );
+  const closeForm = useFormDraft(draft);
   const { settings, errors } = evaluateSettingsForm(form, layout);
 
   function getInputProps(key: Exclude<keyof SettingsForm, 'width'>): InputProps {
@@ -61,8 +70,7 @@ function SettingsEditor({ owner }: { owner: LayoutOwner }): ReactNode {
   async function submitForm(): Promise<void> {
     if (!settings || !(await confirmValueLoss())) return;
     dispatch(saveSettings(owner.id, settings));
-    allowExit();
-    goBack();
+    closeForm();
   }
 
   return (

@@ -14,7 +14,7 @@ export type RouteParams = {
   FieldEditor: { ownerId: string; fieldId?: string; bitRange?: BitRange; isDraftResumed?: boolean };
   Diagnostics: { ownerId: string };
   Inspector: { ownerId: string };
-  Settings: { ownerId: string };
+  Settings: { ownerId: string; isDraftResumed?: boolean };
 
   References: { projectId: string };
   ReferenceEditor: { projectId: string; referenceId?: string; rawValue?: string; isDraftResumed?: boolean };
