@@ -37,23 +37,33 @@ test('a list in which a value is garbled into a word is reported', () => {
 });
 
 describe('among bare values', () => {
-  test.each(['ADC ready', 'Bad', '3 sensors found', '0 errors in 10'])(
-    'the message %j is no sample',
-    (line) => {
-      expect(readTrace(`1D84\n${line}\nFF09`, { radix: 16 })).toEqual({
-        values: VALUES,
-        skipped: { no_value: [2] },
-      });
-    },
-  );
+  test.each([
+    ['ADC ready', 'no_value'],
+    ['Bad', 'no_value'],
+    ['3 sensors found', 'invalid_number'],
+    ['0 errors in 10', 'invalid_number'],
+  ])('the message %j is skipped as %s', (line, reason) => {
+    expect(readTrace(`1D84\n${line}\nFF09`, { radix: 16 })).toEqual({
+      values: VALUES,
+      skipped: { [reason]: [2] },
+    });
+  });
 
   test.each(['0x5 glitch', '5 // glitch', '5 <- glitch'])('the annotated value %j is a sample', (line) => {
     expect(readTrace(`1D84\nFF09\n${line}`, { radix: 16 }).values).toEqual([...VALUES, '0x5']);
   });
 });
 
-test('a message that starts like the usual lines is no sample', () => {
-  expect(readTrace('status 7556\nstatus 3 retries left\nstatus 65289', { radix: 10 }).values).toEqual(VALUES);
+test('a message that starts like the usual lines is reported', () => {
+  expect(readTrace('status 7556\nstatus 3 retries left\nstatus 65289', { radix: 10 })).toEqual({
+    values: VALUES,
+    skipped: { invalid_number: [2] },
+  });
+});
+
+test.each(['SR: ', 'SR = '])('a value after %j is a sample although a word follows it', (label) => {
+  const text = `${label}1D84\n${label}FF09\n${label}8004 overflow`;
+  expect(readTrace(text, { radix: 16 }).values).toEqual([...VALUES, '0x8004']);
 });
 
 test('a value that equals a number earlier on its line is a sample', () => {

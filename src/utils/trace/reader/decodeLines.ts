@@ -32,7 +32,7 @@ export function* decodeLines(
   function findSkipReason(row: TokenRow): SkipReason | null {
     if (row.line.isTooLong) return 'line_too_long';
     if (lineFilter !== '' && !row.line.text.includes(lineFilter)) return 'filtered';
-    if (row.tokens.length === 0) return 'no_value';
+    if (row.tokens.length === 0) return row.isMessage ? 'invalid_number' : 'no_value';
     return hasOrigin(row) ? null : 'other_origin';
   }
 

@@ -2,7 +2,13 @@ import { findCommandOperands, getOriginTerms } from './logOrigin';
 import { createLinePattern, getLabelName, tokenizeLogLine, type TokenGroup } from './logTokens';
 import { omitCounters } from './origins';
 import type { SourceLine } from './sourceLines';
-import { createEmptyRow, type LogColumn, type OriginTerm, type TokenRow } from './traceFormat';
+import {
+  createEmptyRow,
+  createMessageRow,
+  type LogColumn,
+  type OriginTerm,
+  type TokenRow,
+} from './traceFormat';
 
 /** Digits alone or hex letters alone, then a word: "3 sensors found", "ADC ready". */
 const SENTENCE_PATTERN = /^(?:\d+|[a-f]+) [a-z]/i;
@@ -19,6 +25,11 @@ export function selectTokens(tokens: string[], numberIndex: LogColumn['numberInd
 
 export function selectLastToken(groups: readonly TokenGroup[]): string[] {
   return groups.flatMap(({ tokens }) => tokens.slice(-1)).slice(-1);
+}
+
+/** The number after "SR:" or "SR =" is a value, whatever follows it. */
+function canBeMessage({ label, isUsuallyLast }: LogColumn): boolean {
+  return isUsuallyLast && getLabelName(label) === label;
 }
 
 function isSentenceStart(token: string, lineText: string): boolean {
@@ -48,17 +59,22 @@ function findOriginTerms(groups: readonly TokenGroup[], { label, numberIndex }: 
 }
 
 function readLogRow(line: SourceLine, column: LogColumn, commandTerms: OriginTerm[]): TokenRow {
-  const { label, numberIndex, isUsuallyLast } = column;
+  const { label, numberIndex } = column;
   const groups = tokenizeLogLine(line.text);
   const labelTokens = groups.flatMap((group) => (group.label === label ? group.tokens : []));
   const tokens = selectTokens(labelTokens, numberIndex);
   const lastToken = labelTokens[labelTokens.length - 1] ?? '';
   const isFollowedByWord = groups.at(-1)?.label !== label;
-  const isProse =
-    isUsuallyLast && isFollowedByWord && tokens[0] === lastToken && isSentenceStart(lastToken, line.text);
+  if (
+    canBeMessage(column) &&
+    isFollowedByWord &&
+    tokens[0] === lastToken &&
+    isSentenceStart(lastToken, line.text)
+  )
+    return createMessageRow(line, tokens);
   return {
     line,
-    tokens: isProse ? [] : tokens,
+    tokens,
     originTerms: commandTerms.concat(findOriginTerms(groups, column)),
     // "RX: 1D 84" is a frame of its own, so a byte too many or too few does not shift later samples.
     isContinuation: numberIndex !== 'all' || label === '',
@@ -69,8 +85,8 @@ function readLogRow(line: SourceLine, column: LogColumn, commandTerms: OriginTer
 /** Returns a pattern for the lines that differ from `row` only in their value, timestamps and counters. */
 function createRowPattern(row: TokenRow, column: LogColumn, counterSlots: readonly string[]): RegExp | null {
   const { line, tokens, originTerms = [], hasExtraNumbers: hasExtras } = row;
-  const canBeProse = column.isUsuallyLast && line.text.includes(`${tokens[0]} `);
-  if (column.numberIndex === 'all' || tokens[0] === undefined || hasExtras || canBeProse) return null;
+  const canStartSentence = canBeMessage(column) && line.text.includes(`${tokens[0]} `);
+  if (column.numberIndex === 'all' || tokens[0] === undefined || hasExtras || canStartSentence) return null;
   if (line.text.length > MAX_TEMPLATE_LINE_LENGTH) return null;
   return createLinePattern(line.text, tokens[0], omitCounters(originTerms, counterSlots));
 }

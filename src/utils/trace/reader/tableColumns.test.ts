@@ -79,9 +79,10 @@ test('rows without a header can be read as one list', () => {
 });
 
 test('a repeated header and a message among the rows are no samples', () => {
-  expect(
-    readTrace('Time,ADC\n1,1D84\nTime,ADC\nError,5\n2,FF09', { column: 'ADC', radix: 16 }).values,
-  ).toEqual(VALUES);
+  expect(readTrace('Time,ADC\n1,1D84\nTime,ADC\nError,5\n2,FF09', { column: 'ADC', radix: 16 })).toEqual({
+    values: VALUES,
+    skipped: { no_value: [1, 3], invalid_number: [4] },
+  });
 });
 
 test('a row with an extra cell is skipped', () => {

@@ -1,8 +1,10 @@
 import Papa from 'papaparse';
 
+import { isIntegerToken } from './numberTokens';
 import type { SourceLine } from './sourceLines';
 import {
   createEmptyRow,
+  createMessageRow,
   type CellColumn,
   type ChannelsColumn,
   type OriginTerm,
@@ -80,10 +82,11 @@ export function createTableRowReader(column: CellColumn | ChannelsColumn): (line
     const cells = line.offset < dataOffset ? [] : splitCells(line.text, delimiter);
     // An extra cell shifts the others, whereas missing cells are empty ones that the writer left off the end.
     const hasExtraCell = cells.length > cellCount && cells.slice(cellCount).some(hasContent);
-    if (hasExtraCell || (hasNumberFirst && WORD_START_PATTERN.test(line.text))) {
-      return createEmptyRow(line);
-    }
+    if (hasExtraCell) return createEmptyRow(line);
+    const tokens = selectCellTokens(cells, column);
+    if (hasNumberFirst && WORD_START_PATTERN.test(line.text))
+      return createMessageRow(line, tokens.filter(isIntegerToken));
     if (cells.length > 1) updateOrigin(cells);
-    return { line, tokens: selectCellTokens(cells, column), originTerms, isContinuation: true };
+    return { line, tokens, originTerms, isContinuation: true };
   };
 }

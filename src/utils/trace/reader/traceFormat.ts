@@ -68,6 +68,8 @@ export type TokenRow = {
   line: SourceLine;
   tokens: string[];
   originTerms?: OriginTerm[];
+  /** Set if a number in the value's position was left out of `tokens`, because its line reads like a message. */
+  isMessage?: boolean;
   /** Whether the bytes of `tokens` directly follow those of the previous row. */
   isContinuation: boolean;
   /** Set if the last token may hold fewer bytes than a full word. */
@@ -90,4 +92,9 @@ export type ColumnMatch = {
 
 export function createEmptyRow(line: SourceLine): TokenRow {
   return { line, tokens: [], isContinuation: true };
+}
+
+/** A token with a digit could be a sample after all, so its loss is reported. A word of hex letters is not. */
+export function createMessageRow(line: SourceLine, tokens: string[]): TokenRow {
+  return { ...createEmptyRow(line), isMessage: tokens.some((token) => /\d/.test(token)) };
 }
