@@ -25,8 +25,8 @@ const SELECTOR_PATTERN = new RegExp(
 );
 const INSTANCE_PATTERN = new RegExp(String.raw`^(?:${BUS_NAMES})_?\d+$`);
 const ADDRESS_PREPOSITIONS = createWordSet('at from');
-/** Excludes a PCI address, such as 0000:01:00.0. */
-const TIMESTAMP_TOKEN_PATTERN = /^(?!\d{4}:)\d+[.:-]/;
+/** A time or a duration such as "10ms", but not a PCI address such as 0000:01:00.0. */
+const TIMESTAMP_TOKEN_PATTERN = /^(?!\d{4}:)\d+(?:[.:-]|[mun]?s$)/;
 /** A name that is also valid hex, such as ADC1. A longer one is a pointer or a hash. */
 const HEX_NAME_PATTERN = /^[A-Fa-f]\w{0,4}$/;
 /** GDB, OpenOCD's read_memory and these shell commands print a value without saying whose it is. */

@@ -55,6 +55,7 @@ describe('a line that the survey misses', () => {
     ['poll {n} SR=0x1', 'poll {n} SR=0x2'],
     ['n={n} err=0 SR=0x1', 'n={n} err=1 SR=0x2'],
     ['tick 7 SR=0x1', 'tick 8 SR=0x2'],
+    ['+10ms SR=0x1', '+11ms SR=0x2'],
     ['CTRL=0x1 SR=0x1', 'CTRL=0x3 SR=0x2'],
     ['state=IDLE SR=0x1', 'state=FAULT SR=0x2'],
     ['SR=0x1', 'SR=0x2 overflow!'],
