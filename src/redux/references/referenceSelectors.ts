@@ -3,19 +3,16 @@ import memoize from 'lodash/memoize';
 
 import type { ReferenceInput } from '../../utils/model/reference';
 import { countStatuses } from '../../utils/references/countStatuses';
+import { getNaturalSortKey } from '../../utils/text/getNaturalSortKey';
 import { createProjectRecordsSelector } from '../projects/createProjectRecordsSelector';
 import type { RootState } from '../types';
-
-const SORT_KEY_DIGIT_COUNT = 10;
 
 export function selectReference(state: RootState, referenceId: string): ReferenceInput | undefined {
   return state.workspace.references[referenceId];
 }
 
-/** Pads numbers, so that "Sample 2" sorts before "Sample 10". Memoized, because every recheck sorts again. */
-const getSortKey = memoize((name: string) =>
-  name.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(SORT_KEY_DIGIT_COUNT, '0')),
-);
+/** Memoized, because every recheck sorts again. */
+const getSortKey = memoize(getNaturalSortKey);
 
 function sortByName(references: ReferenceInput[]): ReferenceInput[] {
   return references

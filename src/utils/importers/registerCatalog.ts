@@ -5,6 +5,7 @@ import { formatHex } from '../bits/formatValue';
 import { runTaskSync, type Task } from '../tasks/runTask';
 import { memoizeTask, visitItems } from '../tasks/taskSteps';
 import { formatCount } from '../text/formatCount';
+import { getNaturalSortKey } from '../text/getNaturalSortKey';
 import type { ImportResult } from './importResult';
 import type { RegisterEntry, RegisterListing } from './registerListing';
 import type { SvdDeviceIndex } from './svd/indexSvdDevice';
@@ -27,16 +28,11 @@ export type RegisterCatalog = {
   soleRegisterListing?: RegisterListing;
 };
 
-/** Orders TIM2 before TIM10. */
-function getSortKey({ name }: { name: string }): string {
-  return name.toUpperCase().replace(/\d+/g, (digits) => digits.padStart(8, '0'));
-}
-
 /** Sorts the peripherals by name, since their order in a file is often arbitrary. */
 export function createSvdCatalog(deviceIndex: SvdDeviceIndex): RegisterCatalog {
   return {
     summary: formatCount(deviceIndex.peripherals.length, 'peripheral'),
-    groups: sortBy(deviceIndex.peripherals, getSortKey).map((peripheral) => ({
+    groups: sortBy(deviceIndex.peripherals, ({ name }) => getNaturalSortKey(name)).map((peripheral) => ({
       name: peripheral.name,
       description: peripheral.description,
       address: peripheral.baseAddress === null ? null : formatHex(peripheral.baseAddress),
