@@ -2,6 +2,7 @@ import { getFieldMask } from '../../bits/fieldMath';
 import { MAX_FIELD_COUNT, MAX_REGISTER_WIDTH } from '../../model/limits';
 import type { Task } from '../../tasks/runTask';
 import { runPhases, scaleProgress, visitItems } from '../../tasks/taskSteps';
+import { getNumberValue, parseNumber } from '../notation/parseNumber';
 import type { RawAdjustment } from '../rawRegister';
 import { quoteText } from '../shortenText';
 import type { NumberColumn } from './cells/numberColumns';
@@ -33,14 +34,16 @@ function getRegisterKey({ cells }: TableRow): string | null {
   return identifier === undefined ? null : `${cells.groupName ?? ''}\n${identifier}`.toUpperCase();
 }
 
+/** The column's radix is not decided yet. Hex is enough to tell two addresses apart. */
+function parseAddress({ cells }: TableRow): bigint | null {
+  return getNumberValue(parseNumber(cells.address ?? ''), 16);
+}
+
 /** Two registers can share a name, as the bytes of a wider value do. */
-function hasOtherAddress({ cells }: TableRow, { firstRow }: TableRegister): boolean {
-  const [address, firstAddress] = [cells.address, firstRow.cells.address];
-  return (
-    address !== undefined &&
-    firstAddress !== undefined &&
-    address.toUpperCase() !== firstAddress.toUpperCase()
-  );
+function hasOtherAddress(row: TableRow, { firstRow }: TableRegister): boolean {
+  if (row.cells.address === undefined || row.cells.address === firstRow.cells.address) return false;
+  const [address, firstAddress] = [parseAddress(row), parseAddress(firstRow)];
+  return address !== null && firstAddress !== null && address !== firstAddress;
 }
 
 /** Groups rows by their register column, or else by the captions between tables. */
@@ -65,9 +68,14 @@ export function* groupRows(
 
   function findRegister(row: TableRow, caption: Caption): TableRegister {
     row.cells.groupName ??= register?.firstRow.cells.groupName;
-    const key = getRegisterKey(row);
+    let key = getRegisterKey(row);
+    // Without an address, a repeated name means the register above, not the first of that name.
+    if (register && row.cells.address === undefined && key === getRegisterKey(register.firstRow))
+      return register;
+    const firstRegister = key === null ? undefined : registersByKey.get(key);
+    if (firstRegister && hasOtherAddress(row, firstRegister)) key = `${key}\n${parseAddress(row)}`;
     const existingRegister = key === null ? register : registersByKey.get(key);
-    if (existingRegister && !hasOtherAddress(row, existingRegister)) return existingRegister;
+    if (existingRegister) return existingRegister;
 
     const newRegister = {
       caption: key === null ? caption : {},

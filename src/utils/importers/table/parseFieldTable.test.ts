@@ -194,11 +194,23 @@ describe('other cells', () => {
     expect(getField(parseCells({ Bits: '15:0', Reset: '1,250' }), 'MODE').resetValue).toBe('0x4E2');
   });
 
-  test('an Offset column beside a scale is the offset of the value', () => {
+  test('an Offset column after a scale is the offset of the value', () => {
     const { registers } = parseFieldTable('Name,Bits,Factor,Offset\nTEMP,7:0,0.5,-40\nLEVEL,15:8,1,0');
     expect(registers).toMatchObject([
       { address: null, fields: [{ numberFormat: { scale: '0.5', valueOffset: '-40' } }, { name: 'LEVEL' }] },
     ]);
+  });
+
+  test.each([
+    ['Register,Field,Bits,Factor,Offset\nRegister,TEMP,7:0,0.5,-40\nRegister,LEVEL,15:8,1,0'],
+    ['Field,Offset,Bits,Scale\nTEMP,0,8,0.5\nLEVEL,8,8,1'],
+  ])('the Offset column of %j neither splits the register nor moves a field', (text) => {
+    expect(getLayouts(parseFieldTable(text))).toEqual({ Register: 'TEMP[7:0] LEVEL[15:8]' });
+  });
+
+  test('an Offset column before a scale is an address', () => {
+    const { registers } = parseFieldTable('Offset,Field,Bits,Scale\n0x0,TEMP,7:0,0.5\n0x4,LEVEL,7:0,1');
+    expect(registers.map(({ address }) => address)).toEqual(['0x0', '0x4']);
   });
 
   test('a row of totals is not a field', () => {
@@ -246,6 +258,18 @@ describe('registers', () => {
       { address: '0x0', fields: [{ name: 'LOW' }] },
       { address: '0x1', fields: [{ name: 'HIGH' }] },
     ]);
+  });
+
+  test.each(['0x4', '-'])('the address %j continues the register at 0x04', (address) => {
+    const result = parseFieldTable(`Register,Address,Field,Bits\nCTRL,0x04,EN,0\nCTRL,${address},MODE,2:1`);
+    expect(getLayouts(result)).toEqual({ CTRL: 'EN[0] MODE[2:1]' });
+  });
+
+  test('the rows of two registers with one name can alternate', () => {
+    const result = parseFieldTable(
+      'Register,Address,Field,Bits\nR,0x0,A,0\nR,0x4,B,0\nR,0x0,C,1\nR,0x4,D,1\nR,,E,2',
+    );
+    expect(getLayouts(result)).toEqual({ R: 'A[0] C[1]', 'R (alt 2)': 'B[0] D[1] E[2]' });
   });
 
   test('a row without bits describes its register', () => {

@@ -73,10 +73,10 @@ function disambiguateTitles(titles: string[]): string[] {
     titles.filter((title) => MATCHES_BY_TITLE.get(title)?.column === column).length;
   const hasRange = countColumns('bits') + countColumns('lsb') > 0;
   const hasTwoNames = countColumns('name') > 1;
+  const scaleIndex = titles.findIndex((title) => MATCHES_BY_TITLE.get(title)?.column === 'scale');
   return titles.map((title, index) => {
     if (title === 'offset' && !hasRange && countColumns('fieldWidth') > 0) return 'bitoffset';
-    if (title === 'offset' && hasRange && countColumns('scale') > 0 && countColumns('register') === 0)
-      return 'valueoffset';
+    if (title === 'offset' && scaleIndex !== -1 && index > scaleIndex) return 'valueoffset';
     if (title === 'bits' && countColumns('lsb') > 0 && countColumns('msb') + countColumns('fieldWidth') === 0)
       return 'bitcount';
     if (/^(?:bit)?field$/.test(title) && hasTwoNames && !hasRange) return 'bits';

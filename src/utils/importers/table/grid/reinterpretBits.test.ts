@@ -10,6 +10,11 @@ test.each([
   expect(getMessages(result, 'EN')).toEqual([expectedMessage]);
 });
 
+test('an offset that differs between the fields of a register is a bit offset', () => {
+  const result = parseFieldTable('Register,Field,Offset,Bits\nCTRL,EN,0,1\n,MODE,1,3\nSTAT,BUSY,0,1');
+  expect(getLayouts(result)).toEqual({ CTRL: 'EN[0] MODE[3:1]', STAT: 'BUSY[0]' });
+});
+
 test('bits that a spreadsheet saved with decimals keep their value', () => {
   expect(getLayouts(parseFieldTable('Name,Bits\nEN,1.0\nIE,7.0'))).toEqual({ Register: 'EN[1] IE[7]' });
 });

@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 import sum from 'lodash/sum';
@@ -22,20 +23,25 @@ function removeRegisterNumbers(rows: readonly TableRow[]): void {
   }
 }
 
-/** Offset and Bits are an address and a position, unless each row starts where its neighbor ends or later. */
-function convertOffsetsAndCounts(rows: readonly TableRow[]): void {
-  const isCount = ({ cells }: TableRow): boolean =>
-    cells.register === undefined &&
-    /^\d\d?$/.test(cells.address ?? '') &&
-    BIT_COUNT_PATTERN.test(cells.bits ?? '');
-  if (rows.length < 2 || !rows.every(isCount)) return;
-
+function hasOverlappingCounts(rows: readonly TableRow[]): boolean {
   const sortedCells = sortBy(rows, ({ cells }) => Number(cells.address)).map(({ cells }) => cells);
-  const hasOverlap = sortedCells.some(
+  return sortedCells.some(
     ({ address, bits }, index) =>
       Number(address) + Number(bits) > Number(sortedCells[index + 1]?.address ?? Infinity),
   );
-  if (hasOverlap) return;
+}
+
+/** Offset and Bits are an address and a position, unless each row starts where its neighbor ends or later. */
+function convertOffsetsAndCounts(rows: readonly TableRow[]): void {
+  const isCount = ({ cells }: TableRow): boolean =>
+    /^\d\d?$/.test(cells.address ?? '') && BIT_COUNT_PATTERN.test(cells.bits ?? '');
+  if (!rows.every(isCount)) return;
+
+  let registerName = '';
+  const rowGroups = Object.values(
+    groupBy(rows, ({ cells }) => (registerName = cells.register ?? registerName)),
+  );
+  if (rowGroups.length === rows.length || rowGroups.some(hasOverlappingCounts)) return;
   for (const row of rows) {
     const { address, bits, ...otherCells } = row.cells;
     row.cells = { ...otherCells, lsb: address, fieldWidth: bits };
