@@ -22,6 +22,7 @@ test.each([
 test.each([
   ['bit ranges', 'Copies bits 7:4 and 3:0', 4],
   ['descriptions of bit ranges', 'Bits 0-3: low digit, bits 4-7: high digit', 8],
+  ['a range of channels', 'For channels 0-1: fixed. For channels 2-3: see below', 2],
   ['multipliers', '1x: unity gain, 10x: high gain', 3],
   ['one value', '1 = enabled', 1],
   ['separate lists for reads and writes', 'Read 0: idle 1: busy. Write 0: none 1: start', 1],

@@ -3,7 +3,9 @@ import type { Radix } from '../../bits/formatValue';
 import type { RawChoice } from '../rawRegister';
 import { getNumberValue, parseNumber } from './parseNumber';
 
-const VALUE = String.raw`['‘]?(?:(?<!bits? )\d{1,3}[-–]\d{1,3}(?= ?[=:])|x[01x]{1,7}|\d[\da-fx'’h]{0,65}|[a-f][\da-f]{0,15}h|b[01]{1,64})['’]?`;
+/** A range after one of these words is prose: "for channels 2-3: see below". */
+const NUMBERED_NOUN = '(?:bit|byte|channel|lane|pin|port)s?';
+const VALUE = String.raw`['‘]?(?:(?<!${NUMBERED_NOUN} )\d{1,3}[-–]\d{1,3}(?= ?[=:])|x[01x]{1,7}|\d[\da-fx'’h]{0,65}|[a-f][\da-f]{0,15}h|b[01]{1,64})['’]?`;
 
 /** "01: ", "0h = " and "0b0.." anywhere. "1 - " only at the start of a line, where it is not a range. */
 const MARKER_PATTERN = new RegExp(
