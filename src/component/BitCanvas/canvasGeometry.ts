@@ -11,8 +11,8 @@ import type { Layout } from '../../utils/model/register';
 
 export type Frame = { left: number; top: number; width: number; height: number };
 
-export type CellGeometry = { bitIndex: number; claim: BitClaim; frame: Frame };
-export type TrackGeometry = { field: Field; bitRange: BitRange; frame: Frame };
+type CellGeometry = { bitIndex: number; claim: BitClaim; frame: Frame };
+type TrackGeometry = { field: Field; bitRange: BitRange; frame: Frame };
 
 type Row = BitRange & { top: number };
 type CellSize = { cellWidth: number; cellHeight: number };

@@ -9,7 +9,7 @@ import {
   type StorageEntry,
 } from './storageFormat';
 
-export type PendingCommit = {
+type PendingCommit = {
   entries: ReadonlyMap<string, string>;
   /** The project of each reference in `entries`. A tombstone does not name it. */
   projectIdsByReferenceKey: ReadonlyMap<string, string>;

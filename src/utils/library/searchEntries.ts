@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 
 import { isTemplate } from '../model/layoutOwner';
-import { MAX_NAME_LENGTH } from '../model/limits';
+import { getNaturalSortKey } from '../text/getNaturalSortKey';
 import { filterByQuery, getSearchTerms } from '../text/search';
 import type { LibraryEntry } from './libraryEntries';
 
@@ -9,12 +9,9 @@ export function getGroupName({ owner }: LibraryEntry): string | null {
   return isTemplate(owner) ? null : owner.groupName;
 }
 
-/** Sorted with numbers by value, so that TIM2 precedes TIM10. */
 export function listGroupNames(entries: readonly LibraryEntry[]): string[] {
   const groupNames = [...new Set(entries.map(getGroupName))].filter((groupName) => groupName !== null);
-  return sortBy(groupNames, (groupName) =>
-    groupName.toUpperCase().replace(/\d+/g, (digits) => digits.padStart(MAX_NAME_LENGTH, '0')),
-  );
+  return sortBy(groupNames, getNaturalSortKey);
 }
 
 /** Keeps the entries in whose name, group, address or field names every word of `query` occurs. */

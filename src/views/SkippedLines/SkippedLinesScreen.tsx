@@ -26,7 +26,7 @@ const LINES_PER_PAGE = 500;
 
 const EXPLANATIONS: Record<SkipReason, string> = {
   too_wide: 'These values don’t fit. Check the radix and the register’s width.',
-  invalid_number: 'These numbers are garbled, negative, fractional or in another radix.',
+  invalid_number: 'These numbers are garbled, negative, fractional, in another radix or part of a message.',
   missing_digits: 'This log pads its values with zeros. These are shorter, so characters were lost.',
   no_prefix: 'Other values in this log start with 0x, so the radix of these is unknown.',
   extra_numbers: 'Only a part of each line was read. Two lines may have run together.',

@@ -8,7 +8,7 @@ import { isContiguousMask } from '../masks';
  * - `mask`: a mask suffix without a position, as in `MODE_MASK`, or a list of its choices.
  * - `value`: only the value of one macro, as in `EN BIT(3)`.
  */
-export type FieldEvidence = 'position' | 'mask' | 'value';
+type FieldEvidence = 'position' | 'mask' | 'value';
 
 /** A field before its register is known. */
 export type HeaderField = {
