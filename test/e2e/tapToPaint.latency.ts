@@ -1,3 +1,6 @@
+import path from 'node:path';
+
+import { build } from 'esbuild';
 import sumBy from 'lodash/sumBy';
 
 import { expect, test } from './support/fixtures';
@@ -7,7 +10,7 @@ import { measureScriptTime } from './support/measureScriptTime';
 const EVENT_TYPE_PATTERNS = {
   'Whole tap': /^/,
   'Press handler, store and render': /^click$/,
-  'Pointer events (Gesture Handler)': /^(pointer(enter|down|up|leave)|lostpointercapture)$/,
+  'Pointer events': /^(pointer(enter|down|up|leave)|lostpointercapture)$/,
 };
 
 function formatPercentile(durationsMs, percentile) {
@@ -26,32 +29,51 @@ function printPercentiles(samples) {
   }
 }
 
+async function openBaselinePage(page) {
+  const { outputFiles } = await build({
+    entryPoints: [path.join(__dirname, 'support/baselinePage.tsx')],
+    bundle: true,
+    minify: true,
+    write: false,
+    jsx: 'automatic',
+    alias: { 'react-native': 'react-native-web' },
+    define: { global: 'globalThis' },
+  });
+  await page.setContent('<meta name="viewport" content="width=device-width"><div id="root"></div>');
+  await page.addScriptTag({ content: outputFiles[0].text });
+  await page.getByRole('switch').last().waitFor();
+}
+
+/** Raw touches keep Playwright's own scripts, which check each target, out of the trace. */
+async function measureSwitchTaps(page, cdpSession, cpuSlowdown) {
+  await cdpSession.send('Emulation.setCPUThrottlingRate', { rate: cpuSlowdown });
+  const frames = await page
+    .getByRole('switch')
+    .evaluateAll((elements) => elements.map((element) => element.getBoundingClientRect().toJSON()));
+  const createTap = (frame) => () =>
+    page.touchscreen.tap(frame.x + frame.width / 2, frame.y + frame.height / 2);
+  return measureScriptTime(page, frames.map(createTap));
+}
+
 for (const cpuSlowdown of [1, 4]) {
-  test(`a tap on each of 64 flags among 1,000 projects, CPU slowed ${cpuSlowdown}×`, async ({
-    app,
-    page,
-    cdpSession,
-  }) => {
+  test(`64 flags among 1,000 projects, CPU slowed ${cpuSlowdown}×`, async ({ app, page, cdpSession }) => {
     await app.open('sample=large');
     await app.tap('64 flags');
     await page.getByRole('button', { name: 'Edit FIELD_0' }).waitFor();
-    await cdpSession.send('Emulation.setCPUThrottlingRate', { rate: cpuSlowdown });
 
-    // Raw touches keep Playwright's own scripts, which check each target, out of the trace.
-    const cells = await page
-      .getByRole('switch')
-      .evaluateAll((elements) => elements.map((element) => element.getBoundingClientRect().toJSON()));
-    const samples = await measureScriptTime(
-      page,
-      cells.map(
-        ({ x, y, width, height }) =>
-          () =>
-            page.touchscreen.tap(x + width / 2, y + height / 2),
-      ),
-    );
+    const samples = await measureSwitchTaps(page, cdpSession, cpuSlowdown);
 
     // The project starts at 0x9E3779B97F4A7C15, and every bit has been inverted.
     await expect(page.getByText(String(0x61c8864680b583ean))).toBeVisible();
+    printPercentiles(samples);
+  });
+
+  test(`baseline of 64 bare switches, CPU slowed ${cpuSlowdown}×`, async ({ page, cdpSession }) => {
+    await openBaselinePage(page);
+
+    const samples = await measureSwitchTaps(page, cdpSession, cpuSlowdown);
+
+    await expect(page.getByRole('switch', { checked: true })).toHaveCount(64);
     printPercentiles(samples);
   });
 }
