@@ -54,6 +54,20 @@ test('draft after a restart', { tag: '@main' }, async ({ app, page, captureScree
   await captureScreen('library-draft');
 });
 
+test('settings draft after a restart', async ({ app, page, captureScreen }) => {
+  await app.open('sample');
+  await app.tap('Actions for DMA control');
+  await app.tap('Project settings');
+  await page.getByRole('textbox', { name: 'Group' }).fill('DMA2');
+  await app.setAppStatus('background');
+  await captureScreen('settings-changed');
+  await page.reload();
+  await expect(page.getByText('Unsaved settings')).toBeVisible();
+  await captureScreen('library-settings-draft');
+  await app.tap('Continue editing');
+  await expect(page.getByRole('textbox', { name: 'Group' })).toHaveValue('DMA2');
+});
+
 test('new project', { tag: '@main' }, async ({ app, page, captureScreen }) => {
   await app.open();
   await app.tap('Create project');
